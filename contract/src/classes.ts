@@ -1,0 +1,153 @@
+import * as z from 'zod';
+import { RoomEvent } from './classRoom';
+import { feature, STAFF } from './core/endpoint';
+import { ById, Done, Id, Instant, Person, ShortName, Title } from './core/fields';
+import { pageOf, PageQuery } from './core/paging';
+
+export const ClassStatus = z.enum(['scheduled', 'live', 'ended', 'recorded', 'cancelled']);
+export type ClassStatus = z.infer<typeof ClassStatus>;
+
+export const ClassDetails = z.object({
+  batchId: Id,
+  teacherId: Id,
+  subject: ShortName,
+  title: Title,
+  startAt: Instant,
+  durationMin: z.int().min(5).max(600),
+});
+
+export const Attendance = z.object({ minutes: z.int(), present: z.boolean() });
+export type Attendance = z.infer<typeof Attendance>;
+
+export const LiveClass = ClassDetails.extend({
+  id: Id,
+  status: ClassStatus,
+  batchName: z.string(),
+  teacherName: z.string(),
+  /** A student's own, once a class that was held during their enrolment is over. */
+  attendance: Attendance.nullable(),
+});
+export type LiveClass = z.infer<typeof LiveClass>;
+
+export const HandQuestion = z.object({ question: z.string().trim().max(500) });
+
+export const RaisedHand = HandQuestion.extend({
+  id: Id,
+  studentName: z.string(),
+  raisedAt: Instant,
+  state: z.enum(['raised', 'accepted', 'lowered']),
+});
+export type RaisedHand = z.infer<typeof RaisedHand>;
+
+const MEMBERS = ['student', ...STAFF] as const;
+
+export const classes = feature('classes', {
+  list: {
+    summary: 'The classes of one’s batches',
+    method: 'GET',
+    path: '/classes',
+    roles: MEMBERS,
+    query: PageQuery.extend({ when: z.enum(['live', 'upcoming', 'past']), batchId: Id.optional() }),
+    reply: pageOf(LiveClass),
+  },
+  get: {
+    summary: 'One class',
+    method: 'GET',
+    path: '/classes/:id',
+    roles: MEMBERS,
+    params: ById,
+    reply: LiveClass,
+  },
+  save: {
+    summary: 'Schedule, move or correct a class',
+    method: 'PUT',
+    path: '/classes/:id',
+    roles: STAFF,
+    params: ById,
+    body: ClassDetails,
+    reply: Done,
+  },
+  cancel: {
+    summary: 'Cancel a class and tell the batch',
+    method: 'POST',
+    path: '/classes/:id/cancel',
+    roles: STAFF,
+    params: ById,
+    reply: Done,
+  },
+  start: {
+    summary: 'Go live',
+    method: 'POST',
+    path: '/classes/:id/start',
+    roles: STAFF,
+    params: ById,
+    reply: Done,
+  },
+  end: {
+    summary: 'End a live class for everyone',
+    method: 'POST',
+    path: '/classes/:id/end',
+    roles: STAFF,
+    params: ById,
+    reply: Done,
+  },
+  join: {
+    summary: 'Get the room and a join token for a live class',
+    method: 'POST',
+    path: '/classes/:id/join',
+    roles: MEMBERS,
+    params: ById,
+    reply: z.object({ roomId: z.string(), token: Id, isHost: z.boolean() }),
+  },
+  room: {
+    summary: 'A WebSocket that carries a live class’s presence and media signalling',
+    method: 'GET',
+    path: '/classes/:id/room',
+    roles: MEMBERS,
+    params: ById,
+    reply: RoomEvent,
+  },
+  hands: {
+    summary: 'The hand queue, oldest first; a student gets only their own hand',
+    method: 'GET',
+    path: '/classes/:id/hands',
+    roles: MEMBERS,
+    params: ById,
+    query: PageQuery,
+    reply: pageOf(RaisedHand),
+  },
+  raiseHand: {
+    summary: 'Raise a hand, with or without a typed question',
+    method: 'POST',
+    path: '/classes/:id/hands',
+    roles: ['student'],
+    params: ById,
+    body: HandQuestion.extend({ id: Id }),
+    reply: Done,
+  },
+  acceptHand: {
+    summary: 'Let a student speak, in place of any other',
+    method: 'POST',
+    path: '/hands/:id/accept',
+    roles: STAFF,
+    params: ById,
+    reply: Done,
+  },
+  lowerHand: {
+    summary: 'Lower a hand, which also ends speaking',
+    method: 'POST',
+    path: '/hands/:id/lower',
+    roles: MEMBERS,
+    params: ById,
+    reply: Done,
+  },
+  attendance: {
+    summary: 'Each student’s minutes in a class',
+    method: 'GET',
+    path: '/classes/:id/attendance',
+    roles: STAFF,
+    params: ById,
+    query: PageQuery,
+    reply: pageOf(Person.extend({ attendance: Attendance })),
+  },
+});

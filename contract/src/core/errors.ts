@@ -1,0 +1,73 @@
+import * as z from 'zod';
+
+/** Every way that the API says no, with its HTTP status. Codes are stable; the app words them. */
+export const errorStatus = {
+  invalid_input: 400,
+  not_signed_in: 401,
+  sign_in_rejected: 401,
+  no_access: 403,
+  wrong_origin: 403,
+  no_such_endpoint: 404,
+  too_large: 413,
+  too_many_guesses: 429,
+  server_error: 500,
+  sign_in_unavailable: 503,
+
+  last_admin: 409,
+  unknown_code: 422,
+
+  name_taken: 409,
+  batch_archived: 409,
+  course_archived: 409,
+  course_has_batches: 409,
+  not_a_teacher: 422,
+  not_in_batch: 422,
+
+  class_in_past: 422,
+  class_not_scheduled: 409,
+  class_not_live: 409,
+  hand_not_raised: 409,
+  media_not_configured: 409,
+  media_unavailable: 503,
+
+  exam_not_open: 409,
+  exam_closed: 409,
+  closes_in_past: 422,
+  exam_has_attempts: 409,
+  exam_still_running: 409,
+  exam_released: 409,
+  edited_elsewhere: 409,
+  attempt_closed: 409,
+  attempt_submitted: 409,
+  attempt_in_progress: 409,
+  late_delivery_used: 409,
+  results_not_released: 409,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatus;
+
+export const ErrorReply = z.object({
+  code: z.string(),
+  problems: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+});
+export type ErrorReply = z.infer<typeof ErrorReply>;
+
+/** The server understood and said no. Handlers throw it, and the client throws it again. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+
+  constructor(code: ErrorCode, options: ErrorOptions & { status?: number } = {}) {
+    super(code, options);
+    this.name = 'Refusal';
+    this.code = code;
+    this.status = options.status ?? errorStatus[code];
+  }
+}
+
+/** Our server did not answer, so the request may or may not have been carried out. */
+export class Unreachable extends Error {
+  override name = 'Unreachable';
+}
+
+export const isRefusal = (error: unknown, code: ErrorCode) => error instanceof Refusal && error.code === code;

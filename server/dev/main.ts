@@ -1,0 +1,30 @@
+import closeWithGrace from 'close-with-grace';
+import { DatabaseUrl, ListenSettings, readSettings } from '../entry/settings';
+import { launch, openMigratedDatabase, stopForDatabase } from '../entry/startup';
+import { createServer } from '../src/server';
+import { ensureDatabase, LOCAL_DATABASE_URL } from './databases';
+import { seedDemoOnce } from './demo/seed';
+import { serveSource } from './serveSource';
+import { standInIdentity } from './standInIdentity';
+import { standInMediaServer } from './standInMediaServer';
+
+const settings = readSettings(
+  ListenSettings.extend({ DATABASE_URL: DatabaseUrl.default(LOCAL_DATABASE_URL) }),
+);
+const url = settings.DATABASE_URL;
+
+await ensureDatabase(url).catch((error: unknown) => stopForDatabase(url, error));
+const database = await openMigratedDatabase(url);
+const services = { database, clock: Date, identity: standInIdentity, media: standInMediaServer() };
+await seedDemoOnce(services);
+
+const server = await createServer(services);
+await serveSource(server.http);
+const address = await launch(server, settings);
+console.log(`Online Classes is running with demo data at ${address}`);
+
+closeWithGrace(async ({ err }) => {
+  if (err) console.error(err);
+  await server.http.close();
+  await database.db.destroy();
+});

@@ -1,0 +1,30 @@
+import { Email, toInstant } from '@online-classes/contract';
+import { Command } from 'commander';
+import * as z from 'zod';
+import { transact } from '../src/core/transaction';
+import { grantRole } from '../src/features/accounts/roles';
+import { DatabaseUrl, readSettings } from './settings';
+import { openMigratedDatabase, stop } from './startup';
+
+const program = new Command('npm run cli --').showHelpAfterError();
+
+program
+  .command('grant-admin')
+  .description('make the holder of a Gmail or Google Workspace address an admin')
+  .argument('<email>')
+  .action(async (typed: string) => {
+    const email = Email.safeParse(typed).data ?? stop(`"${typed}" is not an e-mail address.`);
+    const { DATABASE_URL } = readSettings(z.object({ DATABASE_URL: DatabaseUrl }));
+    const { db } = await openMigratedDatabase(DATABASE_URL);
+    const outcome = await transact({ db, now: toInstant(Date.now()) }, (tx) =>
+      grantRole(tx, { email, role: 'admin' }),
+    );
+    await db.destroy();
+    console.log(
+      outcome === 'applied'
+        ? `${email} is now an admin.`
+        : `${email} becomes an admin at their next sign-in. It must be a Gmail or Google Workspace address.`,
+    );
+  });
+
+await program.parseAsync();

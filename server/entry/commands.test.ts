@@ -1,0 +1,50 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { accounts } from '@online-classes/contract';
+import { expect, test } from 'vitest';
+import { standInToken } from '../dev/standInIdentity';
+import { sharedInstitute } from '../test/harness';
+
+const institute = sharedInstitute();
+
+const run = (args, env) =>
+  promisify(execFile)(process.execPath, ['--import', 'tsx', ...args], { env }).catch((failure) => failure);
+
+test('grant-admin makes the first admin, who then skips Role Setup', async () => {
+  const { stdout } = await run(['server/entry/cli.ts', 'grant-admin', 'Owner@Gmail.com'], {
+    DATABASE_URL: institute.databaseUrl,
+  });
+  expect(stdout).toContain('owner@gmail.com becomes an admin');
+  const { user } = await institute.call(accounts.signIn, {
+    body: { idToken: standInToken('owner@gmail.com'), keepIn: 'token' },
+  });
+  expect(user.role).toBe('admin');
+});
+
+test('the production server names each setting that is missing or wrong', async () => {
+  const { code, stderr } = await run(['server/entry/server.ts'], {
+    PORT: 'eighty',
+    PUBLIC_URL: 'http://classes.example.in',
+    GOOGLE_WEB_CLIENT_ID: 'secret',
+  });
+  expect(code).toBe(1);
+  for (const line of [
+    'PORT must be',
+    'DATABASE_URL is not set',
+    'PUBLIC_URL must start with https',
+    'GOOGLE_WEB_CLIENT_ID must be',
+  ]) {
+    expect(stderr).toContain(line);
+  }
+});
+
+test('the dev server says what it tried and what to set, and never shows the password', async () => {
+  const url = Object.assign(new URL(institute.databaseUrl), {
+    username: 'no_such_role',
+    password: 'hunter2',
+  });
+  const { code, stderr } = await run(['server/dev/main.ts'], { DATABASE_URL: url.href });
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/as "no_such_role"[^]*set DATABASE_URL/);
+  expect(stderr).not.toContain('hunter2');
+});

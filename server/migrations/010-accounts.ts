@@ -1,0 +1,46 @@
+export const accounts = /* sql */ `
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  google_sub text unique,
+  email text,
+  email_vouched boolean not null default false,
+  name text not null,
+  phone text,
+  role text check (role in ('student', 'parent', 'teacher', 'admin')),
+  enrolment_code text not null unique,
+  created_at timestamptz not null
+);
+create unique index users_vouched_email on users (email) where email_vouched;
+create index users_by_role on users (role, lower(name), id);
+
+create table sessions (
+  id uuid primary key default gen_random_uuid(),
+  token_hash bytea not null unique,
+  user_id uuid not null references users,
+  created_at timestamptz not null,
+  expires_at timestamptz not null
+);
+create index on sessions (user_id);
+
+create table role_grants (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  role text not null check (role in ('student', 'parent', 'teacher', 'admin'))
+);
+
+create table parent_links (
+  id uuid primary key default gen_random_uuid(),
+  parent_id uuid not null references users,
+  student_id uuid not null references users,
+  status text not null check (status in ('pending', 'approved', 'rejected', 'revoked')),
+  created_at timestamptz not null,
+  unique (parent_id, student_id)
+);
+create index on parent_links (student_id);
+
+create table guess_counts (
+  user_id uuid primary key references users,
+  guesses int not null,
+  since timestamptz not null
+);
+`;

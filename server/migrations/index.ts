@@ -1,0 +1,14 @@
+import { accounts } from './010-accounts';
+import { events } from './020-events';
+import { batches } from './030-batches';
+import { classes } from './040-classes';
+import { exams } from './050-exams';
+
+/** SQL scripts, applied once each in the order of their names. */
+export const migrations = {
+  '010-accounts': accounts,
+  '020-events': events,
+  '030-batches': batches,
+  '040-classes': classes,
+  '050-exams': exams,
+};

@@ -1,0 +1,99 @@
+import { sql, type SqlBool } from 'kysely';
+import type { Caller } from './context';
+import type { Db } from './db/database';
+import { isAnyOf } from './db/expressions';
+
+// A scope is a query that holds exactly the rows that a caller may use. Lists and single-row checks start
+// from the same scope, so the two cannot disagree.
+
+const NOTHING = sql<SqlBool>`false`;
+
+export const currentEnrolments = (db: Db) =>
+  db.selectFrom('enrolments').where('enrolments.endedAt', 'is', null);
+
+/** Batches in which the caller may act as a teacher. */
+export function taughtBatches({ db, user }: Caller) {
+  const batches = db.selectFrom('batches');
+  if (user.role === 'admin') return batches;
+  if (user.role !== 'teacher') return batches.where(NOTHING);
+  return batches.where(
+    'batches.id',
+    'in',
+    db.selectFrom('batchTeachers').select('batchId').where('teacherId', '=', user.id),
+  );
+}
+
+/** Students whose work and results the caller may read. */
+export function visibleStudents(ctx: Caller) {
+  const { db, user } = ctx;
+  const users = db.selectFrom('users');
+  switch (user.role) {
+    case 'admin':
+      return users.where('users.role', '=', 'student');
+    case 'teacher':
+      return users.where(
+        'users.id',
+        'in',
+        currentEnrolments(db)
+          .select('studentId')
+          .where('batchId', 'in', taughtBatches(ctx).select('batches.id')),
+      );
+    case 'parent':
+      return users.where(
+        'users.id',
+        'in',
+        db
+          .selectFrom('parentLinks')
+          .select('studentId')
+          .where('parentId', '=', user.id)
+          .where('status', '=', 'approved'),
+      );
+    case 'student':
+      return users.where('users.id', '=', user.id);
+    case null:
+      return users.where(NOTHING);
+  }
+}
+
+/** Batches whose content the caller may read. */
+export function visibleBatches(ctx: Caller) {
+  const { db, user } = ctx;
+  if (user.role !== 'student') return taughtBatches(ctx);
+  return db
+    .selectFrom('batches')
+    .where('batches.archived', 'is', false)
+    .where('batches.id', 'in', currentEnrolments(db).select('batchId').where('studentId', '=', user.id));
+}
+
+// The same relations from the other end: whom a change in some batches concerns.
+
+const studentsOf = (db: Db, batchIds: string[]) =>
+  currentEnrolments(db)
+    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
+    .select('studentId as id')
+    .where('batches.archived', 'is', false)
+    .where(isAnyOf('batchId', batchIds));
+
+const teachersOf = (db: Db, batchIds: string[]) =>
+  db.selectFrom('batchTeachers').select('teacherId as id').where(isAnyOf('batchId', batchIds));
+
+const admins = (db: Db) => db.selectFrom('users').select('id').where('role', '=', 'admin');
+
+const staffOf = (db: Db, batchIds: string[]) => teachersOf(db, batchIds).unionAll(admins(db));
+
+export const everyoneIn = (db: Db, batchIds: string[]) =>
+  staffOf(db, batchIds).unionAll(studentsOf(db, batchIds));
+
+const audiences = {
+  students: studentsOf,
+  teachers: teachersOf,
+  staff: staffOf,
+  everyone: everyoneIn,
+  admins,
+};
+
+/** User ids to publish to or notify. `staff` and `everyone` include the admins. */
+export async function audience({ db }: { db: Db }, who: keyof typeof audiences, batchIds: string[] = []) {
+  const people = await audiences[who](db, batchIds).execute();
+  return people.map(({ id }) => id);
+}

@@ -1,0 +1,38 @@
+import type { ClassStatus, RaisedHand } from '@online-classes/contract';
+import type { Generated } from 'kysely';
+
+export interface ClassTables {
+  classes: {
+    id: string;
+    batchId: string;
+    teacherId: string;
+    subject: string;
+    title: string;
+    startAt: string;
+    durationMin: number;
+    status: Generated<ClassStatus>;
+    roomId: string | null;
+    hostId: string | null;
+    hostSeenAt: string | null;
+    startedAt: string | null;
+    endedAt: string | null;
+  };
+  classSeats: {
+    id: Generated<string>;
+    classId: string;
+    userId: string;
+    sessionId: string | null;
+    isHost: boolean;
+    joinedAt: string | null;
+    seenAt: string | null;
+  };
+  attendance: { classId: string; studentId: string; mode: 'live' | 'recorded'; spans: string };
+  handRaises: {
+    id: string;
+    classId: string;
+    studentId: string;
+    question: string;
+    raisedAt: string;
+    state: RaisedHand['state'];
+  };
+}

@@ -1,0 +1,15 @@
+import type { NotificationContent } from '@online-classes/contract';
+import type { Generated, JSONColumnType } from 'kysely';
+
+export interface EventTables {
+  eventCounters: { userId: string; seq: number };
+  events: { userId: string; topic: string; seq: number; spreadMs: number };
+  notifications: {
+    id: Generated<string>;
+    userId: string;
+    content: JSONColumnType<NotificationContent>;
+    createdAt: string;
+    readAt: string | null;
+  };
+  jobRunners: { id: string; seenAt: string };
+}

@@ -1,0 +1,8 @@
+import type { AccountTables } from './accounts';
+import type { BatchTables } from './batches';
+import type { ClassTables } from './classes';
+import type { EventTables } from './events';
+import type { ExamTables } from './exams';
+
+/** The tables as queries see them: names in camel case, and every timestamp an ISO string. */
+export interface Schema extends AccountTables, EventTables, BatchTables, ClassTables, ExamTables {}

@@ -1,0 +1,56 @@
+import { classes, SECOND } from '@online-classes/contract';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createDatabase, dropDatabase } from '../../dev/databases';
+import { openMigratedDatabase } from '../../entry/startup';
+import { aBatch, byId } from '../../test/factories/batches';
+import { aLiveClass } from '../../test/factories/classes';
+import { startInstitute } from '../../test/institute';
+import { unusedDatabaseUrl } from '../../test/templateDatabase';
+
+async function withWaitingJob() {
+  const institute = await startInstitute();
+  onTestFinished(institute.stop);
+  const batch = await aBatch(institute);
+  await batch.teacher.call(classes.end, byId(await aLiveClass(institute, batch)));
+  return { ...institute, job: vi.spyOn(institute.services.media, 'closeRoom') };
+}
+
+test('a running server takes up jobs under the name by which it reports itself alive', async () => {
+  const { background, db, job } = await withWaitingJob();
+  let holders;
+  job.mockImplementation(async () => {
+    holders = (
+      await sql`select 1 from graphile_worker.jobs join job_runners on job_runners.id = locked_by`.execute(db)
+    ).rows;
+  });
+  await background.start();
+  await expect.poll(() => holders).toHaveLength(1);
+});
+
+test('a job whose server died is freed within a minute, and not while it may be alive', async () => {
+  const { background, clock, db, job } = await withWaitingJob();
+  await db
+    .insertInto('jobRunners')
+    .values({ id: 'crashed', seenAt: clock.in(0) })
+    .execute();
+  await sql`update graphile_worker._private_jobs set locked_by = 'crashed', locked_at = now()`.execute(db);
+
+  clock.advance(20 * SECOND);
+  await background.catchUp();
+  expect(job).not.toHaveBeenCalled();
+
+  clock.advance(30 * SECOND);
+  await background.catchUp();
+  expect(job).toHaveBeenCalledOnce();
+});
+
+test('two servers that start together on an empty database both come up', async () => {
+  const url = unusedDatabaseUrl();
+  await createDatabase(url);
+  onTestFinished(() => dropDatabase(url));
+  for (const { db } of await Promise.all([openMigratedDatabase(url), openMigratedDatabase(url)])) {
+    expect(await db.selectFrom('users').selectAll().execute()).toEqual([]);
+    await db.destroy();
+  }
+});

@@ -1,0 +1,108 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
+import { plus, SECOND } from '@online-classes/contract';
+import { noop } from 'es-toolkit';
+import { Logger, run, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { sql } from 'kysely';
+import { type Context, newContext, type Runtime } from './context';
+import type { Tx } from './transaction';
+
+/** Work that one change causes. It is retried until it succeeds, so it must be safe to run twice. */
+export interface Job<Payload> {
+  name: string;
+  run: (ctx: Context, payload: Payload) => Promise<unknown>;
+}
+
+/** Work that time causes. Every server runs it, so it must be safe to run side by side. */
+export interface Sweep {
+  name: string;
+  everyMs: number;
+  run: (ctx: Context) => Promise<unknown>;
+}
+
+const RUNNER_HEARTBEAT_MS = 10 * SECOND;
+const RUNNER_DEAD_AFTER_MS = 40 * SECOND;
+const CONCURRENT_JOBS = 4;
+
+/** The job exists only if the transaction commits. */
+export async function enqueue<Payload>({ db }: Tx, job: Job<Payload>, payload: Payload) {
+  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`.execute(db);
+}
+
+/** Left alone, graphile-worker keeps a crashed server's jobs locked for four hours. */
+const freeOrphanedJobs: Sweep = {
+  name: 'jobs.freeOrphaned',
+  everyMs: RUNNER_HEARTBEAT_MS,
+  run: ({ db, now }) =>
+    sql`
+      with dead as (delete from job_runners where seen_at < ${plus(now, -RUNNER_DEAD_AFTER_MS)} returning id)
+      select graphile_worker.force_unlock_workers(array_agg(id)) from dead having count(*) > 0
+    `.execute(db),
+};
+
+const reportAlive = (id: string): Sweep => ({
+  name: 'jobs.reportAlive',
+  everyMs: RUNNER_HEARTBEAT_MS,
+  run: ({ db, now }) =>
+    db
+      .insertInto('jobRunners')
+      .values({ id, seenAt: now })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ seenAt: now }))
+      .execute(),
+});
+
+export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSweeps: Sweep[]) {
+  const sweeps = [freeOrphanedJobs, ...featureSweeps];
+  const taskList: TaskList = Object.fromEntries(
+    jobs.map((job) => [
+      job.name,
+      async (payload: unknown) => void (await job.run(newContext(runtime), payload as never)),
+    ]),
+  );
+  const options = {
+    connectionString: runtime.services.database.url,
+    taskList,
+    noHandleSignals: true,
+    logger: new Logger(() => (level: string, message) => {
+      if (level === 'error') runtime.log.error(message);
+    }),
+  };
+
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const running: Promise<unknown>[] = [];
+
+  async function repeat(sweep: Sweep) {
+    while (!signal.aborted) {
+      await sweep
+        .run(newContext(runtime))
+        .catch((error: unknown) => runtime.log.error(error, `${sweep.name} failed`));
+      await pause(sweep.everyMs, undefined, { signal }).catch(noop);
+    }
+  }
+
+  return {
+    async start() {
+      const events = new EventEmitter() as WorkerEvents;
+      events.on('pool:create', ({ workerPool }) => running.push(repeat(reportAlive(workerPool.id))));
+      const runner = await run({
+        ...options,
+        events,
+        concurrency: CONCURRENT_JOBS,
+        maxPoolSize: CONCURRENT_JOBS,
+        parsedCronItems: [],
+      });
+      signal.addEventListener('abort', () => running.push(runner.stop()));
+      running.push(...sweeps.map(repeat));
+    },
+    /** Runs each sweep and every waiting job once, for a caller that holds the clock. */
+    async catchUp() {
+      for (const sweep of sweeps) await sweep.run(newContext(runtime));
+      await runOnce(options);
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(running);
+    },
+  };
+}

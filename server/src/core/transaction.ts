@@ -1,0 +1,67 @@
+import { type NotificationContent, notifications, type Topic, topicKey } from '@online-classes/contract';
+import { sql } from 'kysely';
+import type { Db } from './db/database';
+import { writeEvents } from './events/store';
+import { type Channel, sendSignal } from './signals';
+
+/** What a change causes beyond its own rows. */
+interface Effects {
+  notifications: { userIds: string[]; content: NotificationContent }[];
+  /** User ids by topic. */
+  events: Map<string, Set<string>>;
+  signals: { channel: Channel; ids: string[] }[];
+}
+
+export interface Tx {
+  db: Db;
+  now: string;
+  effects: Effects;
+}
+
+/** Tells these people's devices to refetch a topic. */
+export function publish({ effects }: Tx, userIds: string[], topic: Topic) {
+  if (userIds.length === 0) return;
+  const key = topicKey(topic).join('/');
+  const audience = effects.events.get(key) ?? new Set();
+  for (const id of userIds) audience.add(id);
+  effects.events.set(key, audience);
+}
+
+/** Puts one item in each of these people's feeds, however often they are named. */
+export function notify(tx: Tx, userIds: string[], content: NotificationContent) {
+  if (userIds.length === 0) return;
+  tx.effects.notifications.push({ userIds: [...new Set(userIds)], content });
+  publish(tx, userIds, notifications);
+}
+
+/** Wakes every server's listeners on a channel at commit. */
+export function signal({ effects }: Tx, channel: Channel, ids: string[]) {
+  effects.signals.push({ channel, ids });
+}
+
+async function writeEffects({ db, now, effects }: Tx) {
+  if (effects.notifications.length > 0) {
+    await sql`
+      insert into notifications (user_id, content, created_at)
+      select unnest("userIds"), content, ${now}::timestamptz
+      from jsonb_to_recordset(${JSON.stringify(effects.notifications)}) as sent("userIds" uuid[], content jsonb)
+    `.execute(db);
+  }
+  for (const { channel, ids } of effects.signals) await sendSignal(db, channel, ids);
+  // Last, because it locks each reader's counter until commit.
+  if (effects.events.size > 0) await writeEvents(db, effects.events);
+}
+
+/** Runs `work` in a transaction, then writes what it published and notified in that same transaction. */
+export function transact<Outer extends { db: Db; now: string }, Result>(
+  context: Outer,
+  work: (tx: Outer & Tx) => Promise<Result>,
+) {
+  return context.db.transaction().execute(async (db) => {
+    const effects: Effects = { notifications: [], events: new Map(), signals: [] };
+    const tx = { ...context, db, effects };
+    const result = await work(tx);
+    await writeEffects(tx);
+    return result;
+  });
+}

@@ -1,0 +1,58 @@
+import { accounts, EVERYTHING, isStaff, Refusal, type Role, type RoleGrant } from '@online-classes/contract';
+import { audience } from '../../core/access';
+import { publish, type Tx } from '../../core/transaction';
+
+/** The places that a person held through their old role do not carry over to the new one. */
+async function leaveBatchesAndLinks({ db, now }: Tx, userId: string) {
+  await db.deleteFrom('batchTeachers').where('teacherId', '=', userId).execute();
+  await db
+    .updateTable('enrolments')
+    .set({ endedAt: now })
+    .where('studentId', '=', userId)
+    .where('endedAt', 'is', null)
+    .execute();
+  await db
+    .updateTable('parentLinks')
+    .set({ status: 'revoked' })
+    .where((eb) => eb.or({ parentId: userId, studentId: userId }))
+    .where('status', 'in', ['pending', 'approved'])
+    .execute();
+}
+
+export async function changeRole(tx: Tx, user: { id: string; role: Role | null }, role: Role) {
+  if (user.role === role) return;
+  // Locked, so that two admins who demote each other at once cannot both succeed.
+  const admins = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'admin')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (admins.length === 1 && admins[0]?.id === user.id) throw new Refusal('last_admin');
+
+  await tx.db.updateTable('users').set({ role }).where('id', '=', user.id).execute();
+  if (!(isStaff(user) && isStaff({ role }))) await leaveBatchesAndLinks(tx, user.id);
+  const concerned = [user.id, ...admins.map(({ id }) => id)];
+  publish(tx, concerned, EVERYTHING);
+}
+
+export async function grantRole(tx: Tx, { email, role }: RoleGrant) {
+  const user = await tx.db
+    .selectFrom('users')
+    .select(['id', 'role'])
+    .where('email', '=', email)
+    .where('emailVouched', 'is', true)
+    .executeTakeFirst();
+  if (user) {
+    await changeRole(tx, user, role);
+    return 'applied';
+  }
+  await tx.db
+    .insertInto('roleGrants')
+    .values({ email, role })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ role }))
+    .execute();
+  publish(tx, await audience(tx, 'admins'), accounts.waitingGrants);
+  return 'waiting';
+}

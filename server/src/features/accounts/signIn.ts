@@ -1,0 +1,35 @@
+import type { User } from '@online-classes/contract';
+import type { Identity } from '../../core/services';
+import type { Tx } from '../../core/transaction';
+import { changeRole } from './roles';
+import { newEnrolmentCode, userColumns } from './users';
+
+/** Finds or makes the account of a verified identity, and gives it any role that waits for its address. */
+export async function accountFor(tx: Tx, { sub, name, email, emailVouched }: Identity): Promise<User> {
+  const { db, now } = tx;
+  if (emailVouched) {
+    // An organisation can hand an address to someone new, and it must then stop matching its old holder.
+    await db
+      .updateTable('users')
+      .set({ emailVouched: false })
+      .where('email', '=', email)
+      .where('emailVouched', 'is', true)
+      .where('googleSub', '<>', sub)
+      .execute();
+  }
+  const user = await db
+    .insertInto('users')
+    .values({ googleSub: sub, name, email, emailVouched, enrolmentCode: newEnrolmentCode(), createdAt: now })
+    .onConflict((conflict) => conflict.column('googleSub').doUpdateSet({ email, emailVouched }))
+    .returning(userColumns)
+    .executeTakeFirstOrThrow();
+  if (!emailVouched) return user;
+
+  const grant = await db
+    .deleteFrom('roleGrants')
+    .where('email', '=', email)
+    .returning('role')
+    .executeTakeFirst();
+  if (grant) await changeRole(tx, user, grant.role);
+  return { ...user, ...grant };
+}

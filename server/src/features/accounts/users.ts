@@ -1,0 +1,57 @@
+import {
+  ENROLMENT_CODE_ALPHABET,
+  ENROLMENT_CODE_LENGTH,
+  HOUR,
+  plus,
+  Refusal,
+} from '@online-classes/contract';
+import { sql } from 'kysely';
+import { customAlphabet } from 'nanoid';
+import type { Caller } from '../../core/context';
+import type { Db } from '../../core/db/database';
+import { matches } from '../../core/db/expressions';
+
+export const userColumns = [
+  'users.id',
+  'users.role',
+  'users.name',
+  'users.email',
+  'users.phone',
+  'users.enrolmentCode',
+] as const;
+
+export const personMatches = (search: string | undefined) =>
+  matches(search, ['users.name', 'users.email', 'users.phone', 'users.enrolmentCode']);
+
+/** One of 55 billion. A clash fails on the unique index, and trying again draws another. */
+export const newEnrolmentCode = customAlphabet(ENROLMENT_CODE_ALPHABET, ENROLMENT_CODE_LENGTH);
+
+export async function studentWithCode(db: Db, code: string) {
+  const student = await db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('enrolmentCode', '=', code)
+    .where('role', '=', 'student')
+    .executeTakeFirst();
+  if (!student) throw new Refusal('unknown_code');
+  return student;
+}
+
+const GUESSES_PER_HOUR = 10;
+
+/** Call it outside any transaction, or a wrong guess would roll its own count back. */
+export async function spendGuess({ db, now, user }: Caller) {
+  const lapsed = sql`guess_counts.since <= ${plus(now, -HOUR)}`;
+  const { guesses } = await db
+    .insertInto('guessCounts')
+    .values({ userId: user.id, guesses: 1, since: now })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet({
+        guesses: sql`case when ${lapsed} then 1 else guess_counts.guesses + 1 end`,
+        since: sql`case when ${lapsed} then excluded.since else guess_counts.since end`,
+      }),
+    )
+    .returning('guesses')
+    .executeTakeFirstOrThrow();
+  if (guesses > GUESSES_PER_HOUR) throw new Refusal('too_many_guesses');
+}

@@ -1,0 +1,46 @@
+import type { Attendance } from '@online-classes/contract';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Caller, Context } from '../../core/context';
+import type { Tx } from '../../core/transaction';
+import { runningTime, statusAt } from './status';
+
+/** Adds to each student's attendance the time from their seat's joining until it was last seen. */
+export async function recordPresence({ db }: Tx, seatIds: string[]) {
+  await sql`
+    insert into attendance (class_id, student_id, mode, spans)
+    select seat.class_id, seat.user_id, 'live', range_agg(tstzrange(seat.joined_at, greatest(seat.joined_at, seat.seen_at)))
+    from class_seats as seat join users on users.id = seat.user_id
+    where seat.id = any(${seatIds}::uuid[]) and users.role = 'student'
+    group by seat.class_id, seat.user_id
+    on conflict (class_id, student_id, mode) do update set spans = attendance.spans + excluded.spans
+  `.execute(db);
+}
+
+// The expressions below read `classes` from the query that they are placed in.
+
+const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.batch_id
+  and classes.started_at < coalesce(enrolments.ended_at, 'infinity')
+  and enrolments.started_at <= coalesce(classes.ended_at, 'infinity')`;
+
+/** Present means there for at least half of the time that the class ran. */
+const attendanceOf = (studentId: Expression<string>, now: string) => sql<Attendance>`(
+  select json_build_object('minutes', round(attended / 60.0), 'present', attended > 0 and attended * 2 >= seconds_in(ran))
+  from ${runningTime(now)} as ran
+  left join attendance
+    on attendance.class_id = classes.id and attendance.student_id = ${studentId} and attendance.mode = 'live',
+  seconds_in(attendance.spans * ran) as attended
+)`;
+
+export const ownAttendance = ({ user, now }: Caller) => sql<Attendance | null>`(
+  select ${attendanceOf(sql.ref('enrolments.student_id'), now)} from enrolments
+  where ${statusAt(now)} in ('ended', 'recorded') and enrolments.student_id = ${user.id} and ${heldDuringEnrolment}
+  limit 1
+)`;
+
+/** Everyone who was enrolled while the class ran, the absent included. */
+export const register = ({ db, now }: Context, classId: string) =>
+  db
+    .selectFrom(['classes', 'users'])
+    .select(['users.id', 'users.name', attendanceOf(sql.ref('users.id'), now).as('attendance')])
+    .where('classes.id', '=', classId)
+    .where('users.id', 'in', db.selectFrom('enrolments').select('studentId').where(heldDuringEnrolment));

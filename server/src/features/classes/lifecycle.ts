@@ -1,0 +1,89 @@
+import { classes, type NotificationContent, Refusal, SECOND } from '@online-classes/contract';
+import { sql } from 'kysely';
+import { audience } from '../../core/access';
+import type { Context } from '../../core/context';
+import { enqueue, type Job, type Sweep } from '../../core/jobs';
+import { notify, publish, signal, transact, type Tx } from '../../core/transaction';
+import { recordPresence } from './attendance';
+import { presentSince } from './seats';
+import { isAbandoned } from './status';
+
+type ClassEvent = Extract<NotificationContent, { type: 'class' }>['event'];
+
+export async function tellBatch(
+  tx: Tx,
+  { id, batchId, title, startAt }: { id: string; batchId: string; title: string; startAt: string },
+  event?: ClassEvent,
+) {
+  publish(tx, await audience(tx, 'everyone', [batchId]), classes);
+  if (event)
+    notify(tx, await audience(tx, 'students', [batchId]), {
+      type: 'class',
+      event,
+      classId: id,
+      title,
+      at: startAt,
+    });
+}
+
+export function mediaServerOf({ services }: Context) {
+  if (!services.media) throw new Refusal('media_not_configured');
+  return services.media;
+}
+
+export const closeRoom: Job<{ roomId: string }> = {
+  name: 'classes.closeRoom',
+  run: (ctx, { roomId }) => mediaServerOf(ctx).closeRoom(roomId),
+};
+
+/** The caller holds the class's lock. */
+export async function endClass(tx: Tx, id: string, endedAt: string) {
+  const { db, now } = tx;
+  const ended = await db
+    .updateTable('classes')
+    .set({ status: 'ended', endedAt: sql`greatest(started_at, ${endedAt})` })
+    .where('id', '=', id)
+    .returningAll()
+    .$narrowType<{ roomId: string }>()
+    .executeTakeFirstOrThrow();
+
+  const stayed = await db
+    .updateTable('classSeats')
+    .set({ seenAt: now })
+    .where('classId', '=', id)
+    .where('seenAt', '>=', presentSince(now))
+    .returning('id')
+    .execute();
+  await recordPresence(
+    tx,
+    stayed.map((seat) => seat.id),
+  );
+  await db.deleteFrom('classSeats').where('classId', '=', id).execute();
+  await db
+    .updateTable('handRaises')
+    .set({ state: 'lowered' })
+    .where('classId', '=', id)
+    .where('state', '<>', sql.lit('lowered'))
+    .execute();
+
+  await enqueue(tx, closeRoom, { roomId: ended.roomId });
+  signal(tx, 'rooms', [id]);
+  await tellBatch(tx, ended);
+}
+
+export const endAbandonedClasses: Sweep = {
+  name: 'classes.endAbandoned',
+  everyMs: 30 * SECOND,
+  run: (ctx) =>
+    transact(ctx, async (tx) => {
+      const abandoned = await tx.db
+        .selectFrom('classes')
+        .select(['id', 'hostSeenAt'])
+        .where(isAbandoned(tx.now))
+        .$narrowType<{ hostSeenAt: string }>()
+        .forNoKeyUpdate()
+        .skipLocked()
+        .execute();
+      for (const { id, hostSeenAt } of abandoned) await endClass(tx, id, hostSeenAt);
+    }),
+};

@@ -1,0 +1,56 @@
+import { exams, markPaper, Outcome, Refusal } from '@online-classes/contract';
+import { sql } from 'kysely';
+import type { Caller } from '../../core/context';
+import type { Db } from '../../core/db/database';
+import { route } from '../../core/route';
+import { countedAnswers } from './answers';
+import { paperOf } from './paper';
+import { disclosed, visibleAttempts } from './scopes';
+import { autoSubmitOverdue } from './scoring';
+import { figuresOf } from './standing';
+
+async function settledAttempt(ctx: Caller, { params }: { params: { id: string } }) {
+  await autoSubmitOverdue(ctx);
+  return visibleAttempts(ctx)
+    .selectAll('attempts')
+    .select(['exams.revision', disclosed.score.as('showsScore'), disclosed.key.as('showsKey')])
+    .where('attempts.id', '=', params.id)
+    .executeTakeFirst();
+}
+
+const questionsIn = (answers: string) =>
+  sql<number>`(select count(distinct answer->>'questionId') from jsonb_array_elements(${sql.ref(answers)}) as answer)`;
+
+const lateDeliveriesOf = (db: Db, attemptId: string) =>
+  db
+    .selectFrom('lateDeliveries')
+    .select(['id', 'status', questionsIn('inTime').as('inTime'), questionsIn('tooLate').as('tooLate')])
+    .where('attemptId', '=', attemptId)
+    .orderBy('receivedAt')
+    .execute();
+
+export const resultRoutes = [
+  route(exams.result, {
+    authorize: settledAttempt,
+    async handle({ db }, attempt) {
+      const { state, submittedAt } = attempt;
+      if (!submittedAt) throw new Refusal('attempt_in_progress');
+      return {
+        state,
+        submittedAt,
+        figures: attempt.showsScore ? await figuresOf(db, { ...attempt, ...Outcome.parse(attempt) }) : null,
+        lateDeliveries: state === 'auto_submitted' ? await lateDeliveriesOf(db, attempt.id) : [],
+      };
+    },
+  }),
+
+  route(exams.review, {
+    authorize: settledAttempt,
+    async handle(ctx, attempt) {
+      if (!attempt.showsKey) throw new Refusal('results_not_released');
+      const answersOf = await countedAnswers(ctx.db, [attempt.id]);
+      const marked = markPaper(await paperOf(ctx, attempt), answersOf(attempt.id));
+      return { questions: marked.map(({ question, ...marking }) => ({ ...question, ...marking })) };
+    },
+  }),
+];

@@ -1,0 +1,71 @@
+import Fastify, { LogController } from 'fastify';
+import type { Runtime } from './core/context';
+import { eventsFeature } from './core/events/feature';
+import type { Feature } from './core/feature';
+import { serveApi } from './core/http/api';
+import { acceptSockets } from './core/http/sockets';
+import { createBackground } from './core/jobs';
+import { createMemo } from './core/memo';
+import type { Services } from './core/services';
+import { listenForSignals } from './core/signals';
+import { systemFeature } from './core/system';
+import { accountsFeature } from './features/accounts/routes';
+import { batchesFeature } from './features/batches/routes';
+import { classesFeature } from './features/classes/routes';
+import { enrolmentFeature } from './features/enrolment/routes';
+import { examsFeature } from './features/exams/routes';
+import { notificationsFeature } from './features/notifications/routes';
+import { onboardingFeature } from './features/onboarding/routes';
+import { parentsFeature } from './features/parents/routes';
+
+const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
+
+export interface ServerOptions {
+  /** Where browsers reach the app, such as `https://classes.example.in`. */
+  publicOrigin?: string;
+  logLevel?: 'info' | 'warn' | 'silent';
+}
+
+const featuresOf = (runtime: Runtime): Feature[] => [
+  systemFeature,
+  eventsFeature(runtime),
+  accountsFeature,
+  notificationsFeature,
+  batchesFeature,
+  parentsFeature,
+  classesFeature(runtime),
+  examsFeature,
+  enrolmentFeature,
+  onboardingFeature,
+];
+
+/** The caller starts `background` and makes `http` listen. Closing `http` stops both. */
+export async function createServer(
+  services: Services,
+  { publicOrigin, logLevel = 'warn' }: ServerOptions = {},
+) {
+  const http = Fastify({
+    logger: { level: logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+  });
+  const signals = listenForSignals(services.database.url, http.log);
+  const runtime = { services, signals, memo: createMemo(), log: http.log };
+
+  const features = featuresOf(runtime);
+  const routes = features.flatMap((feature) => feature.routes);
+  const background = createBackground(
+    runtime,
+    features.flatMap(({ jobs = [] }) => jobs),
+    features.flatMap(({ sweeps = [] }) => sweeps),
+  );
+
+  await acceptSockets(http);
+  await http.register(serveApi, { prefix: '/api', runtime, routes, publicOrigin });
+  http.addHook('onClose', async () => {
+    await Promise.all([background.stop(), signals.stop()]);
+    for (const feature of features) await feature.close?.();
+  });
+
+  return { http, background };
+}

@@ -1,0 +1,4 @@
+import { parents } from '@online-classes/contract';
+import { PARENTS } from './callers';
+
+export const rows = [[parents.myLinks, PARENTS]];

@@ -1,0 +1,122 @@
+import { once } from 'node:events';
+import { apiPath, createClient, toInstant } from '@online-classes/contract';
+import { WebSocket } from 'ws';
+import { createDatabase, dropDatabase } from '../dev/databases';
+import { standInAccount, standInIdentity } from '../dev/standInIdentity';
+import { standInMediaServer } from '../dev/standInMediaServer';
+import { openDatabase } from '../src/core/db/database';
+import { serveWebApp } from '../src/core/http/webApp';
+import { createSession } from '../src/core/sessions';
+import { newEnrolmentCode } from '../src/features/accounts/users';
+import { createServer } from '../src/server';
+import { unusedDatabaseUrl } from './templateDatabase';
+
+/** Stands still unless it is advanced. With `Date` as its base it also runs by itself. */
+export function testClock(base = { now: () => Date.parse('2027-01-11T04:30:00Z') }) {
+  let ahead = 0;
+  const now = () => base.now() + ahead;
+  return { now, advance: (ms) => (ahead += ms), in: (ms) => toInstant(now() + ms) };
+}
+
+export const clientOf = (url, headers = {}) =>
+  createClient((path, request) =>
+    fetch(url + path, { ...request, headers: { ...request.headers, ...headers } }),
+  );
+
+export async function openSocket(url, endpoint, input, headers) {
+  const socket = new WebSocket(url + apiPath(endpoint.path, input), { headers });
+  const messages = [];
+  socket.on('message', (data) => messages.push(JSON.parse(data)));
+  const closed = new Promise((resolve) => socket.on('close', resolve));
+  await once(socket, 'open');
+  return {
+    messages,
+    closed,
+    send: (message) => socket.send(JSON.stringify(message)),
+    close: () => socket.close(),
+  };
+}
+
+/** The real server on a database of its own, listening on loopback. */
+export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {}) {
+  const databaseUrl = unusedDatabaseUrl();
+  await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
+  const database = openDatabase(databaseUrl);
+  const services = {
+    database,
+    clock: testClock(),
+    identity: standInIdentity,
+    media: standInMediaServer({ loopbackOnly: true }),
+    ...handedIn,
+  };
+  const { db } = database;
+  const { clock } = services;
+
+  const servers = [];
+  async function addServer() {
+    const server = await createServer(services, { publicOrigin });
+    servers.push(server);
+    if (webApp) await serveWebApp(server.http, webApp);
+    return { ...server, url: await server.http.listen({ host: '127.0.0.1', port: 0 }) };
+  }
+  const { url, background } = await addServer();
+
+  let people = 0;
+  /** Someone who is signed in. `call` and `socket` act as them. */
+  async function person(role, name = `${role} ${people + 1}`) {
+    const { sub: googleSub, ...account } = standInAccount(`person${++people}@gmail.com`, name);
+    const now = clock.in(0);
+    const user = await db
+      .insertInto('users')
+      .values({
+        ...account,
+        googleSub,
+        role,
+        phone: '9876543210',
+        enrolmentCode: newEnrolmentCode(),
+        createdAt: now,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return signedIn(user);
+  }
+
+  /** The same person in a new session, as on a second device. */
+  async function signedIn(user) {
+    const token = await createSession({ db, now: clock.in(0) }, user.id);
+    const headers = { authorization: `Bearer ${token}` };
+    return {
+      ...user,
+      token,
+      headers,
+      call: clientOf(url, headers),
+      socket: (endpoint, input) => openSocket(url, endpoint, input, headers),
+    };
+  }
+
+  async function stop() {
+    for (const { http } of servers) {
+      const closing = http.close();
+      http.server.closeAllConnections();
+      await closing;
+    }
+    await db.destroy();
+    await dropDatabase(databaseUrl);
+  }
+
+  const admin = await person('admin', 'Meera Iyer');
+  return {
+    url,
+    databaseUrl,
+    db,
+    clock,
+    services,
+    background,
+    admin,
+    call: clientOf(url),
+    person,
+    signedIn,
+    addServer,
+    stop,
+  };
+}

@@ -1,0 +1,7 @@
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  build: { ssr: 'entry/server.ts', target: 'node20', sourcemap: true },
+  // The contract is TypeScript source, so it is built in. Every other package is loaded from node_modules.
+  ssr: { noExternal: ['@online-classes/contract'] },
+});

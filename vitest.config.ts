@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server}/**/*.test.ts'],
+    globalSetup: 'server/test/templateDatabase.ts',
+    setupFiles: 'server/test/setup.ts',
+    // Nothing lives in module state, so files can share a worker and load the server once.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000, interval: 20 } },
+  },
+});
