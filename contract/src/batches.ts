@@ -63,7 +63,7 @@ export const batches = feature('batches', {
     method: 'GET',
     path: '/batches',
     roles: ['student', ...STAFF],
-    query: Listing,
+    query: Listing.extend({ courseId: Id.optional() }),
     reply: pageOf(Batch),
   },
   get: {

@@ -68,7 +68,7 @@ export const ExamDetails = ExamSettings.extend({
     .refine((sections) => allDifferent(sections.flatMap(({ questions }) => questions)), 'repeated_id'),
 }).refine(({ opensAt, closesAt }) => opensAt <= closesAt, {
   path: ['closesAt'],
-  message: 'closes_before_opening',
+  error: 'closes_before_opening',
 });
 export type ExamDetails = z.infer<typeof ExamDetails>;
 

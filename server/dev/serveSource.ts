@@ -13,7 +13,7 @@ export async function serveSource(http: FastifyInstance) {
     root: inApp('dev'),
     configFile: inApp('vite.config.mts'),
     logLevel: 'warn',
-    server: { middlewareMode: true, hmr: { server: hotReload } },
+    server: { middlewareMode: true, ws: { server: hotReload } },
   });
 
   const apiUpgrades = http.server.listeners('upgrade');

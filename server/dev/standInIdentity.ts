@@ -1,11 +1,12 @@
 import { Email, Refusal } from '@online-classes/contract';
+import { startCase } from 'es-toolkit';
 import type { Identity, IdentityVerifier } from '../src/core/services';
 
 const PREFIX = 'stand-in:';
 
 export const standInToken = (email: string) => PREFIX + email;
 
-export const standInAccount = (email: string, name = ''): Identity => ({
+export const standInAccount = (email: string, name = startCase(email.replace(/\d*@.*/, ''))): Identity => ({
   sub: standInToken(email),
   name,
   email,

@@ -41,6 +41,7 @@ export function standInMediaServer({ loopbackOnly = false } = {}): MediaServer {
     }
 
     rooms.set(participant.roomId, room.set(self.seatId, self));
+    self.send({ kind: 'welcome' });
     linkBothWays('link');
 
     return {

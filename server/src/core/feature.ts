@@ -7,5 +7,5 @@ export interface Feature {
   jobs?: Job<never>[];
   sweeps?: Sweep[];
   /** Finishes what the feature holds in memory, before the database is closed. */
-  close?: () => Promise<void>;
+  close?: () => Promise<unknown>;
 }

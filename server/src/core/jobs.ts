@@ -56,7 +56,9 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
   const taskList: TaskList = Object.fromEntries(
     jobs.map((job) => [
       job.name,
-      async (payload: unknown) => void (await job.run(newContext(runtime), payload as never)),
+      async (payload: unknown) => {
+        await job.run(newContext(runtime), payload as never);
+      },
     ]),
   );
   const options = {

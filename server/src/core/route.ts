@@ -1,5 +1,5 @@
 import { type Endpoint, type ParsedInputOf, Refusal, type ReplyOf } from '@online-classes/contract';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import type { Caller, Context } from './context';
 import { transact, type Tx } from './transaction';
 

@@ -1,5 +1,5 @@
 import { coalesced, events, Refusal, SOCKET_HEARTBEAT_MS, SOCKET_REFUSED } from '@online-classes/contract';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import { newContext, type Runtime } from '../context';
 import type { Feature } from '../feature';
 import { ownRows, route, socketRoute } from '../route';

@@ -3,7 +3,7 @@ import cookie from '@fastify/cookie';
 import { Done, Refusal, SERVER_TIME_HEADER } from '@online-classes/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import type * as z from 'zod';
 import { type Caller, type Context, newContext, type Runtime } from '../context';
 import type { Route } from '../route';

@@ -1,7 +1,7 @@
 import websocket from '@fastify/websocket';
 import { SOCKET_HEARTBEAT_MS, SOCKET_MESSAGE_LIMIT_BYTES } from '@online-classes/contract';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 export async function acceptSockets(http: FastifyInstance) {
   await http.register(websocket, {

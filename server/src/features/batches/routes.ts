@@ -67,6 +67,7 @@ export const batchesFeature: Feature = {
       handle(_, visible, { query }) {
         const rows = visible
           .where('batches.archived', '=', query.show === 'archived')
+          .where((eb) => eb.and({ 'batches.courseId': query.courseId }))
           .where(matches(query.search, ['batches.name', 'courses.title']));
         return paginate(rows, query, [
           alphabetical('courses.title'),

@@ -1,6 +1,6 @@
 import { type Dismissal, type RoomEvent, RoomRequest, SOCKET_REFUSED } from '@online-classes/contract';
 import { attempt } from 'es-toolkit';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import { newContext, type Runtime } from '../../core/context';
 import type { MediaConnection, MediaServer } from '../../core/services';
 import { transact } from '../../core/transaction';

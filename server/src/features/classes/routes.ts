@@ -98,6 +98,6 @@ export function classesFeature(runtime: Runtime): Feature {
       { name: 'classes.heartbeat', everyMs: SOCKET_HEARTBEAT_MS, run: rooms.heartbeat },
       endAbandonedClasses,
     ],
-    close: async () => void (await Promise.all(sockets)),
+    close: () => Promise.all(sockets),
   };
 }

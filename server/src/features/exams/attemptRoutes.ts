@@ -61,6 +61,7 @@ export const attemptRoutes = [
       return {
         ...attempt,
         title: exam.title,
+        revision: exam.revision,
         sections: await paperOf(tx, { examId: exam.id, revision: exam.revision }),
         answers: exam.begun ? await savedAnswers(db, [attempt.attemptId]) : [],
       };

@@ -1,0 +1,19 @@
+import 'react-native-get-random-values';
+import { deviceClock } from '../clock';
+import { DateTimeInput } from './DateTimeInput';
+import { FeedView } from './FeedView';
+import { createNetwork } from './network';
+import { permissions } from './permissions';
+import { secrets } from './secrets';
+import { createStorage } from './storage';
+
+/** All that a phone provides, but for sign-in and the class client, which each entry point chooses. */
+export const phoneCapabilities = (serverUrl: string) => ({
+  network: createNetwork(serverUrl),
+  clock: deviceClock,
+  storage: createStorage(),
+  secrets,
+  permissions,
+  DateTimeInput,
+  FeedView,
+});

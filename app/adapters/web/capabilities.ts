@@ -1,0 +1,17 @@
+import { deviceClock } from '../clock';
+import { DateTimeInput } from './DateTimeInput';
+import { FeedView } from './FeedView';
+import { network } from './network';
+import { permissions } from './permissions';
+import { createStorage } from './storage';
+
+/** All that a browser provides, but for sign-in and the class client, which each entry point chooses. */
+export const browserCapabilities = () => ({
+  network,
+  clock: deviceClock,
+  storage: createStorage(),
+  secrets: null,
+  permissions,
+  DateTimeInput,
+  FeedView,
+});

@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // zod uses `export * as`, which React Native's preset leaves alone.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

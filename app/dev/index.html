@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Online Classes</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      @import '../adapters/web/page.css';
+    </style>
+    <script type="module" src="./web.ts"></script>
+  </head>
+  <body></body>
+</html>

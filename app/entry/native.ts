@@ -1,0 +1,14 @@
+import { Config } from 'react-native-config';
+import { phoneCapabilities } from '../adapters/native/capabilities';
+import { googleSignInButton } from '../adapters/native/googleSignIn';
+import { startOnPhone } from '../adapters/native/start';
+
+const { SERVER_URL, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = Config;
+if (!SERVER_URL || !GOOGLE_WEB_CLIENT_ID)
+  throw new Error('Set SERVER_URL and GOOGLE_WEB_CLIENT_ID in app/.env, then build again.');
+
+startOnPhone({
+  ...phoneCapabilities(SERVER_URL),
+  SignInButton: googleSignInButton({ webClientId: GOOGLE_WEB_CLIENT_ID, iosClientId: GOOGLE_IOS_CLIENT_ID }),
+  createLiveClassClient: null,
+});

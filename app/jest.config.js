@@ -1,0 +1,17 @@
+const UNTRANSPILED = [
+  '(@react-native|react-native)[^/]*',
+  '@react-navigation',
+  'lucide-react-native',
+  'uuid',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  fakeTimers: { enableGlobally: true },
+  clearMocks: true,
+  testTimeout: 120_000,
+};

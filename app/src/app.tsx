@@ -1,0 +1,75 @@
+import { accounts } from '@online-classes/contract';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { Capabilities } from './capabilities';
+import { DeviceContext, SignedInContext, useDevice, useUser } from './core/context';
+import { createDevice } from './core/device';
+import { useRead } from './core/queries';
+import { SignInScreen } from './features/accounts/SignInScreen';
+import { attemptSteps } from './features/exams/attempt/answerQueue';
+import { lazyScreen } from './navigation/lazyScreen';
+import { Navigation } from './navigation/Navigation';
+import { palettes, ThemeContext, WIDE_FROM } from './ui';
+import { FeedbackProvider } from './ui/FeedbackProvider';
+
+/** Every kind of write that waits for the network. */
+const QUEUED_WRITES = [attemptSteps];
+
+const RoleSetupScreen = lazyScreen(
+  async () => (await import('./features/onboarding/RoleSetupScreen')).RoleSetupScreen,
+);
+
+function Themed({ children }: { children: ReactNode }) {
+  const colors = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const theme = useMemo(() => ({ colors, wide }), [colors, wide]);
+  return (
+    <ThemeContext value={theme}>
+      <View style={{ flex: 1, backgroundColor: colors.ground }}>{children}</View>
+    </ThemeContext>
+  );
+}
+
+function SignedInApp({ startAtHome }: { startAtHome: boolean }) {
+  const { sessions } = useDevice();
+  const { role } = useUser();
+  const { data: me } = useRead(accounts.me, {}, { gcTime: 0 });
+  useEffect(() => me && sessions.updateUser(me), [sessions, me]);
+  return role ? <Navigation key={role} startAtHome={startAtHome} /> : <RoleSetupScreen />;
+}
+
+function Root() {
+  const signedIn = useStore(useDevice().signedIn);
+  // A link opens after the first sign-in. The next person starts at Home, and not where the last one left off.
+  const [firstSession, setFirstSession] = useState<string>();
+  if (!signedIn) return <SignInScreen />;
+
+  const { cache, session } = signedIn.account;
+  if (!firstSession) setFirstSession(session.name);
+  return (
+    <SignedInContext key={session.name} value={signedIn}>
+      <PersistQueryClientProvider {...cache.provider}>
+        <SignedInApp startAtHome={firstSession !== session.name} />
+      </PersistQueryClientProvider>
+    </SignedInContext>
+  );
+}
+
+export function createApp(capabilities: Capabilities) {
+  const device = createDevice(capabilities, QUEUED_WRITES);
+  const App = () => (
+    <DeviceContext value={device}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Themed>
+          <FeedbackProvider>
+            <Root />
+          </FeedbackProvider>
+        </Themed>
+      </SafeAreaProvider>
+    </DeviceContext>
+  );
+  return { App, stop: device.stop };
+}

@@ -1,0 +1,151 @@
+import type { ComponentType } from 'react';
+
+/** All that the app takes from the device. An entry point builds these. */
+export interface Capabilities {
+  network: Network;
+  clock: DeviceClock;
+  storage: Storage;
+  /** Null in a browser, where the session is a cookie that no script can read. */
+  secrets: Secrets | null;
+  /** A component, because in a browser only Google's own button can start a sign-in. */
+  SignInButton: ComponentType<SignInButtonProps>;
+  permissions: Permissions;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Null in a build that has no client for a media server. */
+  createLiveClassClient: (() => LiveClassClient) | null;
+  FeedView: ComponentType<FeedViewProps>;
+}
+
+export type Unsubscribe = () => void;
+
+export interface Network {
+  /** The server's origin, with no slash at the end. */
+  serverUrl: string;
+  fetch: (url: string, request: RequestInit) => Promise<Response>;
+  openSocket: (url: string, headers: Record<string, string>) => WebSocket;
+  /** A hint that trying the server again is worthwhile. Only its answer means "online". */
+  onChange: (listener: () => void) => Unsubscribe;
+}
+
+export interface DeviceClock {
+  /** Milliseconds since the epoch, as the user has set them. */
+  wall: () => number;
+  /** Nobody can set it, but it may stand still while the device sleeps. */
+  monotonic: () => number;
+}
+
+export interface Storage {
+  /** Small values. A write is kept from the moment it returns. */
+  values: {
+    get: (key: string) => string | undefined;
+    set: (key: string, value: string) => void;
+    remove: (key: string) => void;
+    keys: () => string[];
+    /** Hears every change, another tab's included. */
+    subscribe: (listener: (key: string) => void) => Unsubscribe;
+  };
+  /** Large values, such as the query cache and question papers. */
+  documents: {
+    get: (key: string) => Promise<string | undefined>;
+    set: (key: string, value: string) => Promise<void>;
+    remove: (key: string) => Promise<void>;
+    keys: () => Promise<string[]>;
+  };
+  /** Runs `work` while no other tab runs work of the same name. */
+  exclusively: (name: string, work: () => Promise<void>) => Promise<void>;
+}
+
+export interface Secrets {
+  get: (name: string) => Promise<string | undefined>;
+  set: (name: string, value: string) => Promise<void>;
+  remove: (name: string) => Promise<void>;
+}
+
+export type SignInOutcome =
+  | { type: 'token'; idToken: string }
+  | { type: 'cancelled' }
+  | { type: 'failed'; reason: 'network' | 'play_services' };
+
+export interface SignInButtonProps {
+  /** Asks the server which Google client it trusts. */
+  getClientId: () => Promise<string>;
+  onOutcome: (outcome: SignInOutcome) => void;
+}
+
+export type Permission = 'camera' | 'microphone';
+
+export interface Permissions {
+  /** Asks unless the user has already decided. False also when the device has no such part. */
+  request: (permission: Permission) => Promise<boolean>;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  /** `2027-01-31` or `17:00`, in no time zone. Empty while it is incomplete. */
+  value: string;
+  /** The value as people read it. */
+  text: string;
+  label: string;
+  disabled?: boolean;
+  onChange: (value: string) => void;
+}
+
+/** A picture or a voice in a live class. Only adapters look inside `stream`. */
+export interface Feed {
+  id: string;
+  stream: unknown;
+}
+
+export interface FeedViewProps {
+  feed: Feed;
+  kind: 'video' | 'audio';
+  label: string;
+  mirrored?: boolean;
+  /** Drawn over another video. */
+  onTop?: boolean;
+}
+
+export type Source = 'microphone' | 'camera' | 'screen';
+
+export interface ClassMedia {
+  /** The teacher's camera and screen. The teacher gets their own. */
+  camera: Feed | null;
+  screen: Feed | null;
+  /** Everyone who can be heard, except oneself. */
+  voices: Feed[];
+  /** What this device is really capturing. */
+  sending: Record<Source, boolean>;
+}
+
+export interface ClassDataMessage {
+  type: 'hand';
+  raised: boolean;
+}
+
+/** The class's own authorised socket, lent to a client for talking to the media server. */
+export interface RoomChannel {
+  send: (payload: unknown) => void;
+  onMessage: (listener: (payload: unknown) => void) => void;
+  onParticipantCount: (listener: (count: number) => void) => void;
+}
+
+/** One stay in one room. Joining again takes a new client. */
+export interface LiveClassClient {
+  canShareScreen: boolean;
+  /** Resolves once the media server has let it in. It must listen to the channel before it first waits. */
+  join(ticket: { roomId: string; token: string; isHost: boolean }, channel: RoomChannel): Promise<void>;
+  /** Stops all capture. Safe at any point, a join in progress included. */
+  leave(): void;
+  mute(): Promise<void>;
+  /** Others hear it only if the server has granted speaking. */
+  unmute(): Promise<void>;
+  setCamera(on: boolean): Promise<void>;
+  setScreen(on: boolean): Promise<void>;
+  /** Reaches the teacher. */
+  sendData(message: ClassDataMessage): void;
+  onData(listener: (message: ClassDataMessage) => void): void;
+  onParticipantCount(listener: (count: number) => void): void;
+  onMedia(listener: (media: ClassMedia) => void): void;
+  /** The media connection has failed for good. */
+  onLost(listener: () => void): void;
+}

@@ -1,0 +1,80 @@
+import { AppState } from 'react-native';
+import { createStore as createState } from 'zustand';
+import type { Capabilities } from '../capabilities';
+import { type Account, openAccount, type QueuedWrite } from './account';
+import { createConnection } from './connection';
+import { createServerClock } from './serverClock';
+import { createSessions, SESSION_KEY } from './session';
+import { createStore } from './store';
+import type { User } from '@online-classes/contract';
+
+export type Device = ReturnType<typeof createDevice>;
+
+export interface SignedIn {
+  account: Account;
+  user: User;
+}
+
+/** What outlives a sign-in: the clock, the connection, and which account is open. */
+export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWrite[]) {
+  const store = createStore(capabilities.storage, 'device/');
+  const clock = createServerClock(capabilities.clock, store);
+  const connection = createConnection(capabilities, clock);
+  const sessions = createSessions(capabilities, connection, store);
+  const signedIn = createState<SignedIn | null>(() => null);
+  let open: ReturnType<typeof openAccount> | undefined;
+
+  function closeAccount() {
+    open?.close();
+    open = undefined;
+  }
+
+  function followSession() {
+    const session = sessions.current();
+    if (open?.account.session.name !== session?.name) closeAccount();
+    if (!session) return signedIn.setState(null, true);
+    open ??= openAccount(session, {
+      capabilities,
+      connection,
+      clock,
+      queuedWrites,
+      onExpired: () => sessions.expire(session),
+    });
+    signedIn.setState({ account: open.account, user: session.user }, true);
+  }
+
+  const appState = AppState.addEventListener('change', (state) => {
+    clock.setMaySleep(state !== 'active');
+    if (state !== 'active') return;
+    open?.checkConnection();
+    open?.catchUp();
+  });
+  const cleanUps = [
+    closeAccount,
+    () => appState.remove(),
+    capabilities.network.onChange(() => {
+      open?.checkConnection();
+      void sessions.finishSignOuts();
+    }),
+    connection.online.subscribe((online) => {
+      if (!online) return;
+      open?.catchUp();
+      void sessions.finishSignOuts();
+    }),
+    store.subscribe((key) => {
+      if (key === SESSION_KEY) followSession();
+    }),
+  ];
+  followSession();
+  void sessions.finishSignOuts();
+
+  return {
+    capabilities,
+    store,
+    clock,
+    connection,
+    sessions,
+    signedIn,
+    stop: () => cleanUps.forEach((cleanUp) => cleanUp()),
+  };
+}

@@ -1,0 +1,67 @@
+import { type ErrorCode, Refusal, Unreachable } from '@online-classes/contract';
+import { useCallback } from 'react';
+import { catalogue, useStrings } from './catalogue';
+
+export const errorStrings = catalogue({
+  en: {
+    unreachable: 'You are offline. Connect, then try again.',
+    unknown: 'Something went wrong. Try again.',
+
+    invalid_input: 'Something in this could not be accepted. Check it and try again.',
+    not_signed_in: 'Your sign-in has ended. Sign in again.',
+    sign_in_rejected: 'Google’s sign-in could not be confirmed.',
+    no_access: 'No access. This is not shared with you, or it has been removed.',
+    wrong_origin: 'Open the app at the institute’s own address and try again.',
+    no_such_endpoint: 'This version of the app is out of date. Update it and try again.',
+    too_large: 'This is too large to send.',
+    too_many_guesses: 'Too many codes were tried. Wait for an hour, then try again.',
+    server_error: 'The server had a problem. Try again in a moment.',
+    sign_in_unavailable: 'Google could not be reached to confirm your sign-in.',
+
+    last_admin: 'The institute needs an admin. Make someone else an admin first.',
+    unknown_code: 'No student has this code. It is shown in the student’s Profile.',
+
+    name_taken: 'This name is already in use.',
+    batch_archived: 'This batch is archived. Restore it first.',
+    course_archived: 'This course is archived. Restore it first.',
+    course_has_batches: 'Archive this course’s batches first.',
+    not_a_teacher: 'This person does not teach the batch.',
+    not_in_batch: 'One of these students is no longer in the batch.',
+
+    class_in_past: 'This time has passed. Choose a later one.',
+    class_not_scheduled: 'This class has already started, or it was cancelled.',
+    class_not_live: 'This class is not live.',
+    hand_not_raised: 'This hand has been lowered.',
+    media_not_configured:
+      'No media server is set up, so classes cannot go live. Ask the person who runs the institute’s server.',
+    media_unavailable: 'The media server did not answer. Try again in a moment.',
+
+    exam_not_open: 'This test has not opened yet.',
+    exam_closed: 'This test has closed.',
+    closes_in_past: 'This time has passed. Choose a later one.',
+    exam_has_attempts:
+      'A student has started this test, so it cannot be deleted, and its questions, batch and timing are fixed.',
+    exam_still_running: 'Someone can still be writing this test. Close it first.',
+    exam_released: 'The results are out, so this test cannot be opened again.',
+    edited_elsewhere:
+      'Someone else changed this test while you were editing. Open it again and discard your changes to see theirs.',
+    attempt_closed: 'Your attempt has ended.',
+    attempt_submitted: 'The test had already been submitted from another device.',
+    attempt_in_progress: 'This test has not been submitted yet.',
+    late_delivery_used: 'This device had already sent its answers after the time ran out.',
+    results_not_released: 'The answers will be shown once your teacher releases the results.',
+  } satisfies Record<ErrorCode | 'unreachable' | 'unknown', string>,
+});
+
+/** Turns anything that was thrown into a sentence for the user. */
+export function useErrorText() {
+  const t = useStrings(errorStrings);
+  return useCallback(
+    (error: unknown) => {
+      // A newer server may know a code that this version of the app does not.
+      if (error instanceof Refusal && error.code in t) return t[error.code];
+      return error instanceof Unreachable ? t.unreachable : t.unknown;
+    },
+    [t],
+  );
+}

@@ -1,0 +1,16 @@
+import { createFormat, formatStrings } from './format';
+
+// Just before midnight on 11 January, in India.
+const format = createFormat(formatStrings.en, () => Date.parse('2027-01-11T18:29:00Z'));
+
+test.each([
+  ['2027-01-11T11:30:00Z', 'Today, 5:00 pm'],
+  ['2027-01-11T18:30:00Z', 'Tomorrow, 12:00 am'],
+  ['2027-01-10T18:29:00Z', 'Yesterday, 11:59 pm'],
+  ['2027-01-15T03:30:00Z', 'Fri 15 Jan, 9:00 am'],
+  ['2026-01-15T03:30:00Z', '15 Jan 2026, 9:00 am'],
+])('%s reads "%s"', (instant, text) => expect(format.when(instant)).toBe(text));
+
+test('a timer rounds up, shows hours when it has them, and stops at zero', () => {
+  expect([599_001, 3 * 3_600_000, -5].map(format.timer)).toEqual(['10:00', '3:00:00', '00:00']);
+});

@@ -1,0 +1,71 @@
+import { DAY, HOUR, IST_OFFSET_MINUTES, MINUTE, SECOND } from '@online-classes/contract';
+import { round } from 'es-toolkit';
+import { DateTime, Duration, FixedOffsetZone } from 'luxon';
+import { useMemo } from 'react';
+import { useDevice } from '../context';
+import { catalogue, count, useStrings } from './catalogue';
+
+export const formatStrings = catalogue({
+  en: {
+    // Luxon has this locale's names built in, which spares a cheap phone the cost of Intl.
+    locale: 'en-US',
+    nearbyDays: ['Yesterday', 'Today', 'Tomorrow'],
+    days: (days: number) => count(days, 'day'),
+    hours: (hours: number) => `${hours} hr`,
+    minutes: (minutes: number) => `${minutes} min`,
+    seconds: (seconds: number) => `${seconds} s`,
+  },
+});
+
+/** Reads an instant, or a date and time with no zone, in India's time. */
+export const inIst = (iso: string) =>
+  DateTime.fromISO(iso, { zone: FixedOffsetZone.instance(IST_OFFSET_MINUTES), locale: 'en-US' });
+
+const dayNumber = (epochMs: number) => Math.floor((epochMs + IST_OFFSET_MINUTES * MINUTE) / DAY);
+
+export function createFormat(t: typeof formatStrings.en, now: () => number) {
+  const spell = (instant: string, pattern: string) => inIst(instant).toFormat(pattern, { locale: t.locale });
+  const time = (instant: string) => spell(instant, 'h:mm a').toLowerCase();
+
+  function day(instant: string) {
+    const daysAhead = dayNumber(Date.parse(instant)) - dayNumber(now());
+    return (
+      t.nearbyDays[daysAhead + 1] ?? spell(instant, Math.abs(daysAhead) < 180 ? 'ccc d LLL' : 'd LLL yyyy')
+    );
+  }
+
+  function minutes(total: number) {
+    const [hours, rest] = [Math.floor(total / 60), total % 60];
+    return [hours > 0 && t.hours(hours), (rest > 0 || hours === 0) && t.minutes(rest)]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  return {
+    day,
+    time,
+    minutes,
+    /** "Today, 5:00 pm" */
+    when: (instant: string) => `${day(instant)}, ${time(instant)}`,
+    /** A wait, more exact as it gets shorter. */
+    wait(ms: number) {
+      if (ms >= 2 * DAY) return t.days(Math.floor(ms / DAY));
+      return ms >= MINUTE ? minutes(Math.ceil(ms / MINUTE)) : t.seconds(Math.ceil(ms / SECOND));
+    },
+    /** "09:59" */
+    timer(ms: number) {
+      const left = Math.max(0, Math.ceil(ms / SECOND) * SECOND);
+      return Duration.fromMillis(left, { locale: 'en-US' }).toFormat(left >= HOUR ? 'h:mm:ss' : 'mm:ss');
+    },
+    number: (value: number) => String(round(value, 2)).replace('-', '−'),
+  };
+}
+
+export function useFormat() {
+  const t = useStrings(formatStrings);
+  const { clock } = useDevice();
+  return useMemo(() => createFormat(t, clock.now), [t, clock]);
+}
+
+/** Joins the facts of a caption, leaving out those that are absent. */
+export const facts = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,53 @@
+import type { core } from 'zod';
+import { catalogue, useStrings } from './catalogue';
+
+const validationStrings = catalogue({
+  en: {
+    // The contract names its own rules by these keys.
+    rules: {
+      required: 'This is required.',
+      phone_invalid: 'Enter a 10-digit mobile number.',
+      email_invalid: 'Enter an e-mail address, like name@gmail.com.',
+      code_length: 'The code has 8 letters and digits.',
+      two_decimals: 'Use at most two decimal places.',
+      key_missing: 'Mark the correct option.',
+      closes_before_opening: 'This must not be before the opening time.',
+    },
+    number: 'Enter a number.',
+    wholeNumber: 'Enter a whole number.',
+    dateAndTime: 'Choose a date and a time.',
+    atLeast: (limit: number) => `Enter ${limit} or more.`,
+    atMost: (limit: number) => `Enter ${limit} or less.`,
+    tooLong: (limit: number) => `Use at most ${limit} characters.`,
+    tooMany: (limit: number) => `There can be at most ${limit}.`,
+  },
+});
+
+export function useValidationText() {
+  const t = useStrings(validationStrings);
+  return {
+    /** Words a failed check that the contract did not name. */
+    ofIssue: (issue: core.$ZodRawIssue) => {
+      switch (issue.code) {
+        case 'too_small':
+          return issue.origin === 'number' ? t.atLeast(Number(issue.minimum)) : t.rules.required;
+        case 'too_big':
+          return (issue.origin === 'string' ? t.tooLong : issue.origin === 'array' ? t.tooMany : t.atMost)(
+            Number(issue.maximum),
+          );
+        case 'invalid_type':
+          return issue.expected === 'int'
+            ? t.wholeNumber
+            : issue.expected === 'number'
+              ? t.number
+              : t.rules.required;
+        case 'invalid_format':
+          return issue.format === 'datetime' ? t.dateAndTime : t.rules.required;
+        default:
+          return t.rules.required;
+      }
+    },
+    /** A message is either a rule's key or a finished sentence. */
+    ofMessage: (message: string) => (t.rules as Record<string, string>)[message] ?? message,
+  };
+}

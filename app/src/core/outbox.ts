@@ -1,0 +1,119 @@
+import { coalesced, type ErrorCode, Refusal, SECOND } from '@online-classes/contract';
+import { sortBy, takeWhile } from 'es-toolkit';
+import { v4 as newId } from 'uuid';
+import { createStore } from 'zustand';
+import type { Storage } from '../capabilities';
+import type { Store } from './store';
+
+const PREFIX = 'outbox/';
+const MAX_RETRY_DELAY_MS = 30 * SECOND;
+
+export interface OutboxEntry<Payload = unknown> {
+  /** Send it along, so that a repeat is harmless. */
+  id: string;
+  kind: string;
+  /** Entries of one lane go in order. Lanes never wait for each other. */
+  lane: string;
+  position: number;
+  payload: Payload;
+  /** Why the server said no. The entry then stays until the user retries or discards it. */
+  refusal?: ErrorCode;
+}
+
+export interface OutboxHandler<Payload, Context> {
+  kind: string;
+  /** Takes all that is waiting in a lane at once. Otherwise `send` gets one entry. */
+  batched?: boolean;
+  /** `again` keeps the entries, and has the lane read afresh. */
+  send(
+    context: Context,
+    entries: [OutboxEntry<Payload>, ...OutboxEntry<Payload>[]],
+  ): Promise<'sent' | 'again'>;
+}
+
+/** An expired session, a rate limit and a fault on the server all pass, so the entry waits them out. */
+const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.status < 500 && ![401, 429].includes(error.status);
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+/** Writes that must outlive a lost network and a killed app. An entry is stored first, and leaves only when confirmed. */
+export function createOutbox(store: Store) {
+  const read = (key: string) =>
+    key.startsWith(PREFIX) ? ((store.get(key) as OutboxEntry | undefined) ?? []) : [];
+  const inOrder = (all: OutboxEntry[]) => sortBy(all, ['position', 'id']);
+  const write = (entry: OutboxEntry) => store.set(PREFIX + entry.id, entry);
+  const remove = (some: OutboxEntry[]) => some.forEach(({ id }) => store.remove(PREFIX + id));
+  const entries = createStore(() => inOrder(store.keys().flatMap(read)));
+
+  function startSending<Context>(
+    context: Context,
+    handlers: OutboxHandler<unknown, Context>[],
+    exclusively: Storage['exclusively'],
+  ) {
+    const lanes = new Map<string, () => Promise<void>>();
+    const waiting = () => entries.getState().filter(({ refusal }) => !refusal);
+    let stopped = false;
+    let failures = 0;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    async function drainLane(lane: string) {
+      while (!stopped) {
+        const [first, ...rest] = waiting().filter((entry) => entry.lane === lane);
+        const handler = handlers.find(({ kind }) => kind === first?.kind);
+        if (!first || !handler) return;
+        const others = handler.batched ? takeWhile(rest, ({ kind }) => kind === first.kind) : [];
+        try {
+          if ((await handler.send(context, [first, ...others])) === 'sent') remove([first, ...others]);
+          failures = 0;
+        } catch (error) {
+          if (!isFinal(error)) return retryLater();
+          for (const entry of [first, ...others]) write({ ...entry, refusal: error.code });
+        }
+      }
+    }
+
+    function retryLater() {
+      clearTimeout(retryTimer);
+      if (!stopped) retryTimer = setTimeout(drain, Math.min(SECOND * 2 ** failures++, MAX_RETRY_DELAY_MS));
+    }
+
+    function wake(lane: string) {
+      const run = lanes.get(lane) ?? coalesced(() => exclusively(PREFIX + lane, () => drainLane(lane)));
+      lanes.set(lane, run);
+      return run();
+    }
+
+    function drain() {
+      for (const { lane } of waiting()) void wake(lane);
+    }
+
+    const unsubscribe = store.subscribe((key) => {
+      if (!key.startsWith(PREFIX)) return;
+      const changed = [read(key)].flat();
+      entries.setState((all) => inOrder([...all.filter(({ id }) => PREFIX + id !== key), ...changed]), true);
+      for (const { lane } of changed) void wake(lane);
+    });
+    drain();
+
+    return {
+      drain,
+      stop() {
+        stopped = true;
+        clearTimeout(retryTimer);
+        unsubscribe();
+      },
+    };
+  }
+
+  return {
+    entries,
+    startSending,
+    /** Throws if the device cannot store the entry. */
+    add<Payload>({ kind }: OutboxHandler<Payload, never>, lane: string, payload: Payload, id = newId()) {
+      write({ id, kind, lane, payload, position: (entries.getState().at(-1)?.position ?? 0) + 1 });
+    },
+    retry: (some: OutboxEntry[]) => some.forEach((entry) => write({ ...entry, refusal: undefined })),
+    discard: remove,
+  };
+}

@@ -1,0 +1,42 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+/** The places in the tab bar and the sidebar. */
+export type SectionName =
+  'Home' | 'Classes' | 'Study' | 'Exams' | 'Doubts' | 'Batches' | 'Enrolment' | 'Roles' | 'More';
+
+/** The screens that open on top of a section, with what each needs to know. */
+export interface ScreenParams {
+  Profile: undefined;
+  Notifications: undefined;
+  Batch: { id: string };
+  Class: { id: string };
+  NewClass: undefined;
+  EditClass: { id: string };
+  LiveRoom: { id: string };
+  Exam: { id: string };
+  NewExam: undefined;
+  EditExam: { id: string };
+  Attempt: { id: string };
+  Review: { id: string };
+}
+
+export type ScreenName = keyof ScreenParams;
+
+export type Destination = {
+  [Name in ScreenName]: ScreenParams[Name] extends undefined ? [Name] : [Name, ScreenParams[Name]];
+}[ScreenName];
+
+export function useGo() {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const section = (screen: SectionName) => navigation.dispatch(StackActions.popTo('Sections', { screen }));
+    return {
+      section,
+      to: (...[name, params]: Destination) => navigation.dispatch(CommonActions.navigate(name, params)),
+      /** Leaves this screen for good: back to the destination if it is open underneath, and otherwise in this one's place. */
+      instead: (...[name, params]: Destination) => navigation.dispatch(StackActions.popTo(name, params)),
+      back: () => (navigation.canGoBack() ? navigation.goBack() : section('Home')),
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,52 @@
+import { useSyncExternalStore } from 'react';
+import type { Storage } from '../capabilities';
+
+export type Store = ReturnType<typeof createStore>;
+
+/** One owner's part of the device's storage. Small values are JSON, and keep their identity until they change. */
+export function createStore({ values, documents }: Storage, prefix: string) {
+  const parsed = new Map<string, { text: string; value: unknown }>();
+  const isOurs = (key: string) => key.startsWith(prefix);
+  let sealed = false;
+
+  return {
+    get(key: string): unknown {
+      const text = values.get(prefix + key);
+      if (text === undefined) parsed.delete(key);
+      else if (parsed.get(key)?.text !== text) parsed.set(key, { text, value: JSON.parse(text) });
+      return parsed.get(key)?.value;
+    },
+    set(key: string, value: unknown) {
+      if (!sealed) values.set(prefix + key, JSON.stringify(value));
+    },
+    remove: (key: string) => values.remove(prefix + key),
+    keys: () =>
+      values
+        .keys()
+        .filter(isOurs)
+        .map((key) => key.slice(prefix.length)),
+    subscribe: (listener: (key: string) => void) =>
+      values.subscribe((key) => {
+        if (isOurs(key)) listener(key.slice(prefix.length));
+      }),
+
+    documents: {
+      getItem: (key: string) => documents.get(prefix + key),
+      setItem: (key: string, text: string) =>
+        sealed ? Promise.resolve() : documents.set(prefix + key, text),
+      removeItem: (key: string) => documents.remove(prefix + key),
+    },
+
+    /** Ignores writes from now on, so that a reply that arrives after sign-out leaves nothing behind. */
+    seal() {
+      sealed = true;
+    },
+    async wipe() {
+      for (const key of values.keys().filter(isOurs)) values.remove(key);
+      await Promise.all((await documents.keys()).filter(isOurs).map(documents.remove));
+    },
+  };
+}
+
+export const useStored = (store: Store, key: string) =>
+  useSyncExternalStore(store.subscribe, () => store.get(key));

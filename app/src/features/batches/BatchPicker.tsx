@@ -1,0 +1,48 @@
+import { batches } from '@online-classes/contract';
+import { useEffect, useEffectEvent } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useStrings } from '../../core/i18n/catalogue';
+import { useSearch } from '../../core/queries';
+import { type FieldProps, Picker, useField } from '../../ui/form';
+import { useBatch } from './queries';
+import { batchStrings } from './strings';
+
+interface Props {
+  value: string | undefined;
+  error?: string;
+  disabled?: boolean;
+  onChange: (batchId: string) => void;
+}
+
+/** Picks one of the user's batches, and picks it for them when there is only one. */
+export function BatchPicker({ value, onChange, ...field }: Props) {
+  const t = useStrings(batchStrings);
+  const options = useSearch(batches.list, { query: {} });
+  const listed = options.pages.data ?? [];
+  const chosen = useBatch(value).data ?? listed.find(({ id }) => id === value);
+
+  const onlyChoice = !value && !options.search && listed.length === 1 ? listed[0]?.id : undefined;
+  const choose = useEffectEvent(onChange);
+  useEffect(() => {
+    if (onlyChoice) choose(onlyChoice);
+  }, [onlyChoice]);
+
+  return (
+    <Picker
+      label={t.batch}
+      options={options}
+      captionOf={({ course }) => course.title}
+      chosen={chosen ? [chosen] : []}
+      onChange={([batch]) => batch && onChange(batch.id)}
+      {...field}
+    />
+  );
+}
+
+export function BatchField<Values extends FieldValues>({
+  disabled,
+  ...field
+}: Omit<FieldProps<Values, string>, 'label'>) {
+  const { value, change, error } = useField<Values, string>(field);
+  return <BatchPicker value={value} error={error} disabled={disabled} onChange={change} />;
+}

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { classes, MINUTE, SECOND } from '@online-classes/contract';
+import { act, screen } from '@testing-library/react-native';
+import { pass, press, sees, tap } from '../../../../test/acting';
+import { aPhone, aUser } from '../../../../test/phone';
+import { page } from '../../../../test/scriptedServer';
+
+function aClassClient() {
+  const sending = { microphone: false, camera: false, screen: false };
+  let onMedia, onCount;
+  async function capture(changes) {
+    onMedia({
+      camera: { id: 'camera' },
+      screen: null,
+      voices: [],
+      sending: { ...Object.assign(sending, changes) },
+    });
+  }
+  return {
+    sending,
+    join: async (_, channel) => channel.onParticipantCount(onCount),
+    leave: jest.fn(),
+    mute: () => capture({ microphone: false }),
+    unmute: () => capture({ microphone: true }),
+    setCamera: (camera) => capture({ camera }),
+    sendData: jest.fn(),
+    onData: jest.fn(),
+    onLost: jest.fn(),
+    onMedia: (listener) => (onMedia = listener),
+    onParticipantCount: (listener) => (onCount = listener),
+  };
+}
+
+async function aLiveClass({ role = 'student', allowed = true } = {}) {
+  const client = aClassClient();
+  const request = jest.fn(async () => allowed);
+  const { server, user, signIn } = aPhone(aUser(role), {
+    createLiveClassClient: () => client,
+    permissions: { request },
+  });
+  const liveClass = {
+    ...{
+      id: randomUUID(),
+      title: 'Friction',
+      subject: 'Physics',
+      status: 'live',
+      startAt: server.in(0),
+      durationMin: 60,
+      attendance: null,
+    },
+    ...{ batchId: randomUUID(), batchName: 'Morning', teacherId: randomUUID(), teacherName: 'Vikram Rao' },
+  };
+  const hands = [];
+  server.on(classes.list, ({ query }) => (query.when === 'live' ? page(liveClass) : page()));
+  server.on(classes.get, () => liveClass);
+  server.on(classes.hands, () =>
+    page(
+      ...hands.map((hand) => ({
+        studentName: 'Asha Rao',
+        question: '',
+        state: 'raised',
+        raisedAt: server.in(0),
+        ...hand,
+      })),
+    ),
+  );
+  server.on(classes.raiseHand, ({ body }) => void hands.push(body));
+  const admit = () =>
+    server.on(classes.join, () => ({ roomId: 'room', token: randomUUID(), isHost: role === 'teacher' }));
+  admit();
+  await signIn();
+  await tap('tab', 'Classes');
+
+  const tell = (event) => act(async () => server.socketTo('/room').push(event));
+  const show = (speaker = null) =>
+    tell({ type: 'state', state: { participants: 12, hostPresent: true, speaker } });
+  return { server, user, client, request, hands, admit, tell, show, enter: () => press(/Friction/) };
+}
+
+test('a student watches, raises a hand, and has the microphone on only while the server grants it', async () => {
+  const { user, client, request, hands, enter, show } = await aLiveClass();
+  await enter();
+  await show();
+  await sees('12 in class');
+  expect(screen.getByLabelText('Teacher’s camera')).toBeOnTheScreen();
+  expect(request.mock.calls).toEqual([['microphone'], ['camera']]);
+
+  await press('Raise Hand');
+  await sees(/Your hand is raised/);
+  expect([hands.length, client.sendData.mock.calls, client.sending.microphone]).toEqual([
+    1,
+    [[{ type: 'hand', raised: true }]],
+    false,
+  ]);
+
+  await show(user);
+  await sees(/Your microphone is on/);
+  expect(client.sending).toMatchObject({ microphone: true, camera: false });
+  await show();
+  expect(client.sending.microphone).toBe(false);
+
+  await press('Leave');
+  expect(client.leave).toHaveBeenCalledTimes(1);
+});
+
+test('with permissions denied, a student watches and is never unmuted', async () => {
+  const { user, client, enter, show } = await aLiveClass({ allowed: false });
+  await enter();
+  await show(user);
+  await sees(/you can watch but not speak/);
+  expect(screen.getByLabelText('Teacher’s camera')).toBeOnTheScreen();
+  expect(client.sending.microphone).toBe(false);
+});
+
+test('a failed join is retried three times with backoff, and then offers Retry', async () => {
+  const { server, admit, enter, show } = await aLiveClass();
+  const joins = server.refuse(classes.join, 'media_unavailable');
+  await enter();
+  for (const [tries, seconds] of [
+    [1, 1],
+    [2, 2],
+    [3, 4],
+  ]) {
+    await sees('Class unavailable, retrying');
+    expect(joins).toHaveBeenCalledTimes(tries);
+    await pass(seconds * SECOND);
+  }
+  await pass(MINUTE);
+  expect(joins).toHaveBeenCalledTimes(4);
+
+  admit();
+  await press('Retry');
+  await show();
+  await sees('12 in class');
+});
+
+test('raising a hand offline is blocked with a message', async () => {
+  const { server, enter } = await aLiveClass();
+  await enter();
+  server.online = false;
+  await press('Raise Hand');
+  await sees('You are offline. Connect, then try again.');
+});
+
+test('a teacher goes on air, accepts a hand, and stays muted through a lost connection', async () => {
+  const { server, client, hands, enter, tell } = await aLiveClass({ role: 'teacher' });
+  const accepts = server.on(classes.acceptHand);
+  hands.push({ id: randomUUID() });
+  await enter();
+  await press('Accept Asha Rao');
+  expect(accepts.mock.calls).toMatchObject([[{ params: hands[0] }]]);
+  expect(client.sending).toMatchObject({ microphone: true, camera: true });
+
+  await press('Mute');
+  const lost = server.socketTo('/room');
+  await act(async () => lost.onclose());
+  await pass(SECOND);
+  expect(server.socketTo('/room')).not.toBe(lost);
+  expect(client.sending).toMatchObject({ microphone: false, camera: true });
+
+  await tell({ type: 'dismissed', reason: 'ended' });
+  await sees('The class has ended');
+});

@@ -1,0 +1,55 @@
+import { classes, HandQuestion } from '@online-classes/contract';
+import Hand from 'lucide-react-native/icons/hand';
+import { v4 as newId } from 'uuid';
+import { useAccount } from '../../../core/context';
+import { useStrings } from '../../../core/i18n/catalogue';
+import { Button, Card, Text } from '../../../ui';
+import { FormFailure, TextField, useForm } from '../../../ui/form';
+import { useHands } from '../queries';
+import type { RoomVisit } from './roomVisit';
+import { liveStrings } from './strings';
+
+interface Props {
+  classId: string;
+  announce: RoomVisit['announceHand'];
+}
+
+function RaiseHand({ classId, announce }: Props) {
+  const t = useStrings(liveStrings);
+  const { write } = useAccount();
+  const form = useForm({
+    schema: HandQuestion,
+    initial: { question: '' },
+    async onSubmit({ question }) {
+      await write(classes.raiseHand, { params: { id: classId }, body: { id: newId(), question } });
+      announce(true);
+    },
+  });
+  return (
+    <Card>
+      <TextField form={form} name="question" label={t.question} />
+      <FormFailure form={form} />
+      <Button icon={Hand} label={t.raiseHand} onPress={form.submit} />
+    </Card>
+  );
+}
+
+export function OwnHand({ classId, announce }: Props) {
+  const t = useStrings(liveStrings);
+  const { write } = useAccount();
+  const hand = useHands(classId).data?.[0];
+  if (!hand) return <RaiseHand classId={classId} announce={announce} />;
+
+  const lower = () => write(classes.lowerHand, { params: { id: hand.id } }).then(() => announce(false));
+  return (
+    <Card>
+      {hand.state === 'raised' && (
+        <Text role="status" variant="strong">
+          {t.handRaised}
+        </Text>
+      )}
+      {hand.question ? <Text muted>{hand.question}</Text> : null}
+      <Button kind="secondary" icon={Hand} label={t.lowerHand} onPress={lower} />
+    </Card>
+  );
+}

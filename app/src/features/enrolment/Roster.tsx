@@ -1,0 +1,58 @@
+import { type Batch, batches, type BatchStudent, enrolment } from '@online-classes/contract';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useAccount } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { commonStrings } from '../../core/i18n/common';
+import { useFormat } from '../../core/i18n/format';
+import { useSearch } from '../../core/queries';
+import { Avatar, EmptyLine, IconButton, Paged, SearchInput, Section, Table, useFeedback } from '../../ui';
+import { accountStrings } from '../accounts/strings';
+import { batchStrings } from '../batches/strings';
+import { enrolmentStrings } from './strings';
+
+export function Roster({ batch, editable }: { batch: Batch; editable: boolean }) {
+  const t = useStrings(enrolmentStrings);
+  const { students: title, group, removeNamed } = useStrings(batchStrings);
+  const people = useStrings(accountStrings);
+  const { noMatches } = useStrings(commonStrings);
+  const format = useFormat();
+  const { call, refresh } = useAccount();
+  const { confirm } = useFeedback();
+  const students = useSearch(batches.students, { params: { id: batch.id }, query: {} });
+
+  async function remove({ id: studentId, name }: BatchStudent) {
+    if (!(await confirm({ ...t.removeQuestion(name, batch.name), destructive: true }))) return;
+    await call(enrolment.end, { params: { id: batch.id, studentId } });
+    await refresh(batches);
+  }
+  const removeButton = (student: BatchStudent) =>
+    editable && (
+      <IconButton icon={UserMinus} label={removeNamed(student.name)} onPress={() => remove(student)} />
+    );
+
+  return (
+    <Section title={title}>
+      {batch.studentCount > 0 && <SearchInput label={t.searchStudents} onSearch={students.setSearch} />}
+      <Paged pages={students.pages} empty={<EmptyLine text={students.search ? noMatches : t.emptyBatch} />}>
+        {(items) => (
+          <Table
+            label={title}
+            items={items}
+            row={(student) => ({
+              leading: <Avatar name={student.name} />,
+              title: student.name,
+              caption: student.groupName ?? '',
+              trailing: removeButton(student),
+            })}
+            columns={[
+              { title: people.name, cell: ({ name }) => name, weight: 3 },
+              { title: group, cell: ({ groupName }) => groupName, weight: 2 },
+              { title: t.since, cell: ({ enrolledAt }) => format.day(enrolledAt), weight: 2 },
+              ...(editable ? [{ title: t.action, cell: removeButton, end: true }] : []),
+            ]}
+          />
+        )}
+      </Paged>
+    </Section>
+  );
+}

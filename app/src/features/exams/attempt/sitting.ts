@@ -1,0 +1,69 @@
+import { type DeviceAnswer, exams, latestAnswers, type Sitting } from '@online-classes/contract';
+import { useCallback } from 'react';
+import { v4 as newId } from 'uuid';
+import type { Account } from '../../../core/account';
+import { useAccount } from '../../../core/context';
+import { useStored } from '../../../core/store';
+
+// What this device keeps of a test in progress. None of it is in the query cache, so none of it expires.
+
+const keysOf = (examId: string) => ({
+  paper: `exam/${examId}/paper`,
+  confirmed: `exam/${examId}/confirmed`,
+  position: `exam/${examId}/position`,
+  handedIn: `exam/${examId}/handedIn`,
+});
+
+export type StoredSitting = Omit<Sitting, 'answers'> & { fetchedAt: number };
+
+export function deviceIdOf({ store }: Account) {
+  if (!store.get('deviceId')) store.set('deviceId', newId());
+  return store.get('deviceId') as string;
+}
+
+/** Records answers that the server is known to hold. */
+export function confirmAnswers({ store }: Account, examId: string, answers: DeviceAnswer[]) {
+  const { confirmed } = keysOf(examId);
+  const known = (store.get(confirmed) as DeviceAnswer[] | undefined) ?? [];
+  store.set(confirmed, [...latestAnswers([...answers, ...known]).values()]);
+}
+
+/** Starts the attempt, or catches up with one that is running, and keeps the paper on the device. */
+export async function openSitting(account: Account, examId: string) {
+  const { answers, ...paper } = await account.call(exams.start, {
+    params: { id: examId },
+    body: { deviceId: deviceIdOf(account) },
+  });
+  const sitting: StoredSitting = { ...paper, fetchedAt: account.clock.now() };
+  confirmAnswers(account, examId, answers);
+  await account.store.documents.setItem(keysOf(examId).paper, JSON.stringify(sitting));
+  return sitting;
+}
+
+export async function storedSitting({ store }: Account, examId: string) {
+  const text = await store.documents.getItem(keysOf(examId).paper);
+  return text === undefined ? null : (JSON.parse(text) as StoredSitting);
+}
+
+export const markHandedIn = ({ store }: Account, examId: string) => store.set(keysOf(examId).handedIn, true);
+
+/** For when the server has finished the attempt. Unsent answers are in the outbox, and stay there. */
+export async function forgetSitting({ store }: Account, examId: string) {
+  const { paper, ...values } = keysOf(examId);
+  Object.values(values).forEach(store.remove);
+  await store.documents.removeItem(paper);
+}
+
+export const useHandedIn = (examId: string) =>
+  useStored(useAccount().store, keysOf(examId).handedIn) === true;
+
+export const useConfirmedAnswers = (examId: string) =>
+  useStored(useAccount().store, keysOf(examId).confirmed) as DeviceAnswer[] | undefined;
+
+/** The question in view, which is where the student comes back to. */
+export function usePosition(examId: string) {
+  const { store } = useAccount();
+  const key = keysOf(examId).position;
+  const moveTo = useCallback((position: number) => store.set(key, position), [store, key]);
+  return [(useStored(store, key) as number | undefined) ?? 0, moveTo] as const;
+}

@@ -1,0 +1,18 @@
+import { catalogue } from '../../core/i18n/catalogue';
+
+export const homeStrings = catalogue({
+  en: {
+    greeting: (name: string) => (name ? `Hi, ${name}` : 'Hi'),
+    notEnrolled: 'You are not enrolled yet',
+    notEnrolledDetail:
+      'Share this code with your institute. Your classes appear here as soon as they enrol you.',
+    setUp: 'Set up a course',
+    laterClasses: 'Coming classes',
+    noClasses: 'No class is scheduled.',
+    upcomingTests: 'Upcoming tests',
+    currentTests: 'Current tests',
+    noTests: 'No test is coming up.',
+    seeAll: 'See all',
+    seeAllOf: (what: string) => `See all: ${what}`,
+  },
+});

@@ -1,0 +1,4 @@
+import { notifications } from '@online-classes/contract';
+import { useRead } from '../../core/queries';
+
+export const useUnreadCount = () => useRead(notifications.unread, {}).data?.count ?? 0;

@@ -1,0 +1,66 @@
+import { onboarding } from '@online-classes/contract';
+import { useWatch } from 'react-hook-form';
+import { useAccount, useDevice, useUser } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { Button, Card, Screen, Text } from '../../ui';
+import { ChipsField, FormFailure, TextField, useForm } from '../../ui/form';
+import { SignOutButton } from '../accounts/SignOutButton';
+import { accountStrings } from '../accounts/strings';
+import { onboardingStrings } from './strings';
+
+export function RoleSetupScreen() {
+  const t = useStrings(onboardingStrings);
+  const { roles, name, phone } = useStrings(accountStrings);
+  const user = useUser();
+  const { call } = useAccount();
+  const { sessions } = useDevice();
+
+  const initial = { role: 'student', name: user.name, phone: '', childCode: '' } as const;
+  const form = useForm({
+    schema: onboarding.setUpRole.body,
+    initial,
+    refusals: { unknown_code: 'childCode', too_many_guesses: 'childCode' },
+    onSubmit: async (body) => sessions.updateUser(await call(onboarding.setUpRole, { body })),
+  });
+  const role = useWatch({ control: form.fields.control, name: 'role' });
+
+  return (
+    <Screen title={t.title} subtitle={t.lead} width="form">
+      <Card gap="lg">
+        <ChipsField
+          form={form}
+          name="role"
+          label={t.iAm}
+          choices={{ student: roles.student, parent: roles.parent }}
+        />
+        <TextField form={form} name="name" label={name} autoComplete="name" autoCapitalize="words" />
+        <TextField
+          form={form}
+          name="phone"
+          label={phone}
+          hint={t.phoneHint}
+          autoComplete="tel"
+          inputMode="tel"
+        />
+        {role === 'parent' && (
+          <TextField
+            form={form}
+            name="childCode"
+            label={t.childCode}
+            hint={t.childCodeHint}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
+        <FormFailure form={form} />
+        <Button label={t.proceed} onPress={form.submit} />
+      </Card>
+      {user.email && (
+        <Text variant="caption" centred>
+          {t.staffHint(user.email)}
+        </Text>
+      )}
+      <SignOutButton />
+    </Screen>
+  );
+}

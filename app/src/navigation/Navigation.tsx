@@ -1,0 +1,117 @@
+import { SECOND } from '@online-classes/contract';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  type LinkingOptions,
+  NavigationContainer,
+  type ParamListBase,
+  type Route,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { mapValues } from 'es-toolkit';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { useOnline, useUser } from '../core/context';
+import { useStrings } from '../core/i18n/catalogue';
+import { commonStrings } from '../core/i18n/common';
+import { facts } from '../core/i18n/format';
+import type { ScreenName, SectionName } from '../core/routes';
+import { palettes, useColors, useWide } from '../ui';
+import { ScreenFrame, SectionFrame } from './Frames';
+import { useMenu } from './menus';
+import { SCREENS, SECTIONS } from './screens';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+const PRELOAD_AFTER_MS = 2 * SECOND;
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const linking = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Sections',
+    screens: {
+      Sections: { screens: mapValues(SECTIONS, ({ path }) => path) },
+      ...mapValues(SCREENS, ({ path }) => path),
+    },
+  },
+} as LinkingOptions<ParamListBase>;
+
+function Sections() {
+  const wide = useWide();
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index] as SectionName} />}
+    >
+      {Object.keys(SECTIONS).map((name) => (
+        <Tabs.Screen key={name} name={name} component={SectionFrame} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function WithSidebar({
+  routes: [sections, ...opened],
+  children,
+}: {
+  routes: Route<string>[];
+  children: ReactNode;
+}) {
+  const top = opened.at(-1)?.name as ScreenName | undefined;
+  const section = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
+  const shown = useWide() && !(top && SCREENS[top].immersive);
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {shown && <Sidebar current={top === 'Profile' || top === 'Notifications' ? top : section} />}
+      <View style={{ flex: 1 }}>{children}</View>
+    </View>
+  );
+}
+
+/** Once the first screen is up, fetches the code of the user's other screens, so that they open at once and offline. */
+function usePreloading() {
+  const { role } = useUser();
+  const { all } = useMenu();
+  const online = useOnline();
+  const preload = useEffectEvent(() => {
+    const own = [
+      ...all.map((name) => SECTIONS[name]),
+      ...Object.values(SCREENS).filter(({ roles }) => role && roles.includes(role)),
+    ];
+    void Promise.allSettled(own.map((screen) => screen.View.preload()));
+  });
+  useEffect(() => {
+    if (!online) return;
+    const timer = setTimeout(() => preload(), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [online]);
+}
+
+export function Navigation({ startAtHome }: { startAtHome: boolean }) {
+  const { appName } = useStrings(commonStrings);
+  const colors = useColors();
+  usePreloading();
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={startAtHome ? { routes: [{ name: 'Sections' }] } : undefined}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } }}
+      documentTitle={{ formatter: (options) => facts(options?.title as string | undefined, appName) }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, statusBarStyle: colors === palettes.dark ? 'light' : 'dark' }}
+        layout={({ state, children }) => <WithSidebar routes={state.routes}>{children}</WithSidebar>}
+      >
+        <Stack.Screen name="Sections" component={Sections} />
+        {Object.keys(SCREENS).map((name) => (
+          <Stack.Screen key={name} name={name} component={ScreenFrame} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,99 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import { ScrollView } from 'react-native';
+import { useStrings } from '../core/i18n/catalogue';
+import { commonStrings } from '../core/i18n/common';
+import { useGo } from '../core/routes';
+import { useUnreadCount } from '../features/notifications/queries';
+import {
+  Badge,
+  Logo,
+  radius,
+  Row,
+  space,
+  Stack,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+  type TouchableProps,
+  useColors,
+} from '../ui';
+import { SECTION_ICONS } from './icons';
+import { useMenu } from './menus';
+import { navigationStrings } from './strings';
+
+function Item({
+  icon: Icon,
+  label,
+  selected,
+  count = 0,
+  ...touchable
+}: { icon: LucideIcon; label: string; selected: boolean; count?: number } & TouchableProps) {
+  const colors = useColors();
+  const { ink, wash } = selected ? colors.tones.brand : { ink: colors.muted, wash: 'transparent' };
+  return (
+    <Touchable {...touchable}>
+      <Row
+        style={{
+          minHeight: TOUCH_TARGET,
+          paddingHorizontal: space.lg,
+          borderRadius: radius.pill,
+          backgroundColor: wash,
+        }}
+      >
+        <Icon size={22} color={ink} />
+        <Text variant="strong" style={{ flex: 1, color: ink }}>
+          {label}
+        </Text>
+        {count > 0 && <Badge tone="brand" label={String(count)} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function Sidebar({ current }: { current: string }) {
+  const t = useStrings(navigationStrings);
+  const common = useStrings(commonStrings);
+  const go = useGo();
+  const unread = useUnreadCount();
+  return (
+    <ScrollView
+      role="navigation"
+      style={{ flexGrow: 0, width: 248, backgroundColor: useColors().surface }}
+      contentContainerStyle={{ flexGrow: 1, padding: space.md }}
+    >
+      <Row gap="sm" padding="sm" style={{ marginBottom: space.lg }}>
+        <Logo size={44} />
+        <Text variant="heading">{common.appName}</Text>
+      </Row>
+      <Stack role="tablist" aria-label={t.mainMenu} gap="none" style={{ flexGrow: 1 }}>
+        {useMenu().all.map((name) => (
+          <Item
+            key={name}
+            role="tab"
+            aria-selected={name === current}
+            icon={SECTION_ICONS[name]}
+            label={t.sections[name]}
+            selected={name === current}
+            onPress={() => go.section(name)}
+          />
+        ))}
+      </Stack>
+      <Item
+        icon={Bell}
+        label={common.notifications}
+        aria-label={common.unread(unread)}
+        count={unread}
+        selected={current === 'Notifications'}
+        onPress={() => go.to('Notifications')}
+      />
+      <Item
+        icon={CircleUser}
+        label={common.profile}
+        selected={current === 'Profile'}
+        onPress={() => go.to('Profile')}
+      />
+    </ScrollView>
+  );
+}

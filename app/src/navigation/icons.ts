@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import House from 'lucide-react-native/icons/house';
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import Video from 'lucide-react-native/icons/video';
+import type { SectionName } from '../core/routes';
+
+export const SECTION_ICONS: Record<SectionName, LucideIcon> = {
+  Home: House,
+  Classes: Video,
+  Study: BookOpen,
+  Exams: ClipboardList,
+  Doubts: MessageCircleQuestion,
+  Batches: Users,
+  Enrolment: UserPlus,
+  Roles: ShieldCheck,
+  More: Ellipsis,
+};

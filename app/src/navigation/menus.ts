@@ -1,0 +1,21 @@
+import type { Role } from '@online-classes/contract';
+import { useUser } from '../core/context';
+import type { SectionName } from '../core/routes';
+
+/** Each role's sections, the most used first. */
+const MENUS: Record<Role, SectionName[]> = {
+  student: ['Home', 'Classes', 'Study', 'Exams', 'Doubts'],
+  parent: ['Home'],
+  teacher: ['Home', 'Classes', 'Exams', 'Batches'],
+  admin: ['Home', 'Batches', 'Enrolment', 'Classes', 'Exams', 'Roles'],
+};
+
+const MAX_TABS = 5;
+
+/** The sidebar shows `all`. On a phone, what does not fit in the tab bar goes under More. */
+export function useMenu(): Record<'all' | 'tabs' | 'more', SectionName[]> {
+  const { role } = useUser();
+  const all = role ? MENUS[role] : [];
+  if (all.length <= MAX_TABS) return { all, tabs: all, more: [] };
+  return { all, tabs: [...all.slice(0, MAX_TABS - 1), 'More'], more: all.slice(MAX_TABS - 1) };
+}

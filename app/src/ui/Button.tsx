@@ -1,0 +1,87 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useAction } from './feedback';
+import { Text } from './Text';
+import { type Colors, radius, space, TOUCH_TARGET, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+const looks = ({ action, onAction, tones, text, surface }: Colors) => ({
+  primary: { wash: action, ink: onAction },
+  secondary: tones.brand,
+  danger: tones.danger,
+  neutral: tones.neutral,
+  /** On a tinted card. */
+  raised: { wash: surface, ink: text },
+  quiet: { wash: 'transparent', ink: tones.brand.ink },
+  plain: { wash: 'transparent', ink: text },
+});
+
+/** Where it is true, buttons share the whole width of their row. */
+export const ButtonsFill = createContext(false);
+
+interface Props {
+  label: string;
+  /** When it returns a promise, the button is busy until that settles, and a failure is shown. */
+  onPress: () => unknown;
+  kind?: keyof ReturnType<typeof looks>;
+  icon?: LucideIcon;
+  /** The label is then only read out. */
+  iconOnly?: boolean;
+  /** What a screen reader says, where the label alone would not tell one row's button from the next. */
+  spokenLabel?: string;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon: Icon,
+  iconOnly,
+  spokenLabel,
+  disabled,
+  busy,
+}: Props) {
+  const grow = use(ButtonsFill) && !iconOnly;
+  const { ink, wash } = looks(useColors())[kind];
+  const action = useAction(onPress);
+  const working = action.busy || busy;
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      aria-busy={working}
+      disabled={disabled}
+      onPress={action.run}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.sm,
+        flexGrow: grow ? 1 : 0,
+        minHeight: TOUCH_TARGET,
+        minWidth: TOUCH_TARGET,
+        maxWidth: '100%',
+        paddingHorizontal: iconOnly ? 0 : wash === 'transparent' ? space.md : 20,
+        borderRadius: radius.pill,
+        backgroundColor: wash,
+      }}
+    >
+      {working ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        Icon && <Icon size={iconOnly ? 22 : 20} color={ink} />
+      )}
+      {!iconOnly && (
+        <Text variant="strong" style={{ color: ink }}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export const IconButton = (props: Props & { icon: LucideIcon }) => (
+  <Button kind="plain" iconOnly {...props} />
+);

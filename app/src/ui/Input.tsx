@@ -1,0 +1,63 @@
+import { debounce } from 'es-toolkit';
+import { type ComponentProps, useMemo } from 'react';
+import { TextInput } from 'react-native';
+import { radius, space, TOUCH_TARGET, type, useColors } from './theme';
+
+/** The box that every kind of field is drawn in. */
+export function useInputStyle(invalid = false) {
+  const colors = useColors();
+  return {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    borderWidth: invalid ? 2 : 1,
+    borderRadius: radius.field,
+    borderColor: invalid ? colors.tones.danger.ink : colors.outline,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: type.body.fontSize,
+  };
+}
+
+export type InputProps = ComponentProps<typeof TextInput> & { invalid?: boolean };
+
+export const Input = ({ invalid, style, ...props }: InputProps) => (
+  <TextInput
+    aria-invalid={invalid}
+    placeholderTextColor={useColors().muted}
+    style={[
+      useInputStyle(invalid),
+      props.multiline && { minHeight: 92, paddingVertical: space.md, verticalAlign: 'top' },
+      props.readOnly && { opacity: 0.6 },
+      style,
+    ]}
+    {...props}
+  />
+);
+
+const TYPING_PAUSE_MS = 200;
+
+export function SearchInput({
+  label,
+  onSearch,
+}: {
+  label: string;
+  onSearch: (search: string | undefined) => void;
+}) {
+  const report = useMemo(
+    () => debounce((text: string) => onSearch(text.trim() || undefined), TYPING_PAUSE_MS),
+    [onSearch],
+  );
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      inputMode="search"
+      autoCorrect={false}
+      maxLength={100}
+      onChangeText={report}
+      style={{ borderRadius: radius.pill, paddingLeft: 20 }}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+// Apart from the rest of the design system, so that screens without a form do not load the form library.
+export * from './ChoiceFields';
+export * from './DateTimeField';
+export * from './Draft';
+export * from './Field';
+export * from './FormDialog';
+export * from './Picker';
+export * from './TextField';
+export * from './useForm';
