@@ -16,6 +16,7 @@ export * from './examRules';
 export * from './exams';
 export * from './examShapes';
 export * from './notifications';
+export * from './notificationTypes';
 export * from './onboarding';
 export * from './parents';
 export * from './system';

@@ -2,25 +2,7 @@ import * as z from 'zod';
 import { feature } from './core/endpoint';
 import { Done, Id, Instant } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
-
-/** Facts, not sentences: each device words a notification in its own language. */
-export const NotificationContent = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('course'), event: z.enum(['enrolled']), batchId: Id, title: z.string() }),
-  z.object({
-    type: z.literal('class'),
-    event: z.enum(['scheduled', 'moved', 'cancelled', 'live']),
-    classId: Id,
-    title: z.string(),
-    at: Instant,
-  }),
-  z.object({
-    type: z.literal('exam'),
-    event: z.enum(['published', 'released', 'rescored', 'late_answers', 'late_counted', 'late_refused']),
-    examId: Id,
-    title: z.string(),
-  }),
-]);
-export type NotificationContent = z.infer<typeof NotificationContent>;
+import { NotificationContent } from './notificationTypes';
 
 export const Notification = z.object({
   id: Id,

@@ -1,18 +1,17 @@
-import { type Notification, type NotificationContent, notifications } from '@online-classes/contract';
+import { type Notification, notifications } from '@online-classes/contract';
 import { noop } from 'es-toolkit';
-import type { LucideIcon } from 'lucide-react-native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Video from 'lucide-react-native/icons/video';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
-import { type Destination, useGo } from '../../core/routes';
+import { useGo } from '../../core/routes';
 import { Badge, Button, EmptyState, List, ListRow, Paged, Screen, Tile } from '../../ui';
-import { notificationStrings } from './strings';
+import { describe } from './describe';
+import { NOTIFICATION_ICONS } from './icons';
 import { useUnreadCount } from './queries';
+import { notificationStrings } from './strings';
+import { notificationWording } from './wording';
 
 function NotificationRow({
   notification: { id, content, createdAt, readAt },
@@ -23,30 +22,7 @@ function NotificationRow({
   const format = useFormat();
   const go = useGo();
   const { write } = useAccount();
-
-  function describe(about: NotificationContent): { icon: LucideIcon; text: string; opens: Destination } {
-    switch (about.type) {
-      case 'course':
-        return {
-          icon: BookOpen,
-          text: t.course[about.event](about.title),
-          opens: ['Batch', { id: about.batchId }],
-        };
-      case 'class':
-        return {
-          icon: Video,
-          text: t.class[about.event](about.title, format.when(about.at)),
-          opens: ['Class', { id: about.classId }],
-        };
-      case 'exam':
-        return {
-          icon: ClipboardList,
-          text: t.exam[about.event](about.title),
-          opens: ['Exam', { id: about.examId }],
-        };
-    }
-  }
-  const { icon, text, opens } = describe(content);
+  const { tag, text, opens } = describe(content, useStrings(notificationWording), format);
 
   function open() {
     // Offline it simply stays unread.
@@ -56,9 +32,9 @@ function NotificationRow({
 
   return (
     <ListRow
-      leading={<Tile icon={icon} tone={readAt ? 'neutral' : 'brand'} />}
+      leading={<Tile icon={NOTIFICATION_ICONS[content.type]} tone={readAt ? 'neutral' : 'brand'} />}
       title={text}
-      caption={facts(t.types[content.type], format.when(createdAt))}
+      caption={facts(tag, format.when(createdAt))}
       badge={!readAt && <Badge tone="brand" label={t.unread} />}
       onPress={open}
     />

@@ -6,21 +6,5 @@ export const notificationStrings = catalogue({
     unread: 'New',
     empty: 'Nothing new',
     emptyDetail: 'News of your classes and tests will appear here.',
-    types: { course: 'Course', class: 'Session', exam: 'Test' },
-    course: { enrolled: (title: string) => `You are enrolled in ${title}` },
-    class: {
-      scheduled: (title: string, when: string) => `New class: ${title} (${when})`,
-      moved: (title: string, when: string) => `${title} has moved to ${when}`,
-      cancelled: (title: string, when: string) => `${title} (${when}) is cancelled`,
-      live: (title: string) => `${title} has gone live`,
-    },
-    exam: {
-      published: (title: string) => `New test: ${title}`,
-      released: (title: string) => `Results are out for ${title}`,
-      rescored: (title: string) => `${title} was corrected and scored again`,
-      late_answers: (title: string) => `Late answers to ${title} wait for your decision`,
-      late_counted: (title: string) => `Your late answers to ${title} were counted`,
-      late_refused: (title: string) => `Your late answers to ${title} were not counted`,
-    },
   },
 });

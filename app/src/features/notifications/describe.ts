@@ -1,0 +1,26 @@
+import type { NotificationContent } from '@online-classes/contract';
+import type { createFormat } from '../../core/i18n/format';
+import type { Destination } from '../../core/routes';
+import type { notificationWording } from './wording';
+
+// The service worker words a push with this too, so nothing here may import a screen or React Native.
+
+type Wording = typeof notificationWording.en;
+type Format = ReturnType<typeof createFormat>;
+
+function textAndDestination(about: NotificationContent, t: Wording, format: Format): [string, Destination] {
+  switch (about.type) {
+    case 'course':
+      return [t.course[about.event](about.title), ['Batch', { id: about.batchId }]];
+    case 'class':
+      return [t.class[about.event](about.title, format.when(about.at)), ['Class', { id: about.classId }]];
+    case 'exam':
+      return [t.exam[about.event](about.title), ['Exam', { id: about.examId }]];
+  }
+}
+
+/** What a notification says, and what a tap on it opens. */
+export function describe(about: NotificationContent, t: Wording, format: Format) {
+  const [text, opens] = textAndDestination(about, t, format);
+  return { tag: t[about.type].tag, text, opens };
+}

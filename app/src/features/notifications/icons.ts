@@ -1,0 +1,11 @@
+import type { NotificationType } from '@online-classes/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Video from 'lucide-react-native/icons/video';
+
+export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
+  course: BookOpen,
+  class: Video,
+  exam: ClipboardList,
+};

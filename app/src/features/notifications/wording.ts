@@ -1,0 +1,27 @@
+import { catalogue } from '../../core/i18n/catalogue';
+
+/** Each type of notification has a tag, and a sentence for each of its events. */
+export const notificationWording = catalogue({
+  en: {
+    course: {
+      tag: 'Course',
+      enrolled: (title: string) => `You are enrolled in ${title}`,
+    },
+    class: {
+      tag: 'Session',
+      scheduled: (title: string, when: string) => `New class: ${title} (${when})`,
+      moved: (title: string, when: string) => `${title} has moved to ${when}`,
+      cancelled: (title: string, when: string) => `${title} (${when}) is cancelled`,
+      live: (title: string) => `${title} has gone live`,
+    },
+    exam: {
+      tag: 'Test',
+      published: (title: string) => `New test: ${title}`,
+      released: (title: string) => `Results are out for ${title}`,
+      rescored: (title: string) => `${title} was corrected and scored again`,
+      late_answers: (title: string) => `Late answers to ${title} wait for your decision`,
+      late_counted: (title: string) => `Your late answers to ${title} were counted`,
+      late_refused: (title: string) => `Your late answers to ${title} were not counted`,
+    },
+  },
+});

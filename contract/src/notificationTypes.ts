@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { Id, Instant } from './core/fields';
+
+/**
+ * Facts, not sentences: each device words a notification in its own language.
+ * Someone's name goes only in a field `person`, with their id, so that it can be found and removed.
+ */
+export const NotificationContent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('course'), event: z.enum(['enrolled']), batchId: Id, title: z.string() }),
+  z.object({
+    type: z.literal('class'),
+    event: z.enum(['scheduled', 'moved', 'cancelled', 'live']),
+    classId: Id,
+    title: z.string(),
+    at: Instant,
+  }),
+  z.object({
+    type: z.literal('exam'),
+    event: z.enum(['published', 'released', 'rescored', 'late_answers', 'late_counted', 'late_refused']),
+    examId: Id,
+    title: z.string(),
+  }),
+]);
+export type NotificationContent = z.infer<typeof NotificationContent>;
+export type NotificationType = NotificationContent['type'];
+
+/** The switches in Profile. One that is off silences the alert, and never the feed. */
+export const AlertToggle = z.enum([
+  'reminders',
+  'classes',
+  'announcements',
+  'study',
+  'exams',
+  'assignments',
+  'doubts',
+  'chat',
+  'fees',
+  'account',
+]);
+export type AlertToggle = z.infer<typeof AlertToggle>;
+
+export const TOGGLE_OF: Record<NotificationType, AlertToggle> = {
+  course: 'account',
+  class: 'classes',
+  exam: 'exams',
+};
