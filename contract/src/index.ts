@@ -15,6 +15,8 @@ export * from './events';
 export * from './examRules';
 export * from './exams';
 export * from './examShapes';
+export * from './fileRules';
+export * from './files';
 export * from './notifications';
 export * from './notificationTypes';
 export * from './onboarding';

@@ -1,4 +1,6 @@
+import { resolve } from 'node:path';
 import closeWithGrace from 'close-with-grace';
+import { diskStore } from '../adapters/disk';
 import { DatabaseUrl, ListenSettings, readSettings } from '../entry/settings';
 import { launch, openMigratedDatabase, stopForDatabase } from '../entry/startup';
 import { createServer } from '../src/server';
@@ -15,7 +17,8 @@ const url = settings.DATABASE_URL;
 
 await ensureDatabase(url).catch((error: unknown) => stopForDatabase(url, error));
 const database = await openMigratedDatabase(url);
-const services = { database, clock: Date, identity: standInIdentity, media: standInMediaServer() };
+const files = await diskStore(resolve('data/dev-files'));
+const services = { database, clock: Date, identity: standInIdentity, files, media: standInMediaServer() };
 await seedDemoOnce(services);
 
 const server = await createServer(services);

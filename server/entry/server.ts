@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
+import { diskStore } from '../adapters/disk';
 import { GOOGLE_KEYS_URL, googleIdentity } from '../adapters/google';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
@@ -18,9 +20,10 @@ const identity = googleIdentity({
   webClientId: settings.GOOGLE_WEB_CLIENT_ID,
   iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
 });
+const files = await diskStore(resolve(settings.FILES_DIR));
 
 const server = await createServer(
-  { database, clock: Date, identity, media: null },
+  { database, clock: Date, identity, files, media: null },
   { publicOrigin: new URL(settings.PUBLIC_URL).origin, logLevel: 'info' },
 );
 await serveWebApp(server.http, webApp);

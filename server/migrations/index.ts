@@ -1,6 +1,7 @@
 import { accounts } from './010-accounts';
 import { events } from './020-events';
 import { batches } from './030-batches';
+import { files } from './035-files';
 import { classes } from './040-classes';
 import { exams } from './050-exams';
 
@@ -9,6 +10,7 @@ export const migrations = {
   '010-accounts': accounts,
   '020-events': events,
   '030-batches': batches,
+  '035-files': files,
   '040-classes': classes,
   '050-exams': exams,
 };

@@ -14,6 +14,7 @@ import { batchesFeature } from './features/batches/routes';
 import { classesFeature } from './features/classes/routes';
 import { enrolmentFeature } from './features/enrolment/routes';
 import { examsFeature } from './features/exams/routes';
+import { filesFeature } from './features/files/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { onboardingFeature } from './features/onboarding/routes';
 import { parentsFeature } from './features/parents/routes';
@@ -53,6 +54,7 @@ export async function createServer(
   const runtime = { services, signals, memo: createMemo(), log: http.log };
 
   const features = featuresOf(runtime);
+  features.push(filesFeature(features));
   const routes = features.flatMap((feature) => feature.routes);
   const background = createBackground(
     runtime,
@@ -62,6 +64,7 @@ export async function createServer(
 
   await acceptSockets(http);
   await http.register(serveApi, { prefix: '/api', runtime, routes, publicOrigin });
+  if (services.files.routes) await http.register(services.files.routes, { now: () => services.clock.now() });
   http.addHook('onClose', async () => {
     await Promise.all([background.stop(), signals.stop()]);
     for (const feature of features) await feature.close?.();

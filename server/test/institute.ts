@@ -1,6 +1,10 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { apiPath, createClient, toInstant } from '@online-classes/contract';
 import { WebSocket } from 'ws';
+import { diskStore } from '../adapters/disk';
 import { createDatabase, dropDatabase } from '../dev/databases';
 import { standInAccount, standInIdentity } from '../dev/standInIdentity';
 import { standInMediaServer } from '../dev/standInMediaServer';
@@ -42,10 +46,12 @@ export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {})
   const databaseUrl = unusedDatabaseUrl();
   await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
   const database = openDatabase(databaseUrl);
+  const filesFolder = await mkdtemp(join(tmpdir(), 'online-classes-files-'));
   const services = {
     database,
     clock: testClock(),
     identity: standInIdentity,
+    files: await diskStore(filesFolder),
     media: standInMediaServer({ loopbackOnly: true }),
     ...handedIn,
   };
@@ -102,12 +108,14 @@ export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {})
     }
     await db.destroy();
     await dropDatabase(databaseUrl);
+    await rm(filesFolder, { recursive: true });
   }
 
   const admin = await person('admin', 'Meera Iyer');
   return {
     url,
     databaseUrl,
+    filesFolder,
     db,
     clock,
     services,

@@ -16,6 +16,14 @@ export const errorStatus = {
   last_admin: 409,
   unknown_code: 422,
 
+  file_empty: 422,
+  file_too_large: 413,
+  file_wrong_type: 422,
+  file_damaged: 422,
+  image_too_many_pixels: 422,
+  file_not_uploaded: 409,
+  too_many_uploads: 409,
+
   name_taken: 409,
   batch_archived: 409,
   course_archived: 409,

@@ -1,3 +1,6 @@
+import type { FilePurpose } from '@online-classes/contract';
+import type { AliasableExpression } from 'kysely';
+import type { Caller } from './context';
 import type { Job, Sweep } from './jobs';
 import type { Route } from './route';
 
@@ -6,6 +9,8 @@ export interface Feature {
   routes: Route[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];
+  /** For each purpose of file that it attaches, a scope that selects the `id` of the rows that a caller can see. */
+  fileHolders?: Partial<Record<FilePurpose, (ctx: Caller) => AliasableExpression<{ id: string }>>>;
   /** Finishes what the feature holds in memory, before the database is closed. */
   close?: () => Promise<unknown>;
 }

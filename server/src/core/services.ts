@@ -1,10 +1,12 @@
 import type { Database } from './db/database';
+import type { FileStore } from './fileStore';
 
 /** All that the server takes from outside. An entry point builds these. */
 export interface Services {
   database: Database;
   clock: Clock;
   identity: IdentityVerifier;
+  files: FileStore;
   /** Null where no media server is set: everything but going live still works. */
   media: MediaServer | null;
 }

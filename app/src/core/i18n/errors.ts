@@ -21,6 +21,15 @@ export const errorStrings = catalogue({
     last_admin: 'The institute needs an admin. Make someone else an admin first.',
     unknown_code: 'No student has this code. It is shown in the student’s Profile.',
 
+    file_empty: 'This file is empty. Choose another.',
+    file_too_large: 'This file is too large. Choose a smaller one.',
+    file_wrong_type: 'This type of file cannot be used here, whatever its name says. Choose another.',
+    file_damaged: 'This file is cut off or damaged. Save or download it again.',
+    image_too_many_pixels:
+      'This picture has too many pixels: the limit is 120 megapixels. Use a smaller one.',
+    file_not_uploaded: 'A file did not reach the server. Add it again.',
+    too_many_uploads: 'Too many files were uploaded today and not sent. Try again tomorrow.',
+
     name_taken: 'This name is already in use.',
     batch_archived: 'This batch is archived. Restore it first.',
     course_archived: 'This course is archived. Restore it first.',

@@ -3,6 +3,8 @@ import type { BatchTables } from './batches';
 import type { ClassTables } from './classes';
 import type { EventTables } from './events';
 import type { ExamTables } from './exams';
+import type { FileTables } from './files';
 
 /** The tables as queries see them: names in camel case, and every timestamp an ISO string. */
-export interface Schema extends AccountTables, EventTables, BatchTables, ClassTables, ExamTables {}
+export interface Schema
+  extends AccountTables, EventTables, BatchTables, FileTables, ClassTables, ExamTables {}

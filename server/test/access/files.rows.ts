@@ -1,0 +1,16 @@
+import { files } from '@online-classes/contract';
+import { byId } from '../factories/batches';
+import { aFile } from '../factories/files';
+import { STUDENTS } from './callers';
+
+const uploaded = async (institute, batch) => byId(await aFile(institute, batch.student, 'submission'));
+
+export const rows = [
+  [
+    files.startUpload,
+    STUDENTS,
+    () => ({ params: { id: crypto.randomUUID() }, body: { purpose: 'submission', name: 'Page', size: 9 } }),
+  ],
+  [files.finishUpload, ['ownStudent'], uploaded],
+  [files.get, ['ownStudent'], uploaded],
+];
