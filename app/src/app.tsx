@@ -10,13 +10,14 @@ import { createDevice } from './core/device';
 import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
 import { attemptSteps } from './features/exams/attempt/answerQueue';
+import { playbackPositions } from './features/files/player/positions';
 import { lazyScreen } from './navigation/lazyScreen';
 import { Navigation } from './navigation/Navigation';
 import { palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
 /** Every kind of write that waits for the network. */
-const QUEUED_WRITES = [attemptSteps];
+const QUEUED_WRITES = [attemptSteps, playbackPositions];
 
 const RoleSetupScreen = lazyScreen(
   async () => (await import('./features/onboarding/RoleSetupScreen')).RoleSetupScreen,

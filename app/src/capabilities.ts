@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
+import type { FileCapabilities, FileShelf } from './fileCapabilities';
 
 /** All that the app takes from the device. An entry point builds these. */
-export interface Capabilities {
+export interface Capabilities extends FileCapabilities {
   network: Network;
   clock: DeviceClock;
   storage: Storage;
@@ -51,6 +52,7 @@ export interface Storage {
     remove: (key: string) => Promise<void>;
     keys: () => Promise<string[]>;
   };
+  files: FileShelf;
   /** Runs `work` while no other tab runs work of the same name. */
   exclusively: (name: string, work: () => Promise<void>) => Promise<void>;
 }

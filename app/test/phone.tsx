@@ -6,6 +6,7 @@ import { deviceClock } from '../adapters/clock';
 import { createApp } from '../src/app';
 import { Button } from '../src/ui';
 import { pass, press } from './acting';
+import { scriptedFiles } from './files';
 import { scriptedServer } from './scriptedServer';
 import { memoryStorage } from './storage';
 
@@ -36,6 +37,7 @@ export function aPhone(user = aUser(), overrides = {}) {
     DateTimeInput: View,
     FeedView: ({ label }) => <View accessible aria-label={label} />,
     createLiveClassClient: null,
+    ...scriptedFiles(server),
     ...overrides,
   };
 

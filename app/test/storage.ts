@@ -1,7 +1,14 @@
 import { observable } from '../adapters/observable';
 
+const asyncMap = (map = new Map()) => ({
+  get: async (key) => map.get(key),
+  set: async (key, value) => void map.set(key, value),
+  remove: async (key) => void map.delete(key),
+  keys: async () => [...map.keys()],
+});
+
 export function memoryStorage() {
-  const [values, documents] = [new Map(), new Map()];
+  const values = new Map();
   return {
     values: observable({
       get: (key) => values.get(key),
@@ -9,12 +16,8 @@ export function memoryStorage() {
       remove: (key) => values.delete(key),
       keys: () => [...values.keys()],
     }),
-    documents: {
-      get: async (key) => documents.get(key),
-      set: async (key, value) => void documents.set(key, value),
-      remove: async (key) => void documents.delete(key),
-      keys: async () => [...documents.keys()],
-    },
+    documents: asyncMap(),
+    files: asyncMap(),
     exclusively: (_, work) => work(),
   };
 }

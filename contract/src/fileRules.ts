@@ -38,10 +38,15 @@ export const UPLOAD_RULES: Record<
   chat: { roles: ['parent', ...STAFF], limits: { image } },
 };
 
-/** Why a file cannot serve a purpose, if it cannot. While its kind is unknown, the widest limit applies. */
-export function uploadProblem(purpose: FilePurpose, size: number, kind?: FileKind) {
+/** Undefined for a kind that the purpose does not take. While the kind is unknown, the widest limit applies. */
+export function sizeLimit(purpose: FilePurpose, kind?: FileKind) {
   const { limits } = UPLOAD_RULES[purpose];
-  const limit = kind ? limits[kind] : Math.max(...Object.values(limits));
+  return kind ? limits[kind] : Math.max(...Object.values(limits));
+}
+
+/** Why a file cannot serve a purpose, if it cannot. */
+export function uploadProblem(purpose: FilePurpose, size: number, kind?: FileKind) {
+  const limit = sizeLimit(purpose, kind);
   if (size === 0) return 'file_empty';
   if (limit === undefined) return 'file_wrong_type';
   return size > limit ? 'file_too_large' : undefined;

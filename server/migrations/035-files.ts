@@ -28,4 +28,12 @@ create table attachments (
   primary key (holder_id, file_id)
 );
 create index on attachments (file_id);
+
+create table playback_positions (
+  file_id uuid not null references files on delete cascade,
+  user_id uuid not null references users,
+  seconds int not null,
+  at timestamptz not null,
+  primary key (file_id, user_id)
+);
 `;

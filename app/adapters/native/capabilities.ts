@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import { deviceClock } from '../clock';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
+import { fileCapabilities } from './files';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
 import { secrets } from './secrets';
@@ -16,4 +17,5 @@ export const phoneCapabilities = (serverUrl: string) => ({
   permissions,
   DateTimeInput,
   FeedView,
+  ...fileCapabilities,
 });

@@ -2,6 +2,7 @@ import { createStorage } from './storage';
 
 // Under Jest, MMKV swaps in its own in-memory store.
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('./fileShelf', () => ({ createFileShelf: jest.fn() }));
 
 test('values are kept at once, and each change is announced before the write returns', () => {
   const { values } = createStorage();

@@ -1,6 +1,7 @@
 import { createMMKV } from 'react-native-mmkv';
 import type { Storage } from '../../src/capabilities';
 import { observable } from '../observable';
+import { createFileShelf } from './fileShelf';
 
 const promised = <Result>(work: () => Result) => new Promise<Result>((resolve) => resolve(work()));
 
@@ -21,6 +22,7 @@ export function createStorage(): Storage {
       remove: (key) => promised(() => void documents.remove(key)),
       keys: () => promised(() => documents.getAllKeys()),
     },
+    files: createFileShelf(),
     exclusively: (_, work) => work(),
   };
 }

@@ -1,6 +1,7 @@
 import { deviceClock } from '../clock';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
+import { fileCapabilities } from './files';
 import { network } from './network';
 import { permissions } from './permissions';
 import { createStorage } from './storage';
@@ -14,4 +15,5 @@ export const browserCapabilities = () => ({
   permissions,
   DateTimeInput,
   FeedView,
+  ...fileCapabilities,
 });

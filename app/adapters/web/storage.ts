@@ -1,6 +1,7 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { Storage } from '../../src/capabilities';
 import { observable } from '../observable';
+import { createFileShelf } from './fileShelf';
 
 /** localStorage writes at once but holds only about 5 MB, so documents go to IndexedDB. */
 export function createStorage(): Storage {
@@ -23,6 +24,7 @@ export function createStorage(): Storage {
       remove: (key) => del(key, documents),
       keys: () => keys<string>(documents),
     },
+    files: createFileShelf(),
     // Plain HTTP on a local network has no locks. Two tabs may then send one entry twice, which is harmless.
     exclusively: async (name, work) => await (isSecureContext ? navigator.locks.request(name, work) : work()),
   };

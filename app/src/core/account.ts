@@ -7,6 +7,7 @@ import {
   type Topic,
   topicKey,
 } from '@online-classes/contract';
+import { createStore as createState, type StoreApi } from 'zustand';
 import type { Capabilities } from '../capabilities';
 import type { Connection, SessionKey, SocketListeners } from './connection';
 import { createOutbox, type Outbox, type OutboxHandler } from './outbox';
@@ -23,6 +24,10 @@ export interface Account {
   online: Connection['online'];
   store: Store;
   outbox: Outbox;
+  /** How far each running transfer has come, from 0 to 1, by its file's id. */
+  progress: StoreApi<Record<string, number>>;
+  /** What makes a request this person's, for one that `call` cannot make. */
+  headers: () => Promise<Record<string, string>>;
   cache: ReturnType<typeof createQueryCache>;
   call: Client;
   /** Like `call`, and resolves once the screens of the endpoint's feature show the change. */
@@ -69,6 +74,8 @@ export function openAccount(
     online: connection.online,
     store,
     outbox: createOutbox(store),
+    progress: createState(() => ({})),
+    headers: () => connection.headersFor(session),
     cache,
     call,
     async write(endpoint, ...input) {

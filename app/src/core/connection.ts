@@ -112,5 +112,5 @@ export function createConnection({ network, secrets, clock: device }: Capabiliti
     };
   }
 
-  return { online, clientFor, openSocket };
+  return { online, headersFor, clientFor, openSocket };
 }

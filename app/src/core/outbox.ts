@@ -3,10 +3,14 @@ import { sortBy, takeWhile } from 'es-toolkit';
 import { v4 as newId } from 'uuid';
 import { createStore } from 'zustand';
 import type { Storage } from '../capabilities';
+import type { Bytes, LocalFile } from '../fileCapabilities';
 import type { Store } from './store';
 
 const PREFIX = 'outbox/';
 const MAX_RETRY_DELAY_MS = 30 * SECOND;
+
+/** Its bytes are in the store's `files`. */
+export type QueuedFile = Omit<LocalFile, keyof Bytes> & { id: string };
 
 export interface OutboxEntry<Payload = unknown> {
   /** Send it along, so that a repeat is harmless. */
@@ -16,6 +20,7 @@ export interface OutboxEntry<Payload = unknown> {
   lane: string;
   position: number;
   payload: Payload;
+  files?: QueuedFile[];
   /** Why the server said no. The entry then stays until the user retries or discards it. */
   refusal?: ErrorCode;
 }
@@ -43,8 +48,17 @@ export function createOutbox(store: Store) {
     key.startsWith(PREFIX) ? ((store.get(key) as OutboxEntry | undefined) ?? []) : [];
   const inOrder = (all: OutboxEntry[]) => sortBy(all, ['position', 'id']);
   const write = (entry: OutboxEntry) => store.set(PREFIX + entry.id, entry);
-  const remove = (some: OutboxEntry[]) => some.forEach(({ id }) => store.remove(PREFIX + id));
   const entries = createStore(() => inOrder(store.keys().flatMap(read)));
+  const append = (entry: Omit<OutboxEntry, 'position'>) =>
+    write({ ...entry, position: (entries.getState().at(-1)?.position ?? 0) + 1 });
+  const removeFiles = (files: QueuedFile[] = []) => void Promise.allSettled(files.map(store.files.remove));
+
+  function remove(some: OutboxEntry[]) {
+    for (const { id, files } of some) {
+      store.remove(PREFIX + id);
+      removeFiles(files);
+    }
+  }
 
   function startSending<Context>(
     context: Context,
@@ -111,7 +125,28 @@ export function createOutbox(store: Store) {
     startSending,
     /** Throws if the device cannot store the entry. */
     add<Payload>({ kind }: OutboxHandler<Payload, never>, lane: string, payload: Payload, id = newId()) {
-      write({ id, kind, lane, payload, position: (entries.getState().at(-1)?.position ?? 0) + 1 });
+      append({ id, kind, lane, payload });
+    },
+    /** Like `add`, with the entry's own copy of each file, since what a picker gives does not outlive the app. */
+    async addWithFiles<Payload>(
+      { kind }: OutboxHandler<Payload, never>,
+      lane: string,
+      payload: Payload,
+      picked: LocalFile[],
+      id = newId(),
+    ) {
+      const files: QueuedFile[] = [];
+      try {
+        for (const { name, type, size, ...bytes } of picked) {
+          const file = { id: newId(), name, type, size };
+          files.push(file);
+          await store.files.set(file, bytes);
+        }
+        append({ id, kind, lane, payload, files });
+      } catch (error) {
+        removeFiles(files);
+        throw error;
+      }
     },
     retry: (some: OutboxEntry[]) => some.forEach((entry) => write({ ...entry, refusal: undefined })),
     discard: remove,

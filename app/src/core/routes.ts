@@ -19,6 +19,8 @@ export interface ScreenParams {
   EditExam: { id: string };
   Attempt: { id: string };
   Review: { id: string };
+  File: { id: string };
+  Saved: undefined;
 }
 
 export type ScreenName = keyof ScreenParams;

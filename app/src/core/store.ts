@@ -1,12 +1,21 @@
+import { Refusal } from '@online-classes/contract';
 import { useSyncExternalStore } from 'react';
 import type { Storage } from '../capabilities';
+import type { Bytes } from '../fileCapabilities';
 
 export type Store = ReturnType<typeof createStore>;
 
+export interface KeptFile {
+  id: string;
+  type: string;
+}
+
 /** One owner's part of the device's storage. Small values are JSON, and keep their identity until they change. */
-export function createStore({ values, documents }: Storage, prefix: string) {
+export function createStore({ values, documents, files }: Storage, prefix: string) {
   const parsed = new Map<string, { text: string; value: unknown }>();
   const isOurs = (key: string) => key.startsWith(prefix);
+  // iOS plays a local video only if its extension says what it is.
+  const fileKey = ({ id, type }: KeptFile) => `${prefix}${id}${type.startsWith('video/') ? '.mp4' : ''}`;
   let sealed = false;
 
   return {
@@ -37,6 +46,18 @@ export function createStore({ values, documents }: Storage, prefix: string) {
       removeItem: (key: string) => documents.remove(prefix + key),
     },
 
+    /** This device's copies of files, under the ids that the server knows them by. */
+    files: {
+      get: (file: KeptFile) => files.get(fileKey(file)),
+      async set(file: KeptFile, bytes: Bytes) {
+        if (sealed) return;
+        await files
+          .set(fileKey(file), bytes)
+          .catch((cause: unknown) => Promise.reject(new Refusal('device_full', { cause })));
+      },
+      remove: (file: KeptFile) => files.remove(fileKey(file)),
+    },
+
     /** Ignores writes from now on, so that a reply that arrives after sign-out leaves nothing behind. */
     seal() {
       sealed = true;
@@ -44,6 +65,7 @@ export function createStore({ values, documents }: Storage, prefix: string) {
     async wipe() {
       for (const key of values.keys().filter(isOurs)) values.remove(key);
       await Promise.all((await documents.keys()).filter(isOurs).map(documents.remove));
+      await Promise.all((await files.keys()).filter(isOurs).map(files.remove));
     },
   };
 }

@@ -70,6 +70,17 @@ export const SCREENS: {
     View: lazyScreen(async () => (await import('../features/enrolment/BatchScreen')).BatchScreen),
   },
 
+  File: {
+    path: 'files/:id',
+    roles: EVERYONE,
+    View: lazyScreen(async () => (await import('../features/files/FileScreen')).FileScreen),
+  },
+  Saved: {
+    path: 'saved',
+    roles: MEMBERS,
+    View: lazyScreen(async () => (await import('../features/files/SavedScreen')).SavedScreen),
+  },
+
   Class: {
     path: 'classes/:id',
     roles: MEMBERS,

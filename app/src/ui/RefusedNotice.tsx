@@ -17,7 +17,11 @@ export function RefusedNotice({ entries, lead }: { entries: OutboxEntry[]; lead:
   return (
     <Notice tone="danger" text={`${lead} ${reasons[reason]}`}>
       <Button kind="plain" label={t.discard} onPress={() => outbox.discard(refused)} />
-      <Button kind="plain" label={t.retry} onPress={() => outbox.retry(refused)} />
+      <Button
+        kind="plain"
+        label={reason === 'upload_failed' ? t.retryUpload : t.retry}
+        onPress={() => outbox.retry(refused)}
+      />
     </Notice>
   );
 }

@@ -38,6 +38,8 @@ interface Props {
   width?: keyof typeof MAX_WIDTH;
   /** When it changes, the screen returns to its top. */
   page?: string | number;
+  /** For content that scrolls by itself: it gets all the room, edge to edge. */
+  fill?: boolean;
   children: ReactNode;
 }
 
@@ -58,7 +60,17 @@ function OfflineBanner() {
   );
 }
 
-export function Screen({ title, subtitle, status, actions, footer, width = 'full', page, children }: Props) {
+export function Screen({
+  title,
+  subtitle,
+  status,
+  actions,
+  footer,
+  width = 'full',
+  page,
+  fill,
+  children,
+}: Props) {
   const colors = useColors();
   const wide = useWide();
   const insets = useSafeAreaInsets();
@@ -107,21 +119,25 @@ export function Screen({ title, subtitle, status, actions, footer, width = 'full
         {status}
         {wide ? actions : trailing}
       </Row>
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={
-          onRefresh && (
-            <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} colors={[colors.action]} />
-          )
-        }
-        contentContainerStyle={[
-          column,
-          { gap: wide ? space.xl : 20, paddingTop: space.xs, paddingBottom: space.xl + paddingBottom },
-        ]}
-      >
-        {children}
-      </ScrollView>
+      {fill ? (
+        <View style={{ flex: 1, paddingBottom }}>{children}</View>
+      ) : (
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            onRefresh && (
+              <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} colors={[colors.action]} />
+            )
+          }
+          contentContainerStyle={[
+            column,
+            { gap: wide ? space.xl : 20, paddingTop: space.xs, paddingBottom: space.xl + paddingBottom },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      )}
       {bottomButtons && (
         <View
           style={{

@@ -11,6 +11,7 @@ export * from './Loaded';
 export * from './Marks';
 export * from './Notice';
 export * from './PickerButton';
+export * from './Progress';
 export * from './RefusedNotice';
 export * from './Screen';
 export * from './Table';

@@ -23,6 +23,9 @@ export const errorStatus = {
   image_too_many_pixels: 422,
   file_not_uploaded: 409,
   too_many_uploads: 409,
+  // The app raises these two itself, so that they are kept and worded like any other refusal.
+  upload_failed: 422,
+  device_full: 422,
 
   name_taken: 409,
   batch_archived: 409,

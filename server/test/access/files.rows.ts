@@ -13,4 +13,13 @@ export const rows = [
   ],
   [files.finishUpload, ['ownStudent'], uploaded],
   [files.get, ['ownStudent'], uploaded],
+  [files.position, ['ownStudent'], uploaded],
+  [
+    files.savePosition,
+    ['ownStudent'],
+    async (institute, batch) => ({
+      ...(await uploaded(institute, batch)),
+      body: { seconds: 5, at: institute.clock.in(0) },
+    }),
+  ],
 ];

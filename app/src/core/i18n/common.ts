@@ -12,6 +12,7 @@ export const commonStrings = catalogue({
     edit: 'Edit',
     remove: 'Remove',
     retry: 'Retry',
+    retryUpload: 'Upload failed – Retry',
     discard: 'Discard',
     tryAgain: 'Try again',
     search: 'Search',

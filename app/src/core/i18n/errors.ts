@@ -29,6 +29,8 @@ export const errorStrings = catalogue({
       'This picture has too many pixels: the limit is 120 megapixels. Use a smaller one.',
     file_not_uploaded: 'A file did not reach the server. Add it again.',
     too_many_uploads: 'Too many files were uploaded today and not sent. Try again tomorrow.',
+    upload_failed: 'The file could not be sent, even after three more tries.',
+    device_full: 'This device has no room for the file. Free some space and try again.',
 
     name_taken: 'This name is already in use.',
     batch_archived: 'This batch is archived. Restore it first.',

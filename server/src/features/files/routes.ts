@@ -2,10 +2,11 @@ import { DAY, files, isStaff, plus, Refusal, UPLOAD_RULES, uploadProblem } from 
 import { Semaphore } from 'es-toolkit';
 import type { Caller } from '../../core/context';
 import type { Feature } from '../../core/feature';
-import { bareRoute, found, route } from '../../core/route';
+import { bareRoute, found } from '../../core/route';
 import { sign, storedFiles } from './attachments';
 import { admitUpload } from './intake';
 import { contentKey, stagingFolder } from './keys';
+import { readRoutes } from './readRoutes';
 import { eraseFile, sweepStaging, sweepUnattached, unattachedFiles } from './sweep';
 
 /** Anyone can sign up as a student or a parent, so they may leave only so many files unused in a day. */
@@ -74,28 +75,8 @@ export function filesFeature(features: Feature[]): Feature {
     },
   });
 
-  const get = route(files.get, {
-    async authorize(ctx, { params: { id } }) {
-      const file = await storedFiles(ctx.db)
-        .select(['purpose', 'ownerId'])
-        .where('id', '=', id)
-        .executeTakeFirst();
-      if (!file || file.ownerId === ctx.user.id) return file;
-      const visibleHolders = features.map(({ fileHolders }) => fileHolders?.[file.purpose]).find(Boolean);
-      if (!visibleHolders) return undefined;
-      const attachment = await ctx.db
-        .selectFrom('attachments')
-        .innerJoin(visibleHolders(ctx).as('holders'), 'holders.id', 'attachments.holderId')
-        .select('attachments.fileId')
-        .where('attachments.fileId', '=', id)
-        .executeTakeFirst();
-      return attachment && file;
-    },
-    handle: sign,
-  });
-
   return {
-    routes: [startUpload, finishUpload, get],
+    routes: [startUpload, finishUpload, ...readRoutes(features)],
     jobs: [eraseFile],
     sweeps: [sweepUnattached, sweepStaging],
   };

@@ -16,4 +16,5 @@ export interface FileTables {
     staged: boolean;
   };
   attachments: { holderId: string; fileId: string; position: number };
+  playbackPositions: { fileId: string; userId: string; seconds: number; at: string };
 }

@@ -1,0 +1,10 @@
+import { lazy } from 'react';
+import type { FileCapabilities } from '../../src/fileCapabilities';
+import { photos } from './photos';
+import { pickers } from './pickers';
+import { transfers } from './transfers';
+import { VideoView } from './VideoView';
+
+const PdfView = lazy(async () => ({ default: (await import('./PdfView')).PdfView }));
+
+export const fileCapabilities: FileCapabilities = { pickers, photos, transfers, VideoView, PdfView };

@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import { useEffect, useEffectEvent } from 'react';
+import { useCapabilities } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { Button, ButtonsFill, Notice, Row, Text, useWide } from '../../ui';
+import { fileStrings } from './strings';
+import { type Picking, type PickingOptions, usePicking } from './usePicking';
+
+export function PickingProblems({ picking }: { picking: Picking }) {
+  const t = useStrings(fileStrings);
+  return (
+    <>
+      {picking.cameraDenied && (
+        <Notice tone="warning" text={t.cameraDenied}>
+          <Button kind="raised" icon={Images} label={t.useGallery} onPress={picking.gallery} />
+        </Notice>
+      )}
+      {picking.problems.length > 0 && <Notice tone="danger" text={picking.problems.join('\n')} />}
+    </>
+  );
+}
+
+export interface AddFilesProps extends PickingOptions {
+  /** Takes what is pasted anywhere on the screen, so give it to one picker of a screen at most. */
+  takesPaste?: boolean;
+}
+
+/** The buttons that add photos, and PDFs where the purpose takes them. */
+export function AddFiles({ takesPaste, ...options }: AddFilesProps) {
+  const t = useStrings(fileStrings);
+  const wide = useWide();
+  const picking = usePicking(options);
+  const { onPaste } = useCapabilities().pickers;
+  const listening = useIsFocused() && takesPaste;
+  const take = useEffectEvent(picking.take);
+  useEffect(() => (listening ? onPaste?.((files) => void take(files)) : undefined), [listening, onPaste]);
+
+  return (
+    <>
+      {options.room > 0 && (
+        <Row wrap gap="sm">
+          <ButtonsFill value={!wide}>
+            <Button kind="secondary" icon={Camera} label={t.camera} onPress={picking.camera} />
+            <Button kind="secondary" icon={Images} label={t.gallery} onPress={picking.gallery} />
+            {picking.documentTypes.includes('pdf') && (
+              <Button kind="secondary" icon={FileText} label={t.kinds.pdf} onPress={picking.documents} />
+            )}
+          </ButtonsFill>
+          {wide && takesPaste && onPaste && <Text variant="caption">{t.pasteHint}</Text>}
+        </Row>
+      )}
+      <PickingProblems picking={picking} />
+    </>
+  );
+}

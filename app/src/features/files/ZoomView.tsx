@@ -1,0 +1,67 @@
+import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useRef, useState } from 'react';
+import { Image, Modal, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { commonStrings } from '../../core/i18n/common';
+import { IconButton, paper, Row, space } from '../../ui';
+import { fileStrings } from './strings';
+
+const STEP_SCALE = 2.5;
+
+export interface ZoomViewProps {
+  uri: string;
+  label: string;
+  onError?: () => void;
+  onClose: () => void;
+}
+
+/** Pinch or double-tap to zoom. The buttons do the same for a mouse or a keyboard. */
+export function ZoomView({ uri, label, onError, onClose }: ZoomViewProps) {
+  const t = useStrings(fileStrings);
+  const { close } = useStrings(commonStrings);
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const zoomable = useRef<ZoomableRef>(null);
+  const [turns, setTurns] = useState(0);
+  const frame = turns % 2 === 0 ? { width, height } : { width: height, height: width };
+  const zoomIn = () => zoomable.current?.zoom({ x: width / 2, y: height / 2, scale: STEP_SCALE });
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: paper.night }}>
+        <Zoomable
+          ref={zoomable}
+          isDoubleTapEnabled
+          doubleTapScale={STEP_SCALE}
+          maxScale={6}
+          style={{ alignItems: 'center', justifyContent: 'center' }}
+        >
+          <Image
+            aria-label={label}
+            source={{ uri }}
+            resizeMode="contain"
+            onError={onError}
+            style={[frame, { transform: [{ rotate: `${turns * 90}deg` }] }]}
+          />
+        </Zoomable>
+        <Row style={{ position: 'absolute', alignSelf: 'center', bottom: bottom + space.lg }}>
+          <IconButton
+            kind="raised"
+            icon={ZoomOut}
+            label={t.zoomOut}
+            onPress={() => zoomable.current?.reset()}
+          />
+          <IconButton kind="raised" icon={ZoomIn} label={t.zoomIn} onPress={zoomIn} />
+          <IconButton kind="raised" icon={RotateCw} label={t.rotate} onPress={() => setTurns(turns + 1)} />
+          <IconButton kind="raised" icon={X} label={close} onPress={onClose} />
+        </Row>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,66 @@
+import { type FilePurpose, isRefusal, sizeLimit, UPLOAD_RULES } from '@online-classes/contract';
+import { useState } from 'react';
+import { useCapabilities } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { useErrorText } from '../../core/i18n/errors';
+import type { LocalFile } from '../../fileCapabilities';
+import { useFeedback } from '../../ui';
+import { guessKind, prepare } from './prepare';
+import { fileStrings } from './strings';
+
+export interface PickingOptions {
+  purpose: FilePurpose;
+  /** How many more files can be taken. */
+  room: number;
+  onPicked: (files: LocalFile[]) => void;
+}
+
+export type Picking = ReturnType<typeof usePicking>;
+
+/** Each way of picking. Good files come out compressed and checked, and each of the rest leaves a sentence in `problems`. */
+export function usePicking({ purpose, room, onPicked }: PickingOptions) {
+  const t = useStrings(fileStrings);
+  const errorText = useErrorText();
+  const { toast } = useFeedback();
+  const { pickers, photos, permissions } = useCapabilities();
+  const [problems, setProblems] = useState<string[]>([]);
+  const [cameraDenied, setCameraDenied] = useState(false);
+  const documentTypes = (['pdf', 'video'] as const).filter((kind) => UPLOAD_RULES[purpose].limits[kind]);
+
+  function explain(file: LocalFile, error: unknown) {
+    const limit = isRefusal(error, 'file_too_large') && sizeLimit(purpose, guessKind(file));
+    return t.about(file.name, limit ? t.overLimit(file.size, limit) : errorText(error));
+  }
+
+  async function take(picked: LocalFile[]) {
+    if (picked.length === 0) return;
+    const good: LocalFile[] = [];
+    const found = picked.length > room ? [t.leftOut(picked.length - room)] : [];
+    // One at a time, since a cheap phone has the memory for only one decoded photo.
+    for (const file of picked.slice(0, room)) {
+      try {
+        good.push(await prepare(photos, purpose, file));
+      } catch (error) {
+        found.push(explain(file, error));
+      }
+    }
+    setCameraDenied(false);
+    setProblems(found);
+    if (good.length > 0) onPicked(good);
+  }
+
+  return {
+    problems,
+    cameraDenied,
+    documentTypes,
+    take,
+    camera: async () => {
+      const outcome = (await permissions.request('camera')) ? await pickers.camera() : 'denied';
+      setCameraDenied(outcome === 'denied');
+      if (outcome === 'tap_again') toast(t.tapAgain);
+      else if (outcome !== 'denied') await take(outcome);
+    },
+    gallery: async () => take(await pickers.gallery(room)),
+    documents: async () => take(await pickers.documents(documentTypes, room)),
+  };
+}
