@@ -1,13 +1,40 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
 
 // The project has no such twins of its own, but React Native's libraries ship theirs as `.web.js`.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
+const installable = () =>
+  VitePWA({
+    strategies: 'injectManifest',
+    srcDir: 'worker',
+    filename: 'serviceWorker.ts',
+    injectManifest: { globPatterns: ['**/*.{html,js,mjs,css,svg,wasm,pfb}'], rollupFormat: 'iife' },
+    devOptions: { enabled: true, type: 'module' },
+    manifest: {
+      name: 'Online Classes',
+      short_name: 'Classes',
+      description: 'Live classes, notes, tests and doubts',
+      theme_color: '#F1F8FA',
+      background_color: '#F1F8FA',
+      icons: [192, 512].map((side) => ({
+        src: `/icon-${side}.png`,
+        sizes: `${side}x${side}`,
+        type: 'image/png',
+        purpose: 'any maskable',
+      })),
+    },
+  });
+
 /** The root folder, `entry` or `dev`, is given by whoever runs Vite. It alone decides what is built in. */
 export default defineConfig(({ mode }) => ({
-  plugins: [react(), mode === 'production' && compression({ algorithms: ['brotliCompress', 'gzip'] })],
+  plugins: [
+    react(),
+    installable(),
+    mode === 'production' && compression({ algorithms: ['brotliCompress', 'gzip'] }),
+  ],
   publicDir: '../public',
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },

@@ -8,6 +8,7 @@
     />
     <title>Online Classes</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       @import '../adapters/web/page.css';
     </style>

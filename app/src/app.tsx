@@ -9,6 +9,8 @@ import { DeviceContext, SignedInContext, useDevice, useUser } from './core/conte
 import { createDevice } from './core/device';
 import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
+import { queuedSubmissions } from './features/assignments/queue';
+import { queuedDoubts, queuedReplies } from './features/doubts/queue';
 import { attemptSteps } from './features/exams/attempt/answerQueue';
 import { playbackPositions } from './features/files/player/positions';
 import { lazyScreen } from './navigation/lazyScreen';
@@ -17,7 +19,7 @@ import { palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
 /** Every kind of write that waits for the network. */
-const QUEUED_WRITES = [attemptSteps, playbackPositions];
+const QUEUED_WRITES = [attemptSteps, playbackPositions, queuedSubmissions, queuedDoubts, queuedReplies];
 
 const RoleSetupScreen = lazyScreen(
   async () => (await import('./features/onboarding/RoleSetupScreen')).RoleSetupScreen,

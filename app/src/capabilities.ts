@@ -11,6 +11,8 @@ export interface Capabilities extends FileCapabilities {
   /** A component, because in a browser only Google's own button can start a sign-in. */
   SignInButton: ComponentType<SignInButtonProps>;
   permissions: Permissions;
+  /** Null on a phone, where the store updates the app. */
+  updates: Updates | null;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Null in a build that has no client for a media server. */
   createLiveClassClient: (() => LiveClassClient) | null;
@@ -55,6 +57,14 @@ export interface Storage {
   files: FileShelf;
   /** Runs `work` while no other tab runs work of the same name. */
   exclusively: (name: string, work: () => Promise<void>) => Promise<void>;
+}
+
+export interface Updates {
+  /** A new version is on the device. It starts by itself once the app has been closed. */
+  isReady: () => boolean;
+  subscribe: (listener: () => void) => Unsubscribe;
+  /** Restarts into the new version, or answers false if that would disturb another tab. */
+  apply: () => Promise<boolean>;
 }
 
 export interface Secrets {

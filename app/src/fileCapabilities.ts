@@ -8,6 +8,8 @@ export interface FileCapabilities {
   transfers: Transfers;
   VideoView: ComponentType<VideoViewProps>;
   PdfView: ComponentType<PdfViewProps>;
+  /** Fetches the PDF view's code, where it comes apart, so that it is there when the network is not. */
+  preloadPdfView?: () => Promise<unknown>;
 }
 
 /** Bytes on this device. Only adapters look at `blob`. */

@@ -19,11 +19,20 @@ export const Choice = z.object({
 });
 export type Choice = z.infer<typeof Choice>;
 
+export const MAX_PICTURES = 4;
+
+/** Uploaded images, with the size to leave room for. */
+export const Pictures = z
+  .array(z.object({ id: Id, width: z.int32().min(1), height: z.int32().min(1) }))
+  .max(MAX_PICTURES);
+export type Pictures = z.infer<typeof Pictures>;
+
 /** A question as a student gets it during the test. It has no place for the key. */
 export const Question = z.object({
   id: Id,
   kind: z.enum(['single']),
   text: z.string().trim().min(1).max(10_000),
+  pictures: Pictures.optional(),
   options: z.array(z.object({ text: z.string().trim().min(1).max(2000) })).length(OPTIONS_PER_QUESTION),
   marks: Marks.min(0.01),
 });
@@ -39,6 +48,10 @@ const SectionHead = z.object({ id: Id, title: z.string().trim().max(80), marking
 
 export const Section = SectionHead.extend({ questions: z.array(Question) });
 export type Section = z.infer<typeof Section>;
+
+/** Every picture that a student sees during the test. */
+export const picturesOf = (sections: Section[]) =>
+  sections.flatMap(({ questions }) => questions.flatMap(({ pictures = [] }) => pictures));
 
 export const KeyedSection = SectionHead.extend({
   questions: z.array(KeyedQuestion).min(1).max(MAX_QUESTIONS),
@@ -121,6 +134,7 @@ export const Sitting = z.object({
   title: z.string(),
   deadlineAt: Instant,
   sections: z.array(Section),
+  pictureUrls: z.array(z.object({ id: Id, url: z.string() })).default([]),
   answers: z.array(DeviceAnswer),
 });
 export type Sitting = z.infer<typeof Sitting>;

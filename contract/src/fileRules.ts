@@ -16,6 +16,7 @@ export const FilePurpose = z.enum([
   'assignment',
   'submission',
   'doubt',
+  'doubtReply',
   'chat',
 ]);
 export type FilePurpose = z.infer<typeof FilePurpose>;
@@ -34,7 +35,8 @@ export const UPLOAD_RULES: Record<
   question: { roles: STAFF, limits: { image } },
   assignment: { roles: STAFF, limits: { image, pdf: book } },
   submission: { roles: ['student'], limits: { image, pdf: 10 * MEGABYTE } },
-  doubt: { roles: ['student', ...STAFF], limits: { image } },
+  doubt: { roles: ['student'], limits: { image } },
+  doubtReply: { roles: ['student', ...STAFF], limits: { image } },
   chat: { roles: ['parent', ...STAFF], limits: { image } },
 };
 

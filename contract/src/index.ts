@@ -7,9 +7,11 @@ export * from './core/paging';
 export * from './core/time';
 
 export * from './accounts';
+export * from './assignments';
 export * from './batches';
 export * from './classes';
 export * from './classRoom';
+export * from './doubts';
 export * from './enrolment';
 export * from './events';
 export * from './examRules';
@@ -21,4 +23,5 @@ export * from './notifications';
 export * from './notificationTypes';
 export * from './onboarding';
 export * from './parents';
+export * from './study';
 export * from './system';

@@ -20,6 +20,24 @@ export const NotificationContent = z.discriminatedUnion('type', [
     examId: Id,
     title: z.string(),
   }),
+  z.object({
+    type: z.literal('study'),
+    event: z.enum(['added', 'updated']),
+    chapterId: Id,
+    title: z.string(),
+  }),
+  z.object({
+    type: z.literal('assignment'),
+    event: z.enum(['set', 'moved', 'graded', 'returned']),
+    assignmentId: Id,
+    title: z.string(),
+  }),
+  z.object({
+    type: z.literal('doubt'),
+    event: z.enum(['answered', 'followed_up', 'overdue']),
+    doubtId: Id,
+    subject: z.string(),
+  }),
 ]);
 export type NotificationContent = z.infer<typeof NotificationContent>;
 export type NotificationType = NotificationContent['type'];
@@ -43,4 +61,7 @@ export const TOGGLE_OF: Record<NotificationType, AlertToggle> = {
   course: 'account',
   class: 'classes',
   exam: 'exams',
+  study: 'study',
+  assignment: 'assignments',
+  doubt: 'doubts',
 };

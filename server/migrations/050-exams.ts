@@ -43,6 +43,7 @@ create table questions (
   key jsonb not null,
   marks numeric(6, 2) not null,
   solution text not null,
+  pictures jsonb not null,
   primary key (exam_id, id),
   foreign key (exam_id, section_id) references exam_sections on delete cascade
 );

@@ -4,6 +4,9 @@ import { batches } from './030-batches';
 import { files } from './035-files';
 import { classes } from './040-classes';
 import { exams } from './050-exams';
+import { study } from './060-study';
+import { assignments } from './061-assignments';
+import { doubts } from './062-doubts';
 
 /** SQL scripts, applied once each in the order of their names. */
 export const migrations = {
@@ -13,4 +16,7 @@ export const migrations = {
   '035-files': files,
   '040-classes': classes,
   '050-exams': exams,
+  '060-study': study,
+  '061-assignments': assignments,
+  '062-doubts': doubts,
 };

@@ -10,14 +10,17 @@ import type { Services } from './core/services';
 import { listenForSignals } from './core/signals';
 import { systemFeature } from './core/system';
 import { accountsFeature } from './features/accounts/routes';
+import { assignmentsFeature } from './features/assignments/routes';
 import { batchesFeature } from './features/batches/routes';
 import { classesFeature } from './features/classes/routes';
+import { doubtsFeature } from './features/doubts/routes';
 import { enrolmentFeature } from './features/enrolment/routes';
 import { examsFeature } from './features/exams/routes';
 import { filesFeature } from './features/files/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { onboardingFeature } from './features/onboarding/routes';
 import { parentsFeature } from './features/parents/routes';
+import { studyFeature } from './features/study/routes';
 
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 
@@ -36,6 +39,9 @@ const featuresOf = (runtime: Runtime): Feature[] => [
   parentsFeature,
   classesFeature(runtime),
   examsFeature,
+  studyFeature,
+  assignmentsFeature,
+  doubtsFeature,
   enrolmentFeature,
   onboardingFeature,
 ];

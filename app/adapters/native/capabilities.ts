@@ -15,6 +15,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   storage: createStorage(),
   secrets,
   permissions,
+  updates: null,
   DateTimeInput,
   FeedView,
   ...fileCapabilities,

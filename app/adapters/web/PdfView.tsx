@@ -1,4 +1,4 @@
-import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, GlobalWorkerOptions, PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, LinkTarget, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -6,6 +6,7 @@ import type { PdfViewProps } from '../../src/fileCapabilities';
 
 // The legacy build, since a cheap phone's browser is often years old.
 GlobalWorkerOptions.workerSrc = new URL('pdfjs-dist/legacy/build/pdf.worker.min.mjs', import.meta.url).href;
+const worker = new PDFWorker();
 
 /** What pdf.js fetches on demand: the decoders for scanned books, and the two fonts that no device has. */
 const PARTS: Record<string, URL | undefined> = {
@@ -56,6 +57,7 @@ export function PdfView({ uri, label, turnTo, zoom, onPage, onError }: PdfViewPr
 
     const loading = getDocument({
       url: uri,
+      worker,
       BinaryDataFactory,
       useWorkerFetch: false,
       isEvalSupported: false,

@@ -5,6 +5,7 @@ import { fileCapabilities } from './files';
 import { network } from './network';
 import { permissions } from './permissions';
 import { createStorage } from './storage';
+import { createUpdates } from './updates';
 
 /** All that a browser provides, but for sign-in and the class client, which each entry point chooses. */
 export const browserCapabilities = () => ({
@@ -13,6 +14,7 @@ export const browserCapabilities = () => ({
   storage: createStorage(),
   secrets: null,
   permissions,
+  updates: createUpdates(),
   DateTimeInput,
   FeedView,
   ...fileCapabilities,

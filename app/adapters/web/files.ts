@@ -5,6 +5,14 @@ import { pickers } from './pickers';
 import { transfers } from './transfers';
 import { VideoView } from './VideoView';
 
-const PdfView = lazy(async () => ({ default: (await import('./PdfView')).PdfView }));
+const preloadPdfView = async () => ({ default: (await import('./PdfView')).PdfView });
+const PdfView = lazy(preloadPdfView);
 
-export const fileCapabilities: FileCapabilities = { pickers, photos, transfers, VideoView, PdfView };
+export const fileCapabilities: FileCapabilities = {
+  pickers,
+  photos,
+  transfers,
+  VideoView,
+  PdfView,
+  preloadPdfView,
+};

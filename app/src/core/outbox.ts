@@ -82,7 +82,9 @@ export function createOutbox(store: Store) {
           failures = 0;
         } catch (error) {
           if (!isFinal(error)) return retryLater();
-          for (const entry of [first, ...others]) write({ ...entry, refusal: error.code });
+          // One that was discarded meanwhile must not come back.
+          for (const entry of [first, ...others].flatMap(({ id }) => read(PREFIX + id)))
+            write({ ...entry, refusal: error.code });
         }
       }
     }

@@ -87,10 +87,10 @@ export function useSearch<E extends Readable>(
   return { pages: usePages(endpoint, { ...input, query: { ...input.query, search } }), search, setSearch };
 }
 
-/** A lane's entries that the server has not taken yet, the refused ones included. */
-export function useQueued<Payload>({ kind }: QueuedWrite<Payload>, lane: string) {
+/** The entries, of one lane or of all, that the server has not taken yet, the refused ones included. */
+export function useQueued<Payload>({ kind }: QueuedWrite<Payload>, lane?: string) {
   const select = useShallow((all: OutboxEntry[]) =>
-    all.filter((entry) => entry.kind === kind && entry.lane === lane),
+    all.filter((entry) => entry.kind === kind && entry.lane === (lane ?? entry.lane)),
   );
   return useStore(useAccount().outbox.entries, select) as OutboxEntry<Payload>[];
 }

@@ -3,7 +3,16 @@ import { useMemo } from 'react';
 
 /** The places in the tab bar and the sidebar. */
 export type SectionName =
-  'Home' | 'Classes' | 'Study' | 'Exams' | 'Doubts' | 'Batches' | 'Enrolment' | 'Roles' | 'More';
+  | 'Home'
+  | 'Classes'
+  | 'Study'
+  | 'Exams'
+  | 'Assignments'
+  | 'Doubts'
+  | 'Batches'
+  | 'Enrolment'
+  | 'Roles'
+  | 'More';
 
 /** The screens that open on top of a section, with what each needs to know. */
 export interface ScreenParams {
@@ -19,8 +28,16 @@ export interface ScreenParams {
   EditExam: { id: string };
   Attempt: { id: string };
   Review: { id: string };
-  File: { id: string };
+  File: { id: string; title?: string };
   Saved: undefined;
+  Chapter: { id: string };
+  MyAssignments: undefined;
+  Assignment: { id: string };
+  NewAssignment: undefined;
+  EditAssignment: { id: string };
+  GradeQueue: { assignmentId?: string };
+  AskDoubt: undefined;
+  Doubt: { id: string };
 }
 
 export type ScreenName = keyof ScreenParams;

@@ -7,7 +7,7 @@ export type Store = ReturnType<typeof createStore>;
 
 export interface KeptFile {
   id: string;
-  type: string;
+  type?: string;
 }
 
 /** One owner's part of the device's storage. Small values are JSON, and keep their identity until they change. */
@@ -15,7 +15,7 @@ export function createStore({ values, documents, files }: Storage, prefix: strin
   const parsed = new Map<string, { text: string; value: unknown }>();
   const isOurs = (key: string) => key.startsWith(prefix);
   // iOS plays a local video only if its extension says what it is.
-  const fileKey = ({ id, type }: KeptFile) => `${prefix}${id}${type.startsWith('video/') ? '.mp4' : ''}`;
+  const fileKey = ({ id, type }: KeptFile) => `${prefix}${id}${type?.startsWith('video/') ? '.mp4' : ''}`;
   let sealed = false;
 
   return {

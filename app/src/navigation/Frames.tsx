@@ -24,6 +24,7 @@ import {
 } from '../ui';
 import { useMenu } from './menus';
 import { type ScreenEntry, SCREENS, SECTIONS } from './screens';
+import { UpdateBar } from './UpdateBar';
 
 function BellAndAvatar() {
   const t = useStrings(commonStrings);
@@ -75,7 +76,7 @@ export function SectionFrame({ route }: { route: { name: string } }) {
   const { View: Section } = SECTIONS[name];
   const { all, tabs } = useMenu();
   const isOpen = useNavigationState(({ routeNames, index }) => routeNames[index] === name);
-  const { refresh } = useAccount();
+  const { refresh, capabilities } = useAccount();
   const frame = useMemo(
     () => ({ trailing: <BellAndAvatar />, aboveTabBar: true, onRefresh: () => refresh(EVERYTHING) }),
     [refresh],
@@ -86,6 +87,7 @@ export function SectionFrame({ route }: { route: { name: string } }) {
       <FrameContext value={frame}>
         {[...all, ...tabs].includes(name) ? <Section /> : <Forbidden />}
       </FrameContext>
+      {isOpen && capabilities.updates && <UpdateBar updates={capabilities.updates} />}
     </View>
   );
 }

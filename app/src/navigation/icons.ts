@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -15,6 +16,7 @@ export const SECTION_ICONS: Record<SectionName, LucideIcon> = {
   Classes: Video,
   Study: BookOpen,
   Exams: ClipboardList,
+  Assignments: NotebookPen,
   Doubts: MessageCircleQuestion,
   Batches: Users,
   Enrolment: UserPlus,

@@ -6,8 +6,8 @@ import type { SectionName } from '../core/routes';
 const MENUS: Record<Role, SectionName[]> = {
   student: ['Home', 'Classes', 'Study', 'Exams', 'Doubts'],
   parent: ['Home'],
-  teacher: ['Home', 'Classes', 'Exams', 'Batches'],
-  admin: ['Home', 'Batches', 'Enrolment', 'Classes', 'Exams', 'Roles'],
+  teacher: ['Home', 'Classes', 'Exams', 'Assignments', 'Doubts', 'Study', 'Batches'],
+  admin: ['Home', 'Batches', 'Enrolment', 'Classes', 'Exams', 'Assignments', 'Doubts', 'Study', 'Roles'],
 };
 
 const MAX_TABS = 5;

@@ -18,6 +18,12 @@ export const SECTIONS: Record<SectionName, { path: string; View: LazyScreen<obje
     path: 'tests',
     View: lazyScreen(async () => (await import('../features/exams/ExamsScreen')).ExamsScreen),
   },
+  Assignments: {
+    path: 'assignments',
+    View: lazyScreen(
+      async () => (await import('../features/assignments/AssignmentsScreen')).AssignmentsScreen,
+    ),
+  },
   Doubts: {
     path: 'doubts',
     View: lazyScreen(async () => (await import('../features/doubts/DoubtsScreen')).DoubtsScreen),
@@ -79,6 +85,55 @@ export const SCREENS: {
     path: 'saved',
     roles: MEMBERS,
     View: lazyScreen(async () => (await import('../features/files/SavedScreen')).SavedScreen),
+  },
+
+  Chapter: {
+    path: 'study/:id',
+    roles: MEMBERS,
+    View: lazyScreen(async () => (await import('../features/study/ChapterScreen')).ChapterScreen),
+  },
+
+  MyAssignments: {
+    path: 'my-assignments',
+    roles: ['student'],
+    View: lazyScreen(
+      async () => (await import('../features/assignments/AssignmentsScreen')).AssignmentsScreen,
+    ),
+  },
+  Assignment: {
+    path: 'assignments/:id',
+    roles: MEMBERS,
+    View: lazyScreen(async () => (await import('../features/assignments/AssignmentScreen')).AssignmentScreen),
+  },
+  NewAssignment: {
+    path: 'assignments/new',
+    roles: STAFF,
+    View: lazyScreen(async () => (await import('../features/assignments/BuilderScreen')).NewAssignmentScreen),
+  },
+  EditAssignment: {
+    path: 'assignments/:id/edit',
+    roles: STAFF,
+    View: lazyScreen(
+      async () => (await import('../features/assignments/BuilderScreen')).EditAssignmentScreen,
+    ),
+  },
+  GradeQueue: {
+    path: 'grade-queue',
+    roles: STAFF,
+    View: lazyScreen(
+      async () => (await import('../features/assignments/grading/GradeQueueScreen')).GradeQueueScreen,
+    ),
+  },
+
+  AskDoubt: {
+    path: 'doubts/new',
+    roles: ['student'],
+    View: lazyScreen(async () => (await import('../features/doubts/AskScreen')).AskScreen),
+  },
+  Doubt: {
+    path: 'doubts/:id',
+    roles: MEMBERS,
+    View: lazyScreen(async () => (await import('../features/doubts/DoubtScreen')).DoubtScreen),
   },
 
   Class: {

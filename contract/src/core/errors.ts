@@ -34,6 +34,12 @@ export const errorStatus = {
   not_a_teacher: 422,
   not_in_batch: 422,
 
+  assignment_has_submissions: 409,
+  already_graded: 409,
+  submission_changed: 409,
+  marks_above_maximum: 422,
+  doubt_unanswered: 409,
+
   class_in_past: 422,
   class_not_scheduled: 409,
   class_not_live: 409,

@@ -13,6 +13,7 @@ export const aQuestion = (number) => ({
   options: [0, 1, 2, 3].map((error) => ({ text: String(2 * number + error) })),
   key: { options: [RIGHT] },
   marks: 4,
+  pictures: [],
   solution: `Double ${number}.`,
 });
 

@@ -39,6 +39,13 @@ export const errorStrings = catalogue({
     not_a_teacher: 'This person does not teach the batch.',
     not_in_batch: 'One of these students is no longer in the batch.',
 
+    assignment_has_submissions: 'Students have handed in work, so this assignment cannot be deleted.',
+    already_graded:
+      'Your earlier work has been graded, so it cannot be replaced. Ask your teacher to return it.',
+    submission_changed: 'The student has just submitted again. Look at the new pages first.',
+    marks_above_maximum: 'Marks given cannot be above the maximum marks.',
+    doubt_unanswered: 'Answer this doubt before you close it.',
+
     class_in_past: 'This time has passed. Choose a later one.',
     class_not_scheduled: 'This class has already started, or it was cancelled.',
     class_not_live: 'This class is not live.',

@@ -8,6 +8,7 @@ const validationStrings = catalogue({
       required: 'This is required.',
       phone_invalid: 'Enter a 10-digit mobile number.',
       email_invalid: 'Enter an e-mail address, like name@gmail.com.',
+      link_invalid: 'Enter a web address, like https://example.com/notes.',
       code_length: 'The code has 8 letters and digits.',
       two_decimals: 'Use at most two decimal places.',
       key_missing: 'Mark the correct option.',

@@ -2,6 +2,7 @@ import { catalogue, count } from '../../core/i18n/catalogue';
 
 export const examStrings = catalogue({
   en: {
+    figure: (number: number) => `Figure ${number}`,
     title: 'Tests',
     oneTest: 'Test',
     newTest: 'New test',

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useEffectEvent } from 'react';
 import { useCapabilities } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { Button, ButtonsFill, Notice, Row, Text, useWide } from '../../ui';
@@ -23,20 +21,12 @@ export function PickingProblems({ picking }: { picking: Picking }) {
   );
 }
 
-export interface AddFilesProps extends PickingOptions {
-  /** Takes what is pasted anywhere on the screen, so give it to one picker of a screen at most. */
-  takesPaste?: boolean;
-}
-
 /** The buttons that add photos, and PDFs where the purpose takes them. */
-export function AddFiles({ takesPaste, ...options }: AddFilesProps) {
+export function AddFiles(options: PickingOptions) {
   const t = useStrings(fileStrings);
   const wide = useWide();
   const picking = usePicking(options);
   const { onPaste } = useCapabilities().pickers;
-  const listening = useIsFocused() && takesPaste;
-  const take = useEffectEvent(picking.take);
-  useEffect(() => (listening ? onPaste?.((files) => void take(files)) : undefined), [listening, onPaste]);
 
   return (
     <>
@@ -49,7 +39,7 @@ export function AddFiles({ takesPaste, ...options }: AddFilesProps) {
               <Button kind="secondary" icon={FileText} label={t.kinds.pdf} onPress={picking.documents} />
             )}
           </ButtonsFill>
-          {wide && takesPaste && onPaste && <Text variant="caption">{t.pasteHint}</Text>}
+          {wide && options.takesPaste && onPaste && <Text variant="caption">{t.pasteHint}</Text>}
         </Row>
       )}
       <PickingProblems picking={picking} />

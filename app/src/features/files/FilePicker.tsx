@@ -1,10 +1,11 @@
 import type { Dispatch, SetStateAction } from 'react';
 import type { LocalFile } from '../../fileCapabilities';
 import { Row, Stack } from '../../ui';
-import { AddFiles, type AddFilesProps } from './AddFiles';
+import { AddFiles } from './AddFiles';
 import { LocalThumbnail, Removable } from './Thumbnails';
+import type { PickingOptions } from './usePicking';
 
-interface Props extends Pick<AddFilesProps, 'purpose' | 'takesPaste'> {
+interface Props extends Pick<PickingOptions, 'purpose' | 'takesPaste'> {
   max: number;
   files: LocalFile[];
   setFiles: Dispatch<SetStateAction<LocalFile[]>>;

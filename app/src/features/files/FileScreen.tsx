@@ -28,11 +28,11 @@ export function FilePage({ file, title }: { file: ShownFile; title: string }) {
   );
 }
 
-export function FileScreen({ id }: { id: string }) {
+export function FileScreen({ id, title }: { id: string; title?: string }) {
   const t = useStrings(fileStrings);
   const saved = useSaved(id);
   const { data, error, refetch } = useRead(files.get, { params: { id } }, { enabled: !saved, gcTime: 0 });
-  const shown = saved ?? (data && { file: data, title: data.name });
+  const shown = saved ?? (data && { file: data, title: title ?? data.name });
   return (
     <LoadedScreen title={t.file} reading={{ data: shown, error, refetch }}>
       {(item) => <FilePage {...item} />}

@@ -7,8 +7,10 @@ import { Enlargeable } from './Enlargeable';
 import { type ShownFile, useSource } from './source';
 import { fileStrings } from './strings';
 
+const THUMBNAIL_SERVES_UP_TO = 120;
+
 interface Props {
-  file: ShownFile;
+  file: ShownFile | Pick<ShownFile, 'id' | 'width' | 'height'>;
   label: string;
   maxHeight?: number;
 }
@@ -17,7 +19,7 @@ function PictureOfFile({ file, label, maxHeight = 360 }: Props) {
   const t = useStrings(fileStrings);
   const { retry } = useStrings(commonStrings);
   const { sunken, line } = useColors();
-  const { data, error, refetch, recover } = useSource(file);
+  const { data, error, refetch, recover } = useSource(file, maxHeight <= THUMBNAIL_SERVES_UP_TO);
   if (error)
     return (
       <Button
@@ -43,7 +45,7 @@ function PictureOfFile({ file, label, maxHeight = 360 }: Props) {
   } as const;
   if (!data) return <View style={box} />;
   return (
-    <Enlargeable uri={data.uri} label={label} onError={recover} style={box}>
+    <Enlargeable uri={data.uri} file={file} label={label} style={box}>
       <Image
         aria-label={label}
         source={{ uri: data.uri }}

@@ -1,19 +1,14 @@
 import type { FileKind } from '@online-classes/contract';
-import type { LucideIcon } from 'lucide-react-native';
-import FileText from 'lucide-react-native/icons/file-text';
-import ImageIcon from 'lucide-react-native/icons/image';
-import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { Image, View } from 'react-native';
 import { useStrings } from '../../core/i18n/catalogue';
 import { radius, Stack, Text, TOUCH_TARGET, Touchable, useColors } from '../../ui';
 import { Enlargeable } from './Enlargeable';
+import { KIND_ICONS } from './icons';
 import { guessKind } from './prepare';
 import { type ShownFile, useSource } from './source';
 import { fileStrings } from './strings';
-
-export const KIND_ICONS: Record<FileKind, LucideIcon> = { image: ImageIcon, pdf: FileText, video: Play };
 
 const SIDE = 92;
 
@@ -84,7 +79,7 @@ export function Removable({
   const t = useStrings(fileStrings);
   const { text, surface } = useColors();
   return (
-    <View>
+    <View style={{ maxWidth: '100%' }}>
       {children}
       <Touchable
         aria-label={t.removeFile(name)}

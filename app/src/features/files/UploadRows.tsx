@@ -1,13 +1,13 @@
 import { isRefusal } from '@online-classes/contract';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { useErrorText } from '../../core/i18n/errors';
 import { facts } from '../../core/i18n/format';
-import { Button, IconButton, Notice, Progress, Row, Stack, Text, useFeedback } from '../../ui';
+import { Button, IconButton, Notice, Progress, Row, Stack, Text } from '../../ui';
 import { fileStrings } from './strings';
 import { useProgress } from './transfer';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import type { Upload, Uploads } from './useUploads';
 
 function UploadRow({ file, error, retry, cancel }: Upload) {
@@ -41,16 +41,7 @@ function UploadRow({ file, error, retry, cancel }: Upload) {
 
 /** The uploads that are not done yet. Going back while there are any asks first. */
 export function UploadRows({ uploads: { unfinished } }: { uploads: Uploads }) {
-  const t = useStrings(fileStrings);
-  const navigation = useNavigation();
-  const { confirm } = useFeedback();
-  usePreventRemove(
-    unfinished.some(({ error }) => !error),
-    ({ data }) => {
-      void confirm({ ...t.leaveUploads, destructive: true }).then(
-        (leave) => leave && navigation.dispatch(data.action),
-      );
-    },
-  );
+  const running = unfinished.some(({ error }) => !error);
+  useAskBeforeLeaving(running, 'uploading');
   return unfinished.map((upload) => <UploadRow key={upload.file.id} {...upload} />);
 }

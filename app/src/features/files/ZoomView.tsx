@@ -4,25 +4,42 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
-import { Image, Modal, useWindowDimensions } from 'react-native';
+import { Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
+import type { KeptFile } from '../../core/store';
 import { IconButton, paper, Row, space } from '../../ui';
+import { useSource } from './source';
 import { fileStrings } from './strings';
 
 const STEP_SCALE = 2.5;
 
 export interface ZoomViewProps {
+  /** What is already on the screen. It stays up until the full picture of `file` has come. */
   uri: string;
+  file?: KeptFile;
   label: string;
-  onError?: () => void;
   onClose: () => void;
 }
 
+function FullPicture({ file }: { file: KeptFile }) {
+  const { data, recover } = useSource(file);
+  return (
+    data && (
+      <Image
+        source={{ uri: data.uri }}
+        resizeMode="contain"
+        onError={recover}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
+}
+
 /** Pinch or double-tap to zoom. The buttons do the same for a mouse or a keyboard. */
-export function ZoomView({ uri, label, onError, onClose }: ZoomViewProps) {
+export function ZoomView({ uri, file, label, onClose }: ZoomViewProps) {
   const t = useStrings(fileStrings);
   const { close } = useStrings(commonStrings);
   const { width, height } = useWindowDimensions();
@@ -42,13 +59,15 @@ export function ZoomView({ uri, label, onError, onClose }: ZoomViewProps) {
           maxScale={6}
           style={{ alignItems: 'center', justifyContent: 'center' }}
         >
-          <Image
+          <View
+            accessible
+            role="img"
             aria-label={label}
-            source={{ uri }}
-            resizeMode="contain"
-            onError={onError}
-            style={[frame, { transform: [{ rotate: `${turns * 90}deg` }] }]}
-          />
+            style={[frame, { transform: [{ rotate: `${turns * 90}deg` }], pointerEvents: 'none' }]}
+          >
+            <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+            {file && <FullPicture file={file} />}
+          </View>
         </Zoomable>
         <Row style={{ position: 'absolute', alignSelf: 'center', bottom: bottom + space.lg }}>
           <IconButton

@@ -1,5 +1,5 @@
 import { FileFacts } from '@online-classes/contract';
-import { sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Account } from '../../core/account';
@@ -18,6 +18,7 @@ export interface SavedFile {
 /** The record is written last, so that it never names bytes that are not all there. */
 export async function saveOffline(account: Account, { file, title }: SavedFile) {
   const { url } = await renewed(account, file);
+  if (file.kind === 'pdf') await account.capabilities.preloadPdfView?.();
   await account.store.files.set(file, await download(account, url, file.id));
   account.store.set(PREFIX + file.id, { file: FileFacts.parse(file), title } satisfies SavedFile);
 }
@@ -34,6 +35,8 @@ const allSaved = (store: Store) =>
     store.keys().flatMap((key) => (key.startsWith(PREFIX) ? (store.get(key) as SavedFile) : [])),
     ['title'],
   );
+
+export const totalSize = (saved: SavedFile[]) => sumBy(saved, ({ file }) => file.size);
 
 export function useAllSaved() {
   const { store } = useAccount();

@@ -13,6 +13,8 @@ export const fileStrings = catalogue({
     size,
     kinds: { image: 'Photo', pdf: 'PDF', video: 'Video' } satisfies Record<FileKind, string>,
     file: 'File',
+    attachments: 'Attachments',
+    photoOf: (photo: number, photos: number) => `Photo ${photo} of ${photos}`,
 
     camera: 'Camera',
     gallery: 'Gallery',
@@ -32,15 +34,22 @@ export const fileStrings = catalogue({
     waitingToUpload: 'Waiting to upload',
     uploading: 'Uploading',
     stillUploading: 'Wait for the uploads to finish, or remove them.',
-    leaveUploads: {
-      title: 'Stop uploading?',
-      detail: 'Files that have not finished will have to be chosen again.',
-      action: 'Stop and leave',
-      decline: 'Keep uploading',
+    leaving: {
+      unsent: {
+        title: 'Leave without sending?',
+        detail: 'The files that you added have not been sent.',
+        action: 'Discard',
+        decline: 'Stay',
+      },
+      uploading: {
+        title: 'Stop uploading?',
+        detail: 'Files that have not finished will have to be chosen again.',
+        action: 'Stop and leave',
+        decline: 'Keep uploading',
+      },
     },
     cancelUpload: (name: string) => `Cancel the upload of ${name}`,
 
-    pageOf: (page: number, pages: number) => `Page ${page} of ${pages}`,
     enlarge: (label: string) => `Enlarge: ${label}`,
     pictureFailed: (label: string) => `${label} could not be loaded. Retry`,
     zoomIn: 'Zoom in',

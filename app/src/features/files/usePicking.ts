@@ -1,5 +1,6 @@
 import { type FilePurpose, isRefusal, sizeLimit, UPLOAD_RULES } from '@online-classes/contract';
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useCapabilities } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useErrorText } from '../../core/i18n/errors';
@@ -12,13 +13,15 @@ export interface PickingOptions {
   purpose: FilePurpose;
   /** How many more files can be taken. */
   room: number;
+  /** Takes what is pasted anywhere on the screen, so give it to one picker of a screen at most. */
+  takesPaste?: boolean;
   onPicked: (files: LocalFile[]) => void;
 }
 
 export type Picking = ReturnType<typeof usePicking>;
 
 /** Each way of picking. Good files come out compressed and checked, and each of the rest leaves a sentence in `problems`. */
-export function usePicking({ purpose, room, onPicked }: PickingOptions) {
+export function usePicking({ purpose, room, takesPaste, onPicked }: PickingOptions) {
   const t = useStrings(fileStrings);
   const errorText = useErrorText();
   const { toast } = useFeedback();
@@ -48,6 +51,13 @@ export function usePicking({ purpose, room, onPicked }: PickingOptions) {
     setProblems(found);
     if (good.length > 0) onPicked(good);
   }
+
+  const listening = useIsFocused() && takesPaste;
+  const takePasted = useEffectEvent(take);
+  useEffect(
+    () => (listening ? pickers.onPaste?.((files) => void takePasted(files)) : undefined),
+    [listening, pickers],
+  );
 
   return {
     problems,

@@ -4,6 +4,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { type SectionName, useGo } from '../../core/routes';
 import { Button, Columns, EmptyLine, EmptyState, List, Loaded, Screen, Section, Stack } from '../../ui';
 import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
+import { PendingAssignments } from '../assignments/PendingAssignments';
 import { useMyBatches } from '../batches/queries';
 import { batchStrings } from '../batches/strings';
 import { ClassRow } from '../classes/ClassRow';
@@ -12,6 +13,7 @@ import { useClasses } from '../classes/queries';
 import { ExamRow } from '../exams/ExamRow';
 import { useExams } from '../exams/queries';
 import { ParentLinks } from '../parents/ParentLinks';
+import { NewMaterial } from '../study/NewMaterial';
 import { homeStrings } from './strings';
 
 const ROWS_SHOWN = 4;
@@ -68,6 +70,7 @@ function Agenda() {
       <Loaded reading={upcoming}>
         {() => (next ? <NextClassCard liveClass={next} /> : <EmptyLine text={t.noClasses} />)}
       </Loaded>
+      <PendingAssignments />
       <Columns gap="lg">
         <Section title={testsTitle} action={seeAll(testsTitle, 'Exams')}>
           <Loaded reading={tests}>
@@ -94,6 +97,7 @@ function Agenda() {
           </Section>
         )}
       </Columns>
+      <NewMaterial />
     </Stack>
   );
 }

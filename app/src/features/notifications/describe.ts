@@ -16,6 +16,12 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
       return [t.class[about.event](about.title, format.when(about.at)), ['Class', { id: about.classId }]];
     case 'exam':
       return [t.exam[about.event](about.title), ['Exam', { id: about.examId }]];
+    case 'study':
+      return [t.study[about.event](about.title), ['Chapter', { id: about.chapterId }]];
+    case 'assignment':
+      return [t.assignment[about.event](about.title), ['Assignment', { id: about.assignmentId }]];
+    case 'doubt':
+      return [t.doubt[about.event](about.subject), ['Doubt', { id: about.doubtId }]];
   }
 }
 

@@ -23,5 +23,23 @@ export const notificationWording = catalogue({
       late_counted: (title: string) => `Your late answers to ${title} were counted`,
       late_refused: (title: string) => `Your late answers to ${title} were not counted`,
     },
+    study: {
+      tag: 'Material',
+      added: (title: string) => `New material: ${title}`,
+      updated: (title: string) => `${title} has been updated`,
+    },
+    assignment: {
+      tag: 'Assignment',
+      set: (title: string) => `New assignment: ${title}`,
+      moved: (title: string) => `${title} has a new due date`,
+      graded: (title: string) => `Your work on ${title} has been graded`,
+      returned: (title: string) => `Your teacher asks you to redo ${title}`,
+    },
+    doubt: {
+      tag: 'Doubt',
+      answered: (subject: string) => `Your ${subject} doubt has an answer`,
+      followed_up: (subject: string) => `A student has followed up on a ${subject} doubt`,
+      overdue: (subject: string) => `A ${subject} doubt has waited for more than 24 hours`,
+    },
   },
 });

@@ -5,6 +5,7 @@ import { publish } from '../../core/transaction';
 import { lockedAttempt, saveAnswers, savedAnswers } from './answers';
 import { receiveLateDelivery, unseenAnswers } from './lateDeliveries';
 import { latestPaper, paperOf } from './paper';
+import { signedPictures } from './pictures';
 import { ownAttempts, setForStudent } from './scopes';
 import { asAutoSubmitted, scoreAttempts, scoringColumns } from './scoring';
 
@@ -58,11 +59,13 @@ export const attemptRoutes = [
         .executeTakeFirst();
       if (!attempt) throw new Refusal('attempt_closed');
 
+      const sections = await paperOf(tx, { examId: exam.id, revision: exam.revision });
       return {
         ...attempt,
         title: exam.title,
         revision: exam.revision,
-        sections: await paperOf(tx, { examId: exam.id, revision: exam.revision }),
+        sections,
+        pictureUrls: await signedPictures(tx, exam, sections),
         answers: exam.begun ? await savedAnswers(db, [attempt.attemptId]) : [],
       };
     },

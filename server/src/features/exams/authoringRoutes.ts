@@ -4,6 +4,7 @@ import type { Caller } from '../../core/context';
 import { found, route } from '../../core/route';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { requireActive, taughtBatch } from '../batches/queries';
+import { detach } from '../files/attachments';
 import { applyCorrection, hasAttempts, stopEveryoneAt, storeExam } from './editing';
 import { loadPaper } from './paper';
 import { taughtExam } from './scopes';
@@ -59,6 +60,7 @@ export const authoringRoutes = [
     async handle(tx, exam) {
       if (await hasAttempts(tx, exam.id)) throw new Refusal('exam_has_attempts');
       await tx.db.deleteFrom('exams').where('id', '=', exam.id).execute();
+      await detach(tx, 'question', [exam.id]);
       await tellBatches(tx, exam);
     },
   }),

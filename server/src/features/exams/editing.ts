@@ -1,9 +1,10 @@
-import { type ExamDetails, type KeyedSection, Refusal, sumMarks } from '@online-classes/contract';
+import { type ExamDetails, type KeyedSection, picturesOf, Refusal, sumMarks } from '@online-classes/contract';
 import { isEqual, omit, xor } from 'es-toolkit';
 import { type Selectable, sql } from 'kysely';
 import type { Schema } from '../../core/db/schema';
 import { found } from '../../core/route';
 import { notify, type Tx } from '../../core/transaction';
+import { attach } from '../files/attachments';
 import { loadPaper, questionsOf, replacePaper } from './paper';
 import { scoreAttempts, scoringColumns } from './scoring';
 
@@ -15,10 +16,11 @@ export const hasAttempts = async ({ db }: Pick<Tx, 'db'>, examId: string) =>
 
 /** `revision` is 1 for a new test. An id that exists outside the caller's scope then matches nothing. */
 export async function storeExam(
-  { db }: Tx,
+  tx: Tx,
   head: { id: string; revision: number; editorId: string },
   { batchIds, sections, ...settings }: ExamDetails,
 ) {
+  const { db } = tx;
   const marks = questionsOf(sections).map((question) => question.marks);
   const row = { ...head, ...settings, questionCount: marks.length, maxScore: sumMarks(marks) };
   await found(
@@ -40,6 +42,8 @@ export async function storeExam(
     .values(batchIds.map((batchId) => ({ examId: head.id, batchId })))
     .execute();
   await replacePaper(db, head.id, sections);
+  const pictureIds = picturesOf(sections).map(({ id }) => id);
+  await attach(tx, 'question', head.id, pictureIds);
 }
 
 /** Brings running attempts' deadlines in line with a new time at which everyone stops. */

@@ -14,7 +14,7 @@ export const loadPaper = (db: Db, examId: string): Promise<KeyedSection[]> =>
       jsonArrayFrom(
         eb
           .selectFrom('questions')
-          .select(['questions.id', 'kind', 'text', 'options', 'key', 'marks', 'solution'])
+          .select(['questions.id', 'kind', 'text', 'pictures', 'options', 'key', 'marks', 'solution'])
           .whereRef('questions.examId', '=', 'examSections.examId')
           .whereRef('questions.sectionId', '=', 'examSections.id')
           .orderBy('questions.position'),
@@ -49,6 +49,7 @@ export async function replacePaper(db: Db, examId: string, sections: KeyedSectio
   const questionRows = sections.flatMap((section) =>
     section.questions.map((question, position) => ({
       ...question,
+      pictures: question.pictures ?? [],
       exam_id: examId,
       section_id: section.id,
       position,

@@ -8,6 +8,7 @@ import { route } from '../../core/route';
 import { attemptRoutes } from './attemptRoutes';
 import { authoringRoutes } from './authoringRoutes';
 import { oversightRoutes } from './oversightRoutes';
+import { examsWithVisiblePictures } from './pictures';
 import { resultRoutes } from './resultRoutes';
 import { disclosed, ownAttempts, visibleExams } from './scopes';
 import { autoSubmitOverdue, autoSubmitSweep } from './scoring';
@@ -70,4 +71,5 @@ export const examsFeature: Feature = {
     ...oversightRoutes,
   ],
   sweeps: [autoSubmitSweep],
+  fileHolders: { question: examsWithVisiblePictures },
 };

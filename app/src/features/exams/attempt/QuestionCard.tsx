@@ -4,6 +4,7 @@ import { useErrorText } from '../../../core/i18n/errors';
 import { facts, useFormat } from '../../../core/i18n/format';
 import { Button, Card, Row, Stack, Text, Touchable, useFeedback } from '../../../ui';
 import { letterOf, Option } from '../Option';
+import { QuestionPictures } from '../QuestionPictures';
 import { attemptStrings } from './strings';
 
 interface Props {
@@ -12,7 +13,11 @@ interface Props {
   onAnswer: (response: Choice | null) => void;
 }
 
-export function QuestionCard({ question: { text, options, marks, marking }, response, onAnswer }: Props) {
+export function QuestionCard({
+  question: { text, pictures, options, marks, marking },
+  response,
+  onAnswer,
+}: Props) {
   const t = useStrings(attemptStrings);
   const format = useFormat();
   const errorText = useErrorText();
@@ -30,6 +35,7 @@ export function QuestionCard({ question: { text, options, marks, marking }, resp
   return (
     <Card gap="lg">
       <Text variant="reading">{text}</Text>
+      <QuestionPictures pictures={pictures} />
       <Stack role="radiogroup" aria-label={text} gap="sm">
         {options.map((option, index) => {
           const chosen = response?.options.includes(index) ?? false;

@@ -1,9 +1,10 @@
-import { type DeviceAnswer, exams, latestAnswers, type Sitting } from '@online-classes/contract';
+import { type DeviceAnswer, exams, latestAnswers, picturesOf, type Sitting } from '@online-classes/contract';
 import { useCallback } from 'react';
 import { v4 as newId } from 'uuid';
 import type { Account } from '../../../core/account';
 import { useAccount } from '../../../core/context';
 import { useStored } from '../../../core/store';
+import { fetchPictures } from './pictures';
 
 // What this device keeps of a test in progress. None of it is in the query cache, so none of it expires.
 
@@ -14,7 +15,7 @@ const keysOf = (examId: string) => ({
   handedIn: `exam/${examId}/handedIn`,
 });
 
-export type StoredSitting = Omit<Sitting, 'answers'> & { fetchedAt: number };
+export type StoredSitting = Omit<Sitting, 'answers' | 'pictureUrls'> & { fetchedAt: number };
 
 export function deviceIdOf({ store }: Account) {
   if (!store.get('deviceId')) store.set('deviceId', newId());
@@ -30,13 +31,14 @@ export function confirmAnswers({ store }: Account, examId: string, answers: Devi
 
 /** Starts the attempt, or catches up with one that is running, and keeps the paper on the device. */
 export async function openSitting(account: Account, examId: string) {
-  const { answers, ...paper } = await account.call(exams.start, {
+  const { answers, pictureUrls, ...paper } = await account.call(exams.start, {
     params: { id: examId },
     body: { deviceId: deviceIdOf(account) },
   });
   const sitting: StoredSitting = { ...paper, fetchedAt: account.clock.now() };
   confirmAnswers(account, examId, answers);
   await account.store.documents.setItem(keysOf(examId).paper, JSON.stringify(sitting));
+  await fetchPictures(account, pictureUrls);
   return sitting;
 }
 
@@ -48,9 +50,12 @@ export async function storedSitting({ store }: Account, examId: string) {
 export const markHandedIn = ({ store }: Account, examId: string) => store.set(keysOf(examId).handedIn, true);
 
 /** For when the server has finished the attempt. Unsent answers are in the outbox, and stay there. */
-export async function forgetSitting({ store }: Account, examId: string) {
+export async function forgetSitting(account: Account, examId: string) {
+  const { store } = account;
   const { paper, ...values } = keysOf(examId);
   Object.values(values).forEach(store.remove);
+  const sitting = await storedSitting(account, examId);
+  await Promise.all(picturesOf(sitting?.sections ?? []).map(store.files.remove));
   await store.documents.removeItem(paper);
 }
 

@@ -1,7 +1,8 @@
-import { type Exam, SECOND } from '@online-classes/contract';
+import { type Exam, picturesOf, SECOND } from '@online-classes/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { useAccount, useOnline } from '../../../core/context';
 import type { Reading } from '../../../core/queries';
+import { fetchPictures } from './pictures';
 import { openSitting, type StoredSitting, storedSitting } from './sitting';
 
 const JUST_FETCHED_MS = 10 * SECOND;
@@ -36,6 +37,9 @@ export function useSitting(
   useEffect(() => {
     if (shouldFetch) void refetch();
   }, [shouldFetch, refetch, online]);
+  useEffect(() => {
+    if (sitting && online) void fetchPictures(account, picturesOf(sitting.sections));
+  }, [account, sitting, online]);
 
   return {
     data: sitting ?? undefined,

@@ -21,6 +21,8 @@ import {
   WithDraft,
 } from '../../../ui/form';
 import { BatchPicker } from '../../batches/BatchPicker';
+import { fileStrings } from '../../files/strings';
+import { useUploads } from '../../files/useUploads';
 import { Questions } from './Questions';
 import { builderStrings } from './strings';
 import { blankExam, BuilderValues } from './values';
@@ -75,6 +77,8 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
   const { write, clock } = useAccount();
   const { toast } = useFeedback();
   const [open, setOpen] = useState(0);
+  const { stillUploading } = useStrings(fileStrings);
+  const uploads = useUploads('question');
   const [initial] = useState(
     () =>
       draft.restored ??
@@ -101,6 +105,7 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
   });
 
   function save(published: boolean) {
+    if (uploads.unfinished.length > 0) return toast(stillUploading);
     form.fields.setValue('details.published', published);
     return form.submit();
   }
@@ -125,7 +130,7 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
       {locked && <Notice text={t.locked} />}
       <Columns weights={[1, 1.4]}>
         <Settings form={form} locked={locked} />
-        <Questions form={form} locked={locked} open={open} onOpen={setOpen} />
+        <Questions form={form} locked={locked} uploads={uploads} open={open} onOpen={setOpen} />
       </Columns>
     </Screen>
   );

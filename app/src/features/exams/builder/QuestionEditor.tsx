@@ -3,7 +3,9 @@ import { range } from 'es-toolkit';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { Row, Stack } from '../../../ui';
 import { Field, type Form, NumberField, TextField, Tick, useField } from '../../../ui/form';
+import type { Uploads } from '../../files/useUploads';
 import { letterOf } from '../Option';
+import { PicturesField } from './PicturesField';
 import { builderStrings } from './strings';
 import { type BuilderValues, QUESTIONS } from './values';
 
@@ -11,10 +13,12 @@ export function QuestionEditor({
   form,
   index,
   autoFocus,
+  uploads,
 }: {
   form: Form<BuilderValues>;
   index: number;
   autoFocus: boolean;
+  uploads: Uploads;
 }) {
   const t = useStrings(builderStrings);
   const path = `${QUESTIONS}.${index}` as const;
@@ -22,6 +26,7 @@ export function QuestionEditor({
   return (
     <>
       <TextField form={form} name={`${path}.text`} label={t.text} multiline autoFocus={autoFocus} />
+      <PicturesField form={form} index={index} uploads={uploads} />
       <Field label={t.options} error={key.error}>
         <Stack gap="sm">
           {range(OPTIONS_PER_QUESTION).map((option) => (

@@ -8,6 +8,8 @@ import { useFieldArray, useFormState } from 'react-hook-form';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { Badge, Button, Card, Heading, IconButton, ListRow, Row, Section, useFeedback } from '../../../ui';
 import type { Form } from '../../../ui/form';
+import { UploadRows } from '../../files/UploadRows';
+import type { Uploads } from '../../files/useUploads';
 import { examStrings } from '../strings';
 import { QuestionEditor } from './QuestionEditor';
 import { builderStrings } from './strings';
@@ -18,6 +20,7 @@ const PREVIEW_LENGTH = 110;
 interface Props {
   form: Form<BuilderValues>;
   locked: boolean;
+  uploads: Uploads;
   open: number;
   onOpen: (index: number) => void;
 }
@@ -47,7 +50,7 @@ const Folded = memo(function Folded({
 });
 
 /** One question is open at a time, which keeps a paper of hundreds quick to type in. */
-export function Questions({ form, locked, open, onOpen }: Props) {
+export function Questions({ form, locked, uploads, open, onOpen }: Props) {
   const t = useStrings(builderStrings);
   const { question: numbered } = useStrings(examStrings);
   const { confirm } = useFeedback();
@@ -102,6 +105,7 @@ export function Questions({ form, locked, open, onOpen }: Props) {
             <QuestionEditor
               key={index}
               form={form}
+              uploads={uploads}
               index={index}
               autoFocus={index > 0 && !questions[index]?.text}
             />
@@ -116,6 +120,7 @@ export function Questions({ form, locked, open, onOpen }: Props) {
           />
         ),
       )}
+      <UploadRows uploads={uploads} />
       {!locked && (
         <Button
           kind="secondary"

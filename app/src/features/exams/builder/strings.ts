@@ -2,6 +2,7 @@ import { catalogue } from '../../../core/i18n/catalogue';
 
 export const builderStrings = catalogue({
   en: {
+    addPicture: 'Add a picture',
     title: 'Test Builder',
     settings: 'Settings',
     testTitle: 'Test title',

@@ -17,13 +17,14 @@ import {
   Text,
 } from '../../../ui';
 import { Option } from '../Option';
+import { QuestionPictures } from '../QuestionPictures';
 import { examStrings } from '../strings';
 import { resultStrings } from './strings';
 
 const TONES = { correct: 'success', wrong: 'danger', unanswered: 'neutral' } as const;
 
 function Reviewed({
-  question: { number, text, options, key, response, verdict, earned, solution },
+  question: { number, text, pictures, options, key, response, verdict, earned, solution },
 }: {
   question: ReviewedQuestion & { number: number };
 }) {
@@ -37,6 +38,7 @@ function Reviewed({
         <Badge tone={TONES[verdict]} label={facts(t.verdicts[verdict], marks)} />
       </Row>
       <Text variant="reading">{text}</Text>
+      <QuestionPictures pictures={pictures} />
       <Stack gap="sm">
         {options.map((option, index) => {
           const [isKey, chosen] = [key.options.includes(index), response?.options.includes(index)];

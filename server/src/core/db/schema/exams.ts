@@ -4,6 +4,7 @@ import type {
   DeviceAnswer,
   LateStatus,
   Marking,
+  Pictures,
   Question,
 } from '@online-classes/contract';
 import type { Generated, JSONColumnType } from 'kysely';
@@ -43,6 +44,7 @@ export interface ExamTables {
     key: JSONColumnType<Choice>;
     marks: number;
     solution: string;
+    pictures: JSONColumnType<Pictures>;
   };
   attempts: {
     id: Generated<string>;

@@ -1,10 +1,22 @@
 import type { AccountTables } from './accounts';
+import type { AssignmentTables } from './assignments';
 import type { BatchTables } from './batches';
 import type { ClassTables } from './classes';
+import type { DoubtTables } from './doubts';
 import type { EventTables } from './events';
 import type { ExamTables } from './exams';
 import type { FileTables } from './files';
+import type { StudyTables } from './study';
 
 /** The tables as queries see them: names in camel case, and every timestamp an ISO string. */
 export interface Schema
-  extends AccountTables, EventTables, BatchTables, FileTables, ClassTables, ExamTables {}
+  extends
+    AccountTables,
+    EventTables,
+    BatchTables,
+    FileTables,
+    ClassTables,
+    ExamTables,
+    StudyTables,
+    AssignmentTables,
+    DoubtTables {}

@@ -1,0 +1,25 @@
+import { registerSW } from 'virtual:pwa-register';
+import { createStore } from 'zustand';
+import type { Updates } from '../../src/capabilities';
+
+/** Installs the service worker, which then fetches each new version in the background. */
+export function createUpdates(): Updates {
+  const ready = createStore(() => false);
+  registerSW({
+    onNeedRefresh: () => ready.setState(true),
+    // A browser looks for a new version only when a page loads, and an installed app stays open for days.
+    onRegisteredSW: (_, registration) =>
+      document.addEventListener('visibilitychange', () => void Promise.allSettled([registration?.update()])),
+  });
+  return {
+    isReady: ready.getState,
+    subscribe: ready.subscribe,
+    async apply() {
+      const { messageSW } = await import('workbox-window');
+      const { waiting } = await navigator.serviceWorker.ready;
+      navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+      if (!waiting) location.reload();
+      return !waiting || ((await messageSW(waiting, { type: 'takeOver' })) as boolean);
+    },
+  };
+}

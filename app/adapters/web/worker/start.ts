@@ -1,0 +1,6 @@
+import { serveAppShell } from './appShell';
+
+/** All that the service worker does. `build` lists the app's files. */
+export function startWorker(build: ServiceWorkerGlobalScope['__WB_MANIFEST']) {
+  serveAppShell(build);
+}

@@ -1,0 +1,31 @@
+export const assignments = /* sql */ `
+create table assignments (
+  id uuid primary key,
+  batch_id uuid not null references batches,
+  title text not null,
+  brief text not null,
+  due_at timestamptz not null,
+  max_marks int not null,
+  created_at timestamptz not null
+);
+create index on assignments (batch_id, due_at);
+
+create table submissions (
+  id uuid primary key default gen_random_uuid(),
+  assignment_id uuid not null references assignments,
+  student_id uuid not null references users,
+  -- The id of each request that was taken, so that a repeat of any of them changes nothing.
+  delivery_ids uuid[] not null,
+  version int generated always as (cardinality(delivery_ids)) stored,
+  submitted_at timestamptz not null,
+  pressed_at timestamptz not null,
+  late boolean not null,
+  state text not null check (state in ('submitted', 'graded', 'returned')),
+  marks numeric(6, 2) check (marks >= 0),
+  feedback text not null default '',
+  unique (assignment_id, student_id),
+  check ((state = 'graded') = (marks is not null))
+);
+create index on submissions (student_id);
+create index on submissions (state, submitted_at);
+`;
