@@ -16,7 +16,7 @@ const LAYERS = {
 
 /** Each feature may import only from those before it, so features form no cycles. */
 const FEATURES = [
-  ...['accounts', 'files', 'notifications', 'batches', 'parents'],
+  ...['institute', 'accounts', 'files', 'notifications', 'batches', 'parents'],
   ...['study', 'classes', 'exams', 'assignments', 'doubts', 'announcements', 'chat', 'fees'],
   ...['performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'home'],
 ].map((feature) => `src/features/${feature}`);

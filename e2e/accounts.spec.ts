@@ -1,6 +1,7 @@
 import { aBatch, unenrol } from '../server/test/factories/batches';
 import { aClass } from '../server/test/factories/classes';
 import { expect, LAPTOP, PHONE, test } from './support/fixtures';
+import { GOOGLE_SCRIPT_URL, googleScriptFor } from './support/google';
 
 test('acceptance 1: a new student sees the not-enrolled state with an 8-character code', async ({ open }) => {
   const student = await open({ email: 'asha@gmail.com' });
@@ -137,23 +138,13 @@ for (const [device, size] of Object.entries({ phone: PHONE, laptop: LAPTOP })) {
 test.describe('the production web app', () => {
   test.use({ setup: { entry: 'entry' } });
 
-  // Follows Google's documented `initialize` and `renderButton`. No request leaves the machine.
-  const googleScript = `window.google = { accounts: { id: {
-    initialize(options) { this.options = options; },
-    renderButton(holder) {
-      const onclick = () => this.options.callback({ credential: this.options.client_id + ':asha@gmail.com' });
-      holder.append(Object.assign(document.createElement('button'), { textContent: 'Google button', onclick }));
-    },
-  } } };`;
-
   test('signs in through Google’s button, and offers "Try again" when Google’s script does not load', async ({
     open,
   }) => {
     let reachable = false;
-    const answer = (route) =>
-      reachable ? route.fulfill({ contentType: 'text/javascript', body: googleScript }) : route.abort();
+    const answer = (route) => (reachable ? route.fulfill(googleScriptFor('asha@gmail.com')) : route.abort());
     const visitor = await open(null, {
-      before: (page) => page.route('https://accounts.google.com/gsi/client', answer),
+      before: (page) => page.route(GOOGLE_SCRIPT_URL, answer),
     });
     await visitor.sees('Could not connect');
     reachable = true;

@@ -1,12 +1,15 @@
 import { Config } from 'react-native-config';
 import { phoneCapabilities } from '../adapters/native/capabilities';
+import { payments } from '../adapters/native/payments';
 import { startOnPhone } from '../adapters/native/start';
 import { phoneWebRtc } from '../adapters/native/webrtc';
 import { standInClassClient } from './standInClassClient';
+import { StandInPaymentSheet } from './StandInPaymentSheet';
 import { StandInSignIn } from './StandInSignIn';
 
 startOnPhone({
   ...phoneCapabilities(Config.DEV_SERVER_URL ?? 'http://localhost:3000'),
+  payments: { ...payments, Sheet: StandInPaymentSheet },
   SignInButton: StandInSignIn,
   createLiveClassClient: () => standInClassClient(phoneWebRtc),
 });

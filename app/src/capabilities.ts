@@ -1,3 +1,4 @@
+import type { PaymentOrder, PayPlatform } from '@online-classes/contract';
 import type { ComponentType } from 'react';
 import type { FileCapabilities, FileShelf } from './fileCapabilities';
 
@@ -10,6 +11,7 @@ export interface Capabilities extends FileCapabilities {
   secrets: Secrets | null;
   /** A component, because in a browser only Google's own button can start a sign-in. */
   SignInButton: ComponentType<SignInButtonProps>;
+  payments: PaymentProvider;
   permissions: Permissions;
   /** Null on a phone, where the store updates the app. */
   updates: Updates | null;
@@ -82,6 +84,23 @@ export interface SignInButtonProps {
   /** Asks the server which Google client it trusts. */
   getClientId: () => Promise<string>;
   onOutcome: (outcome: SignInOutcome) => void;
+}
+
+export interface PaymentSheetProps {
+  order: PaymentOrder;
+  /** The server's pay page for this order. */
+  payUrl: string;
+  /** The sheet never says that an invoice is paid. Only the server does. */
+  onClose: (outcome: 'handed_over' | 'cancelled' | 'failed') => void;
+}
+
+export interface PaymentProvider {
+  platform: PayPlatform;
+  /** Shown for as long as it is rendered. */
+  Sheet: ComponentType<PaymentSheetProps>;
+  /** Opens a payment link outside the app. */
+  openLink: (url: string) => Promise<void>;
+  shareLink: (message: string) => Promise<'shared' | 'copied' | 'cancelled'>;
 }
 
 export type Permission = 'camera' | 'microphone';

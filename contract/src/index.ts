@@ -3,6 +3,7 @@ export * from './core/coalesced';
 export * from './core/endpoint';
 export * from './core/errors';
 export * from './core/fields';
+export * from './core/money';
 export * from './core/paging';
 export * from './core/time';
 
@@ -17,6 +18,9 @@ export * from './events';
 export * from './examRules';
 export * from './exams';
 export * from './examShapes';
+export * from './fees';
+export * from './feeShapes';
+export * from './institute';
 export * from './fileRules';
 export * from './files';
 export * from './notifications';

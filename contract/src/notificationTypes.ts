@@ -8,6 +8,14 @@ import { Id, Instant } from './core/fields';
 export const NotificationContent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('course'), event: z.enum(['enrolled']), batchId: Id, title: z.string() }),
   z.object({
+    type: z.literal('fee'),
+    event: z.enum(['issued', 'due_soon', 'overdue', 'received']),
+    invoiceId: Id,
+    title: z.string(),
+    amountMinor: z.int(),
+    dueOn: z.iso.date(),
+  }),
+  z.object({
     type: z.literal('class'),
     event: z.enum(['scheduled', 'moved', 'cancelled', 'live']),
     classId: Id,
@@ -59,6 +67,7 @@ export type AlertToggle = z.infer<typeof AlertToggle>;
 
 export const TOGGLE_OF: Record<NotificationType, AlertToggle> = {
   course: 'account',
+  fee: 'fees',
   class: 'classes',
   exam: 'exams',
   study: 'study',

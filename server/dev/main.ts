@@ -7,6 +7,7 @@ import { createServer } from '../src/server';
 import { ensureDatabase, LOCAL_DATABASE_URL } from './databases';
 import { seedDemoOnce } from './demo/seed';
 import { serveSource } from './serveSource';
+import { standInGateway } from './standInGateway';
 import { standInIdentity } from './standInIdentity';
 import { standInMediaServer } from './standInMediaServer';
 
@@ -18,10 +19,19 @@ const url = settings.DATABASE_URL;
 await ensureDatabase(url).catch((error: unknown) => stopForDatabase(url, error));
 const database = await openMigratedDatabase(url);
 const files = await diskStore(resolve('data/dev-files'));
-const services = { database, clock: Date, identity: standInIdentity, files, media: standInMediaServer() };
+const gateway = standInGateway();
+const services = {
+  database,
+  clock: Date,
+  payments: gateway.payments,
+  identity: standInIdentity,
+  files,
+  media: standInMediaServer(),
+};
 await seedDemoOnce(services);
 
 const server = await createServer(services);
+gateway.serve(server.http);
 await serveSource(server.http);
 const address = await launch(server, settings);
 console.log(`Online Classes is running with demo data at ${address}`);

@@ -6,10 +6,12 @@ import { diskStore } from '../adapters/disk';
 import { GOOGLE_KEYS_URL, googleIdentity } from '../adapters/google';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
+import { paymentsFromSettings } from './payments';
 import { ProductionSettings, readSettings } from './settings';
 import { launch, openMigratedDatabase, stop } from './startup';
 
 const settings = readSettings(ProductionSettings);
+const payments = paymentsFromSettings();
 const webApp = fileURLToPath(new URL('../../app/dist', import.meta.url));
 if (!existsSync(webApp)) stop('The web app has not been built. Run "npm run build" first.');
 
@@ -23,7 +25,7 @@ const identity = googleIdentity({
 const files = await diskStore(resolve(settings.FILES_DIR));
 
 const server = await createServer(
-  { database, clock: Date, identity, files, media: null },
+  { database, clock: Date, payments, identity, files, media: null },
   { publicOrigin: new URL(settings.PUBLIC_URL).origin, logLevel: 'info' },
 );
 await serveWebApp(server.http, webApp);

@@ -7,6 +7,7 @@ import { exams } from './050-exams';
 import { study } from './060-study';
 import { assignments } from './061-assignments';
 import { doubts } from './062-doubts';
+import { fees } from './080-fees';
 
 /** SQL scripts, applied once each in the order of their names. */
 export const migrations = {
@@ -19,4 +20,5 @@ export const migrations = {
   '060-study': study,
   '061-assignments': assignments,
   '062-doubts': doubts,
+  '080-fees': fees,
 };

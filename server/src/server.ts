@@ -1,8 +1,10 @@
 import Fastify, { LogController } from 'fastify';
 import type { Runtime } from './core/context';
+import { downloadsFeature } from './core/downloads';
 import { eventsFeature } from './core/events/feature';
 import type { Feature } from './core/feature';
 import { serveApi } from './core/http/api';
+import { sendError } from './core/http/errors';
 import { acceptSockets } from './core/http/sockets';
 import { createBackground } from './core/jobs';
 import { createMemo } from './core/memo';
@@ -16,7 +18,9 @@ import { classesFeature } from './features/classes/routes';
 import { doubtsFeature } from './features/doubts/routes';
 import { enrolmentFeature } from './features/enrolment/routes';
 import { examsFeature } from './features/exams/routes';
+import { feesFeature } from './features/fees/routes';
 import { filesFeature } from './features/files/routes';
+import { instituteFeature } from './features/institute/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { onboardingFeature } from './features/onboarding/routes';
 import { parentsFeature } from './features/parents/routes';
@@ -33,6 +37,8 @@ export interface ServerOptions {
 const featuresOf = (runtime: Runtime): Feature[] => [
   systemFeature,
   eventsFeature(runtime),
+  downloadsFeature,
+  instituteFeature,
   accountsFeature,
   notificationsFeature,
   batchesFeature,
@@ -42,6 +48,7 @@ const featuresOf = (runtime: Runtime): Feature[] => [
   studyFeature,
   assignmentsFeature,
   doubtsFeature,
+  feesFeature,
   enrolmentFeature,
   onboardingFeature,
 ];
@@ -69,6 +76,12 @@ export async function createServer(
   );
 
   await acceptSockets(http);
+  for (const serve of features.flatMap(({ rawRoutes = [] }) => rawRoutes)) {
+    await http.register((scope, _, done) => {
+      serve(scope.setErrorHandler(sendError), runtime);
+      done();
+    });
+  }
   await http.register(serveApi, { prefix: '/api', runtime, routes, publicOrigin });
   if (services.files.routes) await http.register(services.files.routes, { now: () => services.clock.now() });
   http.addHook('onClose', async () => {

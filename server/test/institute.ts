@@ -6,6 +6,7 @@ import { apiPath, createClient, toInstant } from '@online-classes/contract';
 import { WebSocket } from 'ws';
 import { diskStore } from '../adapters/disk';
 import { createDatabase, dropDatabase } from '../dev/databases';
+import { standInGateway } from '../dev/standInGateway';
 import { standInAccount, standInIdentity } from '../dev/standInIdentity';
 import { standInMediaServer } from '../dev/standInMediaServer';
 import { openDatabase } from '../src/core/db/database';
@@ -42,7 +43,7 @@ export async function openSocket(url, endpoint, input, headers) {
 }
 
 /** The real server on a database of its own, listening on loopback. */
-export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {}) {
+export async function startInstitute({ webApp, publicOrigin, gateway = standInGateway(), ...handedIn } = {}) {
   const databaseUrl = unusedDatabaseUrl();
   await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
   const database = openDatabase(databaseUrl);
@@ -50,6 +51,7 @@ export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {})
   const services = {
     database,
     clock: testClock(),
+    payments: gateway.payments,
     identity: standInIdentity,
     files: await diskStore(filesFolder),
     media: standInMediaServer({ loopbackOnly: true }),
@@ -62,6 +64,7 @@ export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {})
   async function addServer() {
     const server = await createServer(services, { publicOrigin });
     servers.push(server);
+    gateway.serve(server.http);
     if (webApp) await serveWebApp(server.http, webApp);
     return { ...server, url: await server.http.listen({ host: '127.0.0.1', port: 0 }) };
   }
@@ -119,6 +122,7 @@ export async function startInstitute({ webApp, publicOrigin, ...handedIn } = {})
     db,
     clock,
     services,
+    gateway,
     background,
     admin,
     call: clientOf(url),

@@ -4,6 +4,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
 import { fileCapabilities } from './files';
 import { createNetwork } from './network';
+import { payments } from './payments';
 import { permissions } from './permissions';
 import { secrets } from './secrets';
 import { createStorage } from './storage';
@@ -14,6 +15,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   clock: deviceClock,
   storage: createStorage(),
   secrets,
+  payments,
   permissions,
   updates: null,
   DateTimeInput,

@@ -3,6 +3,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
 import { fileCapabilities } from './files';
 import { network } from './network';
+import { payments } from './payments';
 import { permissions } from './permissions';
 import { createStorage } from './storage';
 import { createUpdates } from './updates';
@@ -13,6 +14,7 @@ export const browserCapabilities = () => ({
   clock: deviceClock,
   storage: createStorage(),
   secrets: null,
+  payments,
   permissions,
   updates: createUpdates(),
   DateTimeInput,

@@ -13,6 +13,19 @@ export const errorStatus = {
   server_error: 500,
   sign_in_unavailable: 503,
 
+  institute_not_set: 409,
+  plan_already_given: 409,
+  more_than_balance: 422,
+  more_than_paid: 422,
+  already_recorded: 409,
+  invoice_has_payments: 409,
+  not_reversible: 409,
+  reverse_later_entry_first: 409,
+  nothing_to_pay: 409,
+  payments_not_configured: 409,
+  gateway_unavailable: 503,
+  bad_signature: 400,
+
   last_admin: 409,
   unknown_code: 422,
 

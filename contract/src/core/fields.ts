@@ -47,3 +47,10 @@ export const EnrolmentCode = z
 
 export const Person = z.object({ id: Id, name: z.string() });
 export type Person = z.infer<typeof Person>;
+
+/** A calendar day in India. */
+export const Day = z.iso.date('day_missing');
+
+/** A file that the server has just made, behind a short-lived URL. */
+export const Download = z.object({ url: z.string(), name: z.string(), type: z.string() });
+export type Download = z.infer<typeof Download>;

@@ -2,6 +2,7 @@ import { DAY, plus } from '@online-classes/contract';
 import type { Services } from '../../src/core/services';
 import { seedClasses } from './classes';
 import { seedExams } from './exams';
+import { seedFees } from './fees';
 import { seedPeople } from './people';
 import { createStage } from './stage';
 
@@ -12,6 +13,7 @@ export async function seedDemoOnce(services: Services) {
 
   const stage = await createStage(services);
   const institute = await seedPeople(stage);
+  await seedFees(stage, institute);
   await seedClasses(stage, institute);
   await seedExams(stage, institute);
 

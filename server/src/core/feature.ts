@@ -1,12 +1,15 @@
 import type { FilePurpose } from '@online-classes/contract';
+import type { FastifyInstance } from 'fastify';
 import type { AliasableExpression } from 'kysely';
-import type { Caller } from './context';
+import type { Caller, Runtime } from './context';
 import type { Job, Sweep } from './jobs';
 import type { Route } from './route';
 
 /** What a feature hands to the server. */
 export interface Feature {
   routes: Route[];
+  /** For what is not the app's own API, such as a page or another service's webhook. */
+  rawRoutes?: ((http: FastifyInstance, runtime: Runtime) => void)[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];
   /** For each purpose of file that it attaches, a scope that selects the `id` of the rows that a caller can see. */

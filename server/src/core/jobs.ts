@@ -25,8 +25,16 @@ const RUNNER_DEAD_AFTER_MS = 40 * SECOND;
 const CONCURRENT_JOBS = 4;
 
 /** The job exists only if the transaction commits. */
-export async function enqueue<Payload>({ db }: Tx, job: Job<Payload>, payload: Payload) {
-  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`.execute(db);
+export async function enqueue<Payload>(
+  { db }: Pick<Tx, 'db'>,
+  job: Job<Payload>,
+  payload: Payload,
+  { delayMs = 0 } = {},
+) {
+  const runAt = sql`now() + ${delayMs} * interval '1 millisecond'`;
+  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt})`.execute(
+    db,
+  );
 }
 
 /** Left alone, graphile-worker keeps a crashed server's jobs locked for four hours. */

@@ -1,10 +1,13 @@
 import type { Database } from './db/database';
 import type { FileStore } from './fileStore';
+import type { Payments } from './payments';
 
 /** All that the server takes from outside. An entry point builds these. */
 export interface Services {
   database: Database;
   clock: Clock;
+  /** Null where no gateway is set: fees are then paid at the office. */
+  payments: Payments | null;
   identity: IdentityVerifier;
   files: FileStore;
   /** Null where no media server is set: everything but going live still works. */

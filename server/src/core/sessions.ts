@@ -6,10 +6,12 @@ const IDLE_LIFETIME_MS = 60 * DAY;
 
 type Moment = Pick<Context, 'db' | 'now'>;
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest();
+export const newToken = () => randomBytes(32).toString('base64url');
+
+export const hashOf = (token: string) => createHash('sha256').update(token).digest();
 
 export async function createSession({ db, now }: Moment, userId: string) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({ tokenHash: hashOf(token), userId, createdAt: now, expiresAt: plus(now, IDLE_LIFETIME_MS) })

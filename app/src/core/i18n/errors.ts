@@ -18,6 +18,21 @@ export const errorStrings = catalogue({
     server_error: 'The server had a problem. Try again in a moment.',
     sign_in_unavailable: 'Google could not be reached to confirm your sign-in.',
 
+    institute_not_set: 'Fill in Institute Settings first, since every receipt carries them.',
+    plan_already_given: 'This student already has this plan. Add a concession on the invoice instead.',
+    more_than_balance: 'This is more than is owed.',
+    more_than_paid: 'This is more than has been paid.',
+    already_recorded:
+      'Your earlier try was recorded, with a different amount. Close this and check the ledger.',
+    invoice_has_payments:
+      'Money has been paid on this invoice. Refund it first, or give a concession for the rest.',
+    not_reversible: 'This cannot be reversed. Record a refund or a new entry instead.',
+    reverse_later_entry_first: 'A later entry depends on this one. Reverse that first.',
+    nothing_to_pay: 'There is nothing left to pay online.',
+    payments_not_configured: 'Please pay at the institute’s office.',
+    gateway_unavailable: 'The payment service did not answer. Try again in a moment.',
+    bad_signature: 'The payment service’s message could not be confirmed.',
+
     last_admin: 'The institute needs an admin. Make someone else an admin first.',
     unknown_code: 'No student has this code. It is shown in the student’s Profile.',
 

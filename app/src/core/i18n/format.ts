@@ -1,4 +1,4 @@
-import { DAY, HOUR, IST_OFFSET_MINUTES, MINUTE, SECOND } from '@online-classes/contract';
+import { DAY, HOUR, IST_OFFSET_MINUTES, MINUTE, rupees, SECOND } from '@online-classes/contract';
 import { round } from 'es-toolkit';
 import { DateTime, Duration, FixedOffsetZone } from 'luxon';
 import { useMemo } from 'react';
@@ -45,6 +45,9 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
     day,
     time,
     minutes,
+    /** "31 Jan 2027" */
+    date: (instantOrDay: string) => spell(instantOrDay, 'd LLL yyyy'),
+    money: rupees,
     /** "Today, 5:00 pm" */
     when: (instant: string) => `${day(instant)}, ${time(instant)}`,
     /** A wait, more exact as it gets shorter. */

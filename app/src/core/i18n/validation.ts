@@ -6,6 +6,11 @@ const validationStrings = catalogue({
     // The contract names its own rules by these keys.
     rules: {
       required: 'This is required.',
+      day_missing: 'Choose a date.',
+      amount_invalid: 'Enter an amount in rupees, like 12,500.',
+      amount_too_large: 'Enter ₹1,00,00,000 or less.',
+      gstin_invalid: 'This is not a valid GSTIN. Check all 15 characters.',
+      gstin_of_other_state: 'This GSTIN belongs to a different State.',
       phone_invalid: 'Enter a 10-digit mobile number.',
       email_invalid: 'Enter an e-mail address, like name@gmail.com.',
       link_invalid: 'Enter a web address, like https://example.com/notes.',

@@ -12,6 +12,11 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
   switch (about.type) {
     case 'course':
       return [t.course[about.event](about.title), ['Batch', { id: about.batchId }]];
+    case 'fee':
+      return [
+        t.fee[about.event](about.title, format.money(about.amountMinor), format.date(about.dueOn)),
+        [about.event === 'received' ? 'Invoice' : 'PayInvoice', { id: about.invoiceId }],
+      ];
     case 'class':
       return [t.class[about.event](about.title, format.when(about.at)), ['Class', { id: about.classId }]];
     case 'exam':

@@ -7,6 +7,14 @@ export const notificationWording = catalogue({
       tag: 'Course',
       enrolled: (title: string) => `You are enrolled in ${title}`,
     },
+    fee: {
+      tag: 'Fees',
+      issued: (title: string, amount: string, day: string) => `${title}: ${amount} is due by ${day}`,
+      due_soon: (title: string, amount: string, day: string) =>
+        `Reminder: ${amount} for ${title} is due by ${day}`,
+      overdue: (title: string, amount: string) => `${amount} for ${title} is overdue`,
+      received: (title: string, amount: string) => `${amount} received for ${title}`,
+    },
     class: {
       tag: 'Session',
       scheduled: (title: string, when: string) => `New class: ${title} (${when})`,

@@ -9,6 +9,7 @@ import { route } from '../../core/route';
 import { notify, publish } from '../../core/transaction';
 import { personMatches, studentWithCode, userColumns } from '../accounts/users';
 import { requireActive, taughtBatch } from '../batches/queries';
+import { issueBatchPlans } from '../fees/issuing';
 
 export const enrolmentFeature: Feature = {
   routes: [
@@ -40,6 +41,7 @@ export const enrolmentFeature: Feature = {
           .returning('id')
           .executeTakeFirst();
         if (added) {
+          await issueBatchPlans(tx, batch.id, [student.id]);
           notify(tx, [student.id], {
             type: 'course',
             event: 'enrolled',

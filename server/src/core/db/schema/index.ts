@@ -5,6 +5,7 @@ import type { ClassTables } from './classes';
 import type { DoubtTables } from './doubts';
 import type { EventTables } from './events';
 import type { ExamTables } from './exams';
+import type { FeeTables } from './fees';
 import type { FileTables } from './files';
 import type { StudyTables } from './study';
 
@@ -17,6 +18,7 @@ export interface Schema
     FileTables,
     ClassTables,
     ExamTables,
+    FeeTables,
     StudyTables,
     AssignmentTables,
     DoubtTables {}

@@ -1,0 +1,65 @@
+import { catalogue } from '../../core/i18n/catalogue';
+
+export const feeStrings = catalogue({
+  en: {
+    title: 'Fees',
+    invoice: 'Invoice',
+    invoices: 'Invoices',
+    student: 'Student',
+    dueDate: 'Due',
+    amount: 'Amount',
+    balance: 'Balance',
+    statuses: {
+      due: 'Due',
+      processing: 'Processing',
+      failed: 'Payment failed',
+      overdue: 'Overdue',
+      paid: 'Paid',
+      cancelled: 'Cancelled',
+    },
+    settled: {
+      office: 'Settled at the office',
+      concession: 'Settled by concession',
+      gateway: 'Settled online',
+    },
+    refundDue: (amount: string) => `Refund due: ${amount}`,
+    dueBy: (day: string) => `Due by ${day}`,
+    leftOf: (balance: string, amount: string) => `${balance} left of ${amount}`,
+    totals: { owed: 'To pay', paid: 'Paid so far' },
+    noInvoices: 'No fees yet',
+    noInvoicesDetail: 'Invoices appear here when the institute issues them.',
+    feeDue: (amount: string) => `Fee due: ${amount}`,
+    feeOverdue: (amount: string) => `Fee overdue: ${amount}`,
+    allPaid: 'All fees are paid',
+
+    pay: (amount: string) => `Pay ${amount}`,
+    notStarted: 'Payment not started',
+    notStartedBecause: (reason: string) => `Payment not started. ${reason}`,
+    payAtOffice: 'Please pay at the institute’s office.',
+    processing: 'Waiting for the bank to confirm. If you have paid, you need not pay again.',
+    failed: 'The last payment failed. You can try again.',
+    openLink: 'Open payment link',
+    shareLink: 'Share link',
+    linkMessage: (name: string, amount: string, title: string, until: string, url: string) =>
+      `${name}’s fee of ${amount} for ${title} can be paid here until ${until}: ${url}`,
+    linkCopied: 'The payment link is copied.',
+
+    history: 'History',
+    kinds: {
+      payment: 'Payment',
+      concession: 'Concession',
+      cancellation: 'Cancellation',
+      refund: 'Refund',
+      reversal: 'Reversal',
+    },
+    methods: { online: 'Online', cash: 'Cash', cheque: 'Cheque', upi: 'UPI' },
+    reversed: 'Reversed',
+    receipt: (number: string) => `Receipt ${number}`,
+
+    billing: 'Details on receipts',
+    stateHint: 'Where the student lives. It decides which kind of GST applies.',
+    address: 'Address (optional)',
+    addressHint: 'A tax invoice of ₹50,000 or more must carry it.',
+    spreadsheet: 'Spreadsheet',
+  },
+});

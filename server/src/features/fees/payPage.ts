@@ -1,0 +1,88 @@
+import { rupees } from '@online-classes/contract';
+import { escape } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
+import { newContext, type Runtime } from '../../core/context';
+import type { PaymentGateway } from '../../core/payments';
+import { newToken } from '../../core/sessions';
+import { requireInstituteDetails } from '../institute/details';
+import { findLinkedInvoice } from './links';
+import { payPageStrings as t } from './strings';
+
+const STYLE = /* css */ `
+  html { color-scheme: light dark; font: 16px/1.45 system-ui, sans-serif; color: light-dark(#211A3A, #F4F2FF); background: light-dark(#F1F8FA, #13122A) }
+  body { margin: 0; padding: 10vh 16px }
+  main { max-width: 380px; margin: auto; padding: 24px; border-radius: 24px; overflow-wrap: anywhere; background: light-dark(#FFF, #201F3D) }
+  h1 { margin: 0 0 16px; font-size: 22px }
+  p { margin: 8px 0 }
+  strong { font-size: 40px }
+  a { display: block; margin-top: 12px; padding: 12px; text-align: center; color: light-dark(#AD0F60, #FF9CCB) }
+  button { width: 100%; min-height: 48px; margin-top: 12px; border: 0; border-radius: 24px; font: inherit; font-weight: 600; cursor: pointer;
+    color: light-dark(#FFF, #3A0020); background: light-dark(#C0126B, #FF8AC2) }
+  button:disabled { opacity: 0.5 }`;
+
+/** The page never decides that a payment worked. It waits until the server has heard, and then loads again. */
+const script = ({ open }: PaymentGateway['checkout']) => /* js */ `
+  const [button, message, payee] = ['button', '[role=status]', 'h1'].map((selector) => document.querySelector(selector));
+  async function call(method, path = '') {
+    const response = await fetch(location.pathname.replace('/pay/', '/api/payment-links/') + path, { method });
+    if (response.status === 403 || response.status === 409) location.reload();
+    if (!response.ok) throw new Error();
+    return response.json();
+  }
+  async function waitForServer() {
+    const { status } = await call('GET').catch(() => ({ status: 'processing' }));
+    if (status === 'processing' || status === 'failed') setTimeout(waitForServer, 1500);
+    else location.reload();
+  }
+  button.onclick = async () => {
+    button.disabled = true;
+    try {
+      if (await (${open})(await call('POST', '/order'), payee.textContent)) {
+        message.textContent = ${JSON.stringify(t.confirming)};
+        return waitForServer();
+      }
+      await call('DELETE', '/order');
+      location.reload();
+    } catch {
+      call('DELETE', '/order').catch(() => {});
+      message.textContent = ${JSON.stringify(t.notStarted)};
+      button.disabled = false;
+    }
+  };`;
+
+const page = (nonce: string, content: string) => `<!doctype html><html lang="en"><meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1"><title>${t.title}</title><link rel="icon" href="/icon.svg">
+  <style>${STYLE}</style><main>${content.replaceAll('<script', `<script nonce="${nonce}"`)}</main></html>`;
+
+/** The one page that loads the gateway's code. The app and a parent's link both open it, and it needs no sign-in. */
+export function servePayPage(http: FastifyInstance, runtime: Runtime) {
+  http.get<{ Params: { token: string } }>('/pay/:token', async (request, reply) => {
+    const ctx = newContext(runtime);
+    const checkout = ctx.services.payments?.gateway.checkout;
+    const nonce = newToken();
+    const gateway = checkout?.origins.join(' ') ?? '';
+    reply.type('text/html').headers({
+      'cache-control': 'no-store',
+      'referrer-policy': 'strict-origin',
+      'x-robots-tag': 'noindex',
+      'content-security-policy': `default-src 'self' ${gateway}; script-src 'nonce-${nonce}' ${gateway}; style-src 'unsafe-inline' ${gateway}; img-src 'self' data: ${gateway}; base-uri 'none'; frame-ancestors 'none'`,
+    });
+
+    const invoice = await findLinkedInvoice(ctx, request.params.token);
+    if (!invoice)
+      return reply.status(410).send(page(nonce, `<h1>${t.expired}</h1><p>${t.expiredDetail}</p>`));
+
+    const { name } = await requireInstituteDetails(ctx.db);
+    const owed = invoice.balanceMinor > 0;
+    const way = checkout
+      ? `<button>${t.pay(rupees(invoice.balanceMinor))}</button><script src="${checkout.scriptUrl}"></script><script type="module">${script(checkout)}</script>`
+      : `<p>${t.payAtOffice}</p>`;
+    return page(
+      nonce,
+      `<h1>${escape(name)}</h1><p>${escape(invoice.student.name)}<br>${escape(invoice.title)}</p>
+      ${owed ? `<p><strong>${rupees(invoice.balanceMinor)}</strong></p>` : ''}
+      <p role="status">${t.statuses[invoice.status]}</p>${owed ? way : ''}
+      <a href="/invoices/${invoice.id}">${t.openApp}</a>`,
+    );
+  });
+}
