@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { plus, SECOND } from '@online-classes/contract';
 import { noop } from 'es-toolkit';
@@ -80,6 +80,8 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
 
   const stopping = new AbortController();
   const { signal } = stopping;
+  // Each sweep listens to it while it waits.
+  setMaxListeners(0, signal);
   const running: Promise<unknown>[] = [];
 
   async function repeat(sweep: Sweep) {

@@ -1,6 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, plus } from '@online-classes/contract';
+import { sql } from 'kysely';
 import type { Caller, Context, SessionUser } from './context';
+import type { Db } from './db/database';
 
 const IDLE_LIFETIME_MS = 60 * DAY;
 
@@ -19,15 +21,25 @@ export async function createSession({ db, now }: Moment, userId: string) {
   return token;
 }
 
-/** Read on every request, so that a changed role or a revoked session bites at once. */
-export function findSessionUser({ db, now }: Moment, token: string): Promise<SessionUser | undefined> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.role', 'sessions.id as sessionId'])
-    .where('tokenHash', '=', hashOf(token))
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+async function sessionsWith(db: Db, hashes: Buffer[]) {
+  const { rows } = await sql<SessionUser & { expiresAt: string | null }>`
+    select found.* from unnest(${hashes}::bytea[]) with ordinality as given(hash, position)
+    left join lateral (
+      select users.id, users.role, sessions.id as session_id, sessions.expires_at
+      from sessions join users on users.id = sessions.user_id where token_hash = given.hash limit 1
+    ) as found on true
+    order by given.position
+  `.execute(db);
+  return rows;
+}
+
+/** Read afresh for every request, so that a changed role or a revoked session bites at once. */
+export async function findSessionUser(
+  { db, now, memo }: Context,
+  token: string,
+): Promise<SessionUser | undefined> {
+  const session = await memo.batch('sessions', hashOf(token), (hashes) => sessionsWith(db, hashes));
+  return session?.expiresAt && session.expiresAt > now ? session : undefined;
 }
 
 /** Writes at most once a day. */

@@ -2,14 +2,15 @@ import { deadlineFor, exams, examWindow, Refusal } from '@online-classes/contrac
 import { sql } from 'kysely';
 import { bareRoute, found, route } from '../../core/route';
 import { publish } from '../../core/transaction';
-import { lockedAttempt, saveAnswers, savedAnswers } from './answers';
+import { savedAnswers } from './answers';
 import { receiveLateDelivery, unseenAnswers } from './lateDeliveries';
 import { latestPaper, paperOf } from './paper';
 import { signedPictures } from './pictures';
+import { saveAlone, type SaveOutcome, saveWithOthers } from './saving';
 import { ownAttempts, setForStudent } from './scopes';
 import { asAutoSubmitted, scoreAttempts, scoringColumns } from './scoring';
 
-function requireSaved({ open, valid }: { open: boolean; valid: boolean }) {
+function requireSaved({ open, valid }: SaveOutcome) {
   if (!valid) throw new Refusal('invalid_input');
   if (!open) throw new Refusal('attempt_closed');
 }
@@ -72,13 +73,18 @@ export const attemptRoutes = [
   }),
 
   bareRoute(exams.saveAnswers, {
-    authorize: (ctx, { params, body }) => saveAnswers(ctx, params.id, body),
+    authorize: (ctx, { params, body }) => saveWithOthers(ctx, params.id, body),
     handle: (_, outcome) => requireSaved(outcome),
   }),
 
   route(exams.submit, {
     authorize: (ctx, { params, body }) =>
-      lockedAttempt(ctx, params.id, body.deviceId).select(scoringColumns).executeTakeFirst(),
+      ownAttempts(ctx)
+        .select(scoringColumns)
+        .where('id', '=', params.id)
+        .where(sql<boolean>`${body.deviceId} = any(device_ids)`)
+        .forNoKeyUpdate()
+        .executeTakeFirst(),
     async handle(tx, attempt, { body }) {
       if (attempt.state === 'submitted') {
         // A repeat brings nothing new. Another device's answers do, and it must hear that they do not count.
@@ -88,7 +94,7 @@ export const attemptRoutes = [
 
       const paper = await latestPaper(tx, attempt.examId);
       if (attempt.state === 'in_progress' && tx.now < attempt.deadlineAt) {
-        if (body.answers.length > 0) requireSaved(await found(saveAnswers(tx, attempt.id, body)));
+        if (body.answers.length > 0) requireSaved(await found(saveAlone(tx, attempt.id, body)));
         await scoreAttempts(tx, paper, [{ ...attempt, state: 'submitted', submittedAt: tx.now }]);
       } else {
         await receiveLateDelivery(tx, attempt, paper, body);
