@@ -12,6 +12,8 @@ export type SectionName =
   | 'Batches'
   | 'Enrolment'
   | 'Roles'
+  | 'Fees'
+  | 'Settings'
   | 'More';
 
 /** The screens that open on top of a section, with what each needs to know. */
@@ -19,6 +21,9 @@ export interface ScreenParams {
   Profile: undefined;
   Notifications: undefined;
   Batch: { id: string };
+  StudentFees: { id: string };
+  Invoice: { id: string };
+  PayInvoice: { id: string };
   Class: { id: string };
   NewClass: undefined;
   EditClass: { id: string };

@@ -5,10 +5,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { SectionName } from '../core/routes';
 
 export const SECTION_ICONS: Record<SectionName, LucideIcon> = {
@@ -21,5 +23,7 @@ export const SECTION_ICONS: Record<SectionName, LucideIcon> = {
   Batches: Users,
   Enrolment: UserPlus,
   Roles: ShieldCheck,
+  Fees: Wallet,
+  Settings,
   More: Ellipsis,
 };

@@ -7,7 +7,19 @@ const MENUS: Record<Role, SectionName[]> = {
   student: ['Home', 'Classes', 'Study', 'Exams', 'Doubts'],
   parent: ['Home'],
   teacher: ['Home', 'Classes', 'Exams', 'Assignments', 'Doubts', 'Study', 'Batches'],
-  admin: ['Home', 'Batches', 'Enrolment', 'Classes', 'Exams', 'Assignments', 'Doubts', 'Study', 'Roles'],
+  admin: [
+    'Home',
+    'Batches',
+    'Enrolment',
+    'Fees',
+    'Classes',
+    'Exams',
+    'Assignments',
+    'Doubts',
+    'Study',
+    'Roles',
+    'Settings',
+  ],
 };
 
 const MAX_TABS = 5;

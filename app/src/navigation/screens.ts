@@ -36,6 +36,14 @@ export const SECTIONS: Record<SectionName, { path: string; View: LazyScreen<obje
     path: 'enrolment',
     View: lazyScreen(async () => (await import('../features/enrolment/EnrolmentScreen')).EnrolmentScreen),
   },
+  Fees: {
+    path: 'fees',
+    View: lazyScreen(async () => (await import('../features/fees/office/FeesScreen')).FeesScreen),
+  },
+  Settings: {
+    path: 'settings',
+    View: lazyScreen(async () => (await import('../features/institute/SettingsScreen')).SettingsScreen),
+  },
   Roles: {
     path: 'roles',
     View: lazyScreen(async () => (await import('../features/accounts/RolesScreen')).RolesScreen),
@@ -53,6 +61,7 @@ export interface ScreenEntry<Props> {
 }
 
 const EVERYONE = Role.options;
+const PAYERS: Role[] = ['student', 'parent', 'admin'];
 const MEMBERS: Role[] = ['student', ...STAFF];
 
 export const SCREENS: {
@@ -74,6 +83,22 @@ export const SCREENS: {
     path: 'batches/:id',
     roles: MEMBERS,
     View: lazyScreen(async () => (await import('../features/enrolment/BatchScreen')).BatchScreen),
+  },
+
+  StudentFees: {
+    path: 'students/:id/fees',
+    roles: PAYERS,
+    View: lazyScreen(async () => (await import('../features/fees/StudentFeesScreen')).StudentFeesScreen),
+  },
+  Invoice: {
+    path: 'invoices/:id',
+    roles: PAYERS,
+    View: lazyScreen(async () => (await import('../features/fees/InvoiceScreen')).InvoiceScreen),
+  },
+  PayInvoice: {
+    path: 'invoices/:id/pay',
+    roles: PAYERS,
+    View: lazyScreen(async () => (await import('../features/fees/InvoiceScreen')).PayInvoiceScreen),
   },
 
   File: {

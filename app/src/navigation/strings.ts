@@ -17,6 +17,8 @@ export const navigationStrings = catalogue({
       Batches: 'Batches',
       Enrolment: 'Enrolment',
       Roles: 'Role Grants',
+      Fees: 'Fees',
+      Settings: 'Settings',
       More: 'More',
     } satisfies Record<SectionName, string>,
   },

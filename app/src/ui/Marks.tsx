@@ -73,7 +73,15 @@ export function Avatar({ name }: { name: string }) {
   );
 }
 
-export const Stat = ({ label, value, tone }: { label: string; value: string; tone?: Tone }) => (
+interface StatProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+  /** For a long value, such as an amount of money. */
+  roomy?: boolean;
+}
+
+export const Stat = ({ label, value, tone, roomy }: StatProps) => (
   <Card
     accessible
     role="group"
@@ -82,7 +90,7 @@ export const Stat = ({ label, value, tone }: { label: string; value: string; ton
     tone={tone}
     gap="none"
     padding="sm"
-    style={{ flexGrow: 1, flexBasis: 88, paddingVertical: space.lg }}
+    style={{ flexGrow: 1, flexBasis: roomy ? 150 : 88, paddingVertical: space.lg }}
   >
     <Text variant="title" tone={tone}>
       {value}

@@ -13,12 +13,11 @@ const removeDownload: Job<{ folder: string }> = {
 /** Hands over a file that was made for one request, such as a report. It is kept only while its URL lasts. */
 export async function offerDownload(
   ctx: Context,
-  title: string,
+  name: string,
   type: string,
   content: Buffer | Readable,
 ): Promise<Download> {
   const { files } = ctx.services;
-  const name = title.replace(/[\\/:*?"<>|]/g, '-');
   const folder = `downloads/${randomUUID()}`;
   await enqueue(ctx, removeDownload, { folder }, { delayMs: 2 * FILE_URL_LIFETIME_MS });
   await files.write(`${folder}/file`, Readable.from(content));

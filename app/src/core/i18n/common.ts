@@ -16,6 +16,7 @@ export const commonStrings = catalogue({
     discard: 'Discard',
     tryAgain: 'Try again',
     search: 'Search',
+    shareNamed: (name: string) => `Share ${name}`,
     status: 'Status',
     choose: 'Choose',
     showMore: 'Show more',

@@ -12,6 +12,7 @@ import { NextClassCard } from '../classes/NextClassCard';
 import { useClasses } from '../classes/queries';
 import { ExamRow } from '../exams/ExamRow';
 import { useExams } from '../exams/queries';
+import { FeeStatus } from '../fees/FeeStatus';
 import { ParentLinks } from '../parents/ParentLinks';
 import { NewMaterial } from '../study/NewMaterial';
 import { homeStrings } from './strings';
@@ -104,6 +105,11 @@ function Agenda() {
 
 export function HomeScreen() {
   const t = useStrings(homeStrings);
-  const { name, role } = useUser();
-  return <Screen title={t.greeting(name)}>{role === 'parent' ? <ParentLinks /> : <Agenda />}</Screen>;
+  const { id, name, role } = useUser();
+  return (
+    <Screen title={t.greeting(name)}>
+      {role === 'parent' ? <ParentLinks /> : <Agenda />}
+      {role === 'student' && <FeeStatus studentId={id} />}
+    </Screen>
+  );
 }

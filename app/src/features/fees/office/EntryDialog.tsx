@@ -48,7 +48,7 @@ export function EntryDialog({
       note: '',
       stillOwed: false,
       reversesId,
-    },
+    } as OfficeEntry,
     refusals: { more_than_balance: 'amountMinor', more_than_paid: 'amountMinor' },
     onSubmit: (body) => write(fees.record, { params: { id: invoice.id }, body }).then(onClose),
   });
