@@ -2,13 +2,15 @@ import type { Cell } from 'write-excel-file/node';
 import type { Context } from './context';
 import { offerDownload } from './downloads';
 
+type CellValue = string | number | null | { paise: number } | { day: string };
+
 export interface SheetColumn<Row> {
   title: string;
   /** A string is always stored as text, so no cell can run as a formula. */
-  cell: (row: Row) => string | number | null | { paise: number } | { day: string };
+  cell: (row: Row) => CellValue;
 }
 
-function cellOf(value: ReturnType<SheetColumn<never>['cell']>): Cell {
+function cellOf(value: CellValue): Cell {
   if (value === null || typeof value !== 'object') return value;
   return 'paise' in value
     ? { value: value.paise / 100, format: '#,##0.00' }
