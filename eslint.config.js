@@ -18,7 +18,7 @@ const LAYERS = {
 const FEATURES = [
   ...['institute', 'accounts', 'files', 'notifications', 'batches', 'parents'],
   ...['study', 'classes', 'exams', 'assignments', 'doubts', 'announcements', 'chat', 'fees'],
-  ...['performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'home'],
+  ...['performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'profile', 'home'],
 ].map((feature) => `src/features/${feature}`);
 
 const oneWay = (workspace, layers) =>

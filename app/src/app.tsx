@@ -10,6 +10,7 @@ import { createDevice } from './core/device';
 import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
 import { queuedSubmissions } from './features/assignments/queue';
+import { queuedMessages } from './features/chat/messageQueue';
 import { queuedDoubts, queuedReplies } from './features/doubts/queue';
 import { attemptSteps } from './features/exams/attempt/answerQueue';
 import { playbackPositions } from './features/files/player/positions';
@@ -19,7 +20,14 @@ import { palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
 /** Every kind of write that waits for the network. */
-const QUEUED_WRITES = [attemptSteps, playbackPositions, queuedSubmissions, queuedDoubts, queuedReplies];
+const QUEUED_WRITES = [
+  attemptSteps,
+  playbackPositions,
+  queuedSubmissions,
+  queuedDoubts,
+  queuedReplies,
+  queuedMessages,
+];
 
 const RoleSetupScreen = lazyScreen(
   async () => (await import('./features/onboarding/RoleSetupScreen')).RoleSetupScreen,

@@ -1,5 +1,6 @@
-import type { PaymentOrder, PayPlatform } from '@online-classes/contract';
+import type { NotificationContent, PaymentOrder, PayPlatform, PushToken } from '@online-classes/contract';
 import type { ComponentType } from 'react';
+import type { Language } from './core/i18n/catalogue';
 import type { FileCapabilities, FileShelf } from './fileCapabilities';
 
 /** All that the app takes from the device. An entry point builds these. */
@@ -15,6 +16,7 @@ export interface Capabilities extends FileCapabilities {
   permissions: Permissions;
   /** Null on a phone, where the store updates the app. */
   updates: Updates | null;
+  alerts: Alerts;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Null in a build that has no client for a media server. */
   createLiveClassClient: (() => LiveClassClient) | null;
@@ -108,6 +110,60 @@ export type Permission = 'camera' | 'microphone';
 export interface Permissions {
   /** Asks unless the user has already decided. False also when the device has no such part. */
   request: (permission: Permission) => Promise<boolean>;
+}
+
+/** What an alert is about. It comes back with a tap. */
+export interface AlertSubject {
+  userId: string;
+  /** The notification's. A reminder that the phone set by itself has none. */
+  id?: string;
+  content: NotificationContent;
+}
+
+export interface Alert {
+  /** A second alert with the same key replaces the first, without a sound. */
+  key: string;
+  title: string;
+  body: string;
+  /** What Android's settings call the app's alerts. */
+  channelName: string;
+  subject: AlertSubject;
+}
+
+/** With `inexact`, alerts show but an alarm may ring late. */
+export type AlertPermission = 'granted' | 'inexact' | 'askable' | 'blocked' | 'unsupported';
+
+/** Alerts that the device shows later by itself, with the app closed. */
+export interface Alarms {
+  /** `at` is by the device's own clock. It replaces any alarm with the same key. */
+  set: (alert: Alert, at: number) => Promise<void>;
+  cancel: (key: string) => Promise<void>;
+  /** The keys of those that have not rung. */
+  pending: () => Promise<string[]>;
+}
+
+/** Whom a browser shows pushes to, and in which words. */
+export interface PushReader {
+  userId: string;
+  language: Language;
+}
+
+export interface Alerts {
+  permission: () => Promise<AlertPermission>;
+  /** Asks for whatever is still missing. */
+  ask: () => Promise<void>;
+  /** Null in a browser, whose settings no page can open. */
+  openSettings: (() => Promise<void>) | null;
+  /** False if the device would not show it. */
+  show: (alert: Alert) => Promise<boolean>;
+  /** Also hears the tap that started the app. */
+  onTap: (listener: (subject: AlertSubject) => void) => Unsubscribe;
+  /** Removes every alert and alarm, and ends Web Push. It needs no network. */
+  clear: () => Promise<void>;
+  /** Null in a browser. */
+  alarms: Alarms | null;
+  /** Starts Web Push. Null on a phone, which hears only its socket. */
+  subscribe: ((pushKey: string, reader: PushReader) => Promise<PushToken>) | null;
 }
 
 export interface DateTimeInputProps {

@@ -7,6 +7,7 @@ import { createApp } from '../src/app';
 import { Button } from '../src/ui';
 import { pass, press } from './acting';
 import { scriptedFiles } from './files';
+import { phoneAlerts } from './alerts';
 import { scriptedServer } from './scriptedServer';
 import { memoryStorage } from './storage';
 
@@ -31,6 +32,7 @@ export function aPhone(user = aUser(), overrides = {}) {
     storage: memoryStorage(),
     secrets: memoryStorage().documents,
     permissions: { request: async () => true },
+    alerts: phoneAlerts(),
     SignInButton: ({ onOutcome }) => (
       <Button label="Sign in" onPress={() => onOutcome({ type: 'token', idToken: 'token' })} />
     ),

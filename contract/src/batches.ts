@@ -49,6 +49,14 @@ export const batches = feature('batches', {
     query: Listing,
     reply: pageOf(Course),
   },
+  course: {
+    summary: 'What a running course is about, for anyone who might join it',
+    method: 'GET',
+    path: '/courses/:id',
+    roles: ['student', ...STAFF],
+    params: ById,
+    reply: Course,
+  },
   saveCourse: {
     summary: 'Create, change or archive a course',
     method: 'PUT',

@@ -1,12 +1,32 @@
 import * as z from 'zod';
-import { Id, Instant } from './core/fields';
+import { AnnouncementType } from './announcements';
+import { Id, Instant, Person } from './core/fields';
 
 /**
  * Facts, not sentences: each device words a notification in its own language.
  * Someone's name goes only in a field `person`, with their id, so that it can be found and removed.
  */
 export const NotificationContent = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('course'), event: z.enum(['enrolled']), batchId: Id, title: z.string() }),
+  z.object({ type: z.literal('course'), event: z.enum(['new']), courseId: Id, title: z.string() }),
+  z.object({
+    type: z.literal('batch'),
+    event: z.enum(['enrolled', 'left', 'assigned', 'renamed', 'teachers_changed', 'archived', 'restored']),
+    batchId: Id,
+    title: z.string(),
+  }),
+  z.object({ type: z.literal('link'), event: z.enum(['requested', 'approved']), person: Person }),
+  // It names nobody, since this parent may know nothing of the child.
+  z.object({ type: z.literal('link_ended'), event: z.enum(['rejected', 'revoked']) }),
+  z.object({ type: z.literal('child_result'), person: Person, title: z.string() }),
+  z.object({ type: z.literal('chat'), threadId: Id, person: Person }),
+  z.object({
+    type: z.literal('announcement'),
+    event: z.enum(['posted', 'corrected']),
+    announcementId: Id,
+    kind: AnnouncementType,
+    title: z.string(),
+  }),
+  z.object({ type: z.literal('reminder'), classId: Id, title: z.string(), at: Instant, minutes: z.int() }),
   z.object({
     type: z.literal('fee'),
     event: z.enum(['issued', 'due_soon', 'overdue', 'received']),
@@ -68,6 +88,13 @@ export type AlertToggle = z.infer<typeof AlertToggle>;
 export const TOGGLE_OF: Record<NotificationType, AlertToggle> = {
   course: 'account',
   fee: 'fees',
+  batch: 'account',
+  link: 'account',
+  link_ended: 'account',
+  child_result: 'exams',
+  chat: 'chat',
+  announcement: 'announcements',
+  reminder: 'reminders',
   class: 'classes',
   exam: 'exams',
   study: 'study',

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { diskStore } from '../adapters/disk';
+import { PUSH_SERVICES, webPush } from '../adapters/webPush';
 import { DatabaseUrl, ListenSettings, readSettings } from '../entry/settings';
 import { launch, openMigratedDatabase, stopForDatabase } from '../entry/startup';
 import { createServer } from '../src/server';
@@ -20,11 +21,13 @@ await ensureDatabase(url).catch((error: unknown) => stopForDatabase(url, error))
 const database = await openMigratedDatabase(url);
 const files = await diskStore(resolve('data/dev-files'));
 const gateway = standInGateway();
+const push = await webPush({ database, services: PUSH_SERVICES, host: 'demo.example' });
 const services = {
   database,
   clock: Date,
   payments: gateway.payments,
   identity: standInIdentity,
+  push,
   files,
   media: standInMediaServer(),
 };

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { diskStore } from '../adapters/disk';
 import { GOOGLE_KEYS_URL, googleIdentity } from '../adapters/google';
+import { PUSH_SERVICES, webPush } from '../adapters/webPush';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
 import { paymentsFromSettings } from './payments';
@@ -23,9 +24,10 @@ const identity = googleIdentity({
   iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
 });
 const files = await diskStore(resolve(settings.FILES_DIR));
+const push = await webPush({ database, services: PUSH_SERVICES, host: new URL(settings.PUBLIC_URL).host });
 
 const server = await createServer(
-  { database, clock: Date, payments, identity, files, media: null },
+  { database, clock: Date, payments, identity, push, files, media: null },
   { publicOrigin: new URL(settings.PUBLIC_URL).origin, logLevel: 'info' },
 );
 await serveWebApp(server.http, webApp);

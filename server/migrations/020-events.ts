@@ -16,11 +16,12 @@ create table events (
 create table notifications (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
+  seq bigint not null,
   content jsonb not null,
   created_at timestamptz not null,
   read_at timestamptz
 );
-create index on notifications (user_id, created_at, id);
+create index on notifications (user_id, seq, id);
 create index notifications_unread on notifications (user_id) where read_at is null;
 
 create table job_runners (

@@ -7,6 +7,9 @@ import { exams } from './050-exams';
 import { study } from './060-study';
 import { assignments } from './061-assignments';
 import { doubts } from './062-doubts';
+import { notifications } from './070-notifications';
+import { announcements } from './071-announcements';
+import { chat } from './072-chat';
 import { fees } from './080-fees';
 
 /** SQL scripts, applied once each in the order of their names. */
@@ -20,5 +23,8 @@ export const migrations = {
   '060-study': study,
   '061-assignments': assignments,
   '062-doubts': doubts,
+  '070-notifications': notifications,
+  '071-announcements': announcements,
+  '072-chat': chat,
   '080-fees': fees,
 };

@@ -13,18 +13,22 @@ import { listenForSignals } from './core/signals';
 import { systemFeature } from './core/system';
 import { accountsFeature } from './features/accounts/routes';
 import { assignmentsFeature } from './features/assignments/routes';
+import { announcementsFeature } from './features/announcements/routes';
 import { batchesFeature } from './features/batches/routes';
+import { chatFeature } from './features/chat/routes';
 import { classesFeature } from './features/classes/routes';
 import { doubtsFeature } from './features/doubts/routes';
 import { enrolmentFeature } from './features/enrolment/routes';
 import { examsFeature } from './features/exams/routes';
 import { feesFeature } from './features/fees/routes';
 import { filesFeature } from './features/files/routes';
+import { homeFeature } from './features/home/routes';
 import { instituteFeature } from './features/institute/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { onboardingFeature } from './features/onboarding/routes';
 import { parentsFeature } from './features/parents/routes';
 import { studyFeature } from './features/study/routes';
+import { performanceFeature } from './features/performance/routes';
 
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 
@@ -48,9 +52,13 @@ const featuresOf = (runtime: Runtime): Feature[] => [
   studyFeature,
   assignmentsFeature,
   doubtsFeature,
+  announcementsFeature,
+  chatFeature,
+  performanceFeature,
   feesFeature,
   enrolmentFeature,
   onboardingFeature,
+  homeFeature,
 ];
 
 /** The caller starts `background` and makes `http` listen. Closing `http` stops both. */

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { apiPath, createClient, toInstant } from '@online-classes/contract';
 import { WebSocket } from 'ws';
 import { diskStore } from '../adapters/disk';
+import { webPush } from '../adapters/webPush';
 import { createDatabase, dropDatabase } from '../dev/databases';
 import { standInGateway } from '../dev/standInGateway';
 import { standInAccount, standInIdentity } from '../dev/standInIdentity';
@@ -43,7 +44,13 @@ export async function openSocket(url, endpoint, input, headers) {
 }
 
 /** The real server on a database of its own, listening on loopback. */
-export async function startInstitute({ webApp, publicOrigin, gateway = standInGateway(), ...handedIn } = {}) {
+export async function startInstitute({
+  webApp,
+  publicOrigin,
+  gateway = standInGateway(),
+  pushServices = [/^https:\/\/push\.invalid$/],
+  ...handedIn
+} = {}) {
   const databaseUrl = unusedDatabaseUrl();
   await createDatabase(databaseUrl, process.env.TEMPLATE_DATABASE_URL);
   const database = openDatabase(databaseUrl);
@@ -53,6 +60,7 @@ export async function startInstitute({ webApp, publicOrigin, gateway = standInGa
     clock: testClock(),
     payments: gateway.payments,
     identity: standInIdentity,
+    push: await webPush({ database, services: pushServices, host: 'institute.example' }),
     files: await diskStore(filesFolder),
     media: standInMediaServer({ loopbackOnly: true }),
     ...handedIn,
@@ -68,7 +76,7 @@ export async function startInstitute({ webApp, publicOrigin, gateway = standInGa
     if (webApp) await serveWebApp(server.http, webApp);
     return { ...server, url: await server.http.listen({ host: '127.0.0.1', port: 0 }) };
   }
-  const { url, background } = await addServer();
+  const { url, background, http } = await addServer();
 
   let people = 0;
   /** Someone who is signed in. `call` and `socket` act as them. */
@@ -124,6 +132,7 @@ export async function startInstitute({ webApp, publicOrigin, gateway = standInGa
     services,
     gateway,
     background,
+    http,
     admin,
     call: clientOf(url),
     person,

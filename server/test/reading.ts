@@ -11,3 +11,13 @@ export async function feedOf(person, type) {
     .map(({ content }) => content.event)
     .sort();
 }
+
+/** A device's way of collecting alerts from now on: each call gives those since the last. */
+export async function alertsFor(person) {
+  let { cursor } = await person.call(notifications.unread);
+  return async (call = person.call) => {
+    const reply = await call(notifications.collectAlerts, { body: { after: cursor } });
+    cursor = reply.cursor;
+    return reply.alerts;
+  };
+}

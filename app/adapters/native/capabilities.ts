@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import { deviceClock } from '../clock';
+import { createAlerts } from './alerts';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
 import { fileCapabilities } from './files';
@@ -18,6 +19,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   payments,
   permissions,
   updates: null,
+  alerts: createAlerts(),
   DateTimeInput,
   FeedView,
   ...fileCapabilities,

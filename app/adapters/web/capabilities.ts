@@ -1,4 +1,5 @@
 import { deviceClock } from '../clock';
+import { alerts } from './alerts';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
 import { fileCapabilities } from './files';
@@ -17,6 +18,7 @@ export const browserCapabilities = () => ({
   payments,
   permissions,
   updates: createUpdates(),
+  alerts,
   DateTimeInput,
   FeedView,
   ...fileCapabilities,

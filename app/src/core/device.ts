@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { createStore as createState } from 'zustand';
 import type { Capabilities } from '../capabilities';
 import { type Account, openAccount, type QueuedWrite } from './account';
+import { createAlertTurns } from './alerts';
 import { createConnection } from './connection';
 import { createServerClock } from './serverClock';
 import { createSessions, SESSION_KEY } from './session';
@@ -21,6 +22,7 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
   const clock = createServerClock(capabilities.clock, store);
   const connection = createConnection(capabilities, clock);
   const sessions = createSessions(capabilities, connection, store);
+  const alerts = createAlertTurns(capabilities.alerts, sessions.current);
   const signedIn = createState<SignedIn | null>(() => null);
   let open: ReturnType<typeof openAccount> | undefined;
 
@@ -31,7 +33,10 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
 
   function followSession() {
     const session = sessions.current();
-    if (open?.account.session.name !== session?.name) closeAccount();
+    const changed = open !== undefined && open.account.session.name !== session?.name;
+    if (changed) closeAccount();
+    // Also on starting signed out, since the app may have been killed half-way through a sign-out.
+    if (changed || !session) alerts.clear();
     if (!session) return signedIn.setState(null, true);
     open ??= openAccount(session, {
       capabilities,
@@ -74,6 +79,7 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
     clock,
     connection,
     sessions,
+    alerts,
     signedIn,
     stop: () => cleanUps.forEach((cleanUp) => cleanUp()),
   };

@@ -11,6 +11,10 @@ export type SectionName =
   | 'Doubts'
   | 'Batches'
   | 'Enrolment'
+  | 'Announcements'
+  | 'Chats'
+  | 'Teachers'
+  | 'ParentLinks'
   | 'Roles'
   | 'Fees'
   | 'Settings'
@@ -20,6 +24,16 @@ export type SectionName =
 export interface ScreenParams {
   Profile: undefined;
   Notifications: undefined;
+  Children: undefined;
+  LinkRequests: undefined;
+  Chat: { id: string };
+  AnnouncementFeed: undefined;
+  Announcement: { id: string };
+  NewAnnouncement: undefined;
+  EditAnnouncement: { id: string };
+  Performance: undefined;
+  Student: { id: string };
+  CourseInfo: { id: string };
   Batch: { id: string };
   StudentFees: { id: string };
   Invoice: { id: string };

@@ -9,50 +9,20 @@ import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { type ScreenName, type SectionName, useGo } from '../core/routes';
 import { useUnreadCount } from '../features/notifications/queries';
-import {
-  Avatar,
-  FrameContext,
-  IconButton,
-  NoAccess,
-  radius,
-  Row,
-  Screen,
-  space,
-  Text,
-  Touchable,
-  useColors,
-} from '../ui';
+import { Avatar, Count, FrameContext, IconButton, NoAccess, Row, Screen, space, Touchable } from '../ui';
 import { useMenu } from './menus';
 import { type ScreenEntry, SCREENS, SECTIONS } from './screens';
 import { UpdateBar } from './UpdateBar';
 
 function BellAndAvatar() {
   const t = useStrings(commonStrings);
-  const colors = useColors();
   const go = useGo();
   const unread = useUnreadCount();
   return (
     <Row gap="none">
       <View>
         <IconButton icon={Bell} label={t.unread(unread)} onPress={() => go.to('Notifications')} />
-        {unread > 0 && (
-          <View
-            aria-hidden
-            style={{
-              position: 'absolute',
-              top: 6,
-              left: 24,
-              paddingHorizontal: 5,
-              borderRadius: radius.pill,
-              backgroundColor: colors.action,
-              pointerEvents: 'none',
-            }}
-          >
-            <Text variant="tag" allowFontScaling={false} style={{ color: colors.onAction }}>
-              {unread > 9 ? '9+' : unread}
-            </Text>
-          </View>
-        )}
+        <Count amount={unread} top={6} left={24} />
       </View>
       <Touchable aria-label={t.profile} onPress={() => go.to('Profile')} style={{ padding: space.xs }}>
         <Avatar name={useUser().name} />

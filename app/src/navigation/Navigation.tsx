@@ -18,6 +18,7 @@ import { commonStrings } from '../core/i18n/common';
 import { facts } from '../core/i18n/format';
 import type { ScreenName, SectionName } from '../core/routes';
 import { palettes, useColors, useWide } from '../ui';
+import { Alerting } from './Alerting';
 import { ScreenFrame, SectionFrame } from './Frames';
 import { useMenu } from './menus';
 import { SCREENS, SECTIONS } from './screens';
@@ -112,6 +113,7 @@ export function Navigation({ startAtHome }: { startAtHome: boolean }) {
           <Stack.Screen key={name} name={name} component={ScreenFrame} />
         ))}
       </Stack.Navigator>
+      <Alerting />
     </NavigationContainer>
   );
 }

@@ -20,7 +20,7 @@ import {
   useColors,
 } from '../ui';
 import { SECTION_ICONS } from './icons';
-import { useMenu } from './menus';
+import { useMenu, useUnreadBehind } from './menus';
 import { navigationStrings } from './strings';
 
 function Item({
@@ -57,6 +57,7 @@ export function Sidebar({ current }: { current: string }) {
   const common = useStrings(commonStrings);
   const go = useGo();
   const unread = useUnreadCount();
+  const unreadBehind = useUnreadBehind();
   return (
     <ScrollView
       role="navigation"
@@ -75,6 +76,8 @@ export function Sidebar({ current }: { current: string }) {
             aria-selected={name === current}
             icon={SECTION_ICONS[name]}
             label={t.sections[name]}
+            aria-label={t.withUnread(t.sections[name], unreadBehind(name))}
+            count={unreadBehind(name)}
             selected={name === current}
             onPress={() => go.section(name)}
           />

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../core/i18n/catalogue';
 import { type SectionName, useGo } from '../core/routes';
-import { radius, Row, space, Text, Touchable, useColors } from '../ui';
+import { Count, radius, Row, space, Text, Touchable, useColors } from '../ui';
 import { SECTION_ICONS } from './icons';
-import { useMenu } from './menus';
+import { useMenu, useUnreadBehind } from './menus';
 import { navigationStrings } from './strings';
 
 export function TabBar({ current }: { current: SectionName }) {
@@ -12,6 +12,7 @@ export function TabBar({ current }: { current: SectionName }) {
   const colors = useColors();
   const go = useGo();
   const { tabs, more } = useMenu();
+  const unreadBehind = useUnreadBehind();
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -35,6 +36,7 @@ export function TabBar({ current }: { current: SectionName }) {
             key={name}
             role="tab"
             aria-selected={selected}
+            aria-label={t.withUnread(t.sections[name], unreadBehind(name))}
             onPress={() => go.section(name)}
             style={{ flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm }}
           >
@@ -47,6 +49,7 @@ export function TabBar({ current }: { current: SectionName }) {
               }}
             >
               <Icon size={22} color={ink} />
+              <Count amount={unreadBehind(name)} top={0} left={32} />
             </View>
             <Text variant="tag" numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ color: ink }}>
               {t.sections[name]}

@@ -1,12 +1,23 @@
 import type { Role } from '@online-classes/contract';
 import { useUser } from '../core/context';
 import type { SectionName } from '../core/routes';
+import { useUnreadMessages } from '../features/chat/queries';
 
 /** Each role's sections, the most used first. */
 const MENUS: Record<Role, SectionName[]> = {
   student: ['Home', 'Classes', 'Study', 'Exams', 'Doubts'],
-  parent: ['Home'],
-  teacher: ['Home', 'Classes', 'Exams', 'Assignments', 'Doubts', 'Study', 'Batches'],
+  parent: ['Home', 'Teachers', 'Chats'],
+  teacher: [
+    'Home',
+    'Classes',
+    'Exams',
+    'Assignments',
+    'Doubts',
+    'Chats',
+    'Announcements',
+    'Study',
+    'Batches',
+  ],
   admin: [
     'Home',
     'Batches',
@@ -16,7 +27,10 @@ const MENUS: Record<Role, SectionName[]> = {
     'Exams',
     'Assignments',
     'Doubts',
+    'Chats',
+    'Announcements',
     'Study',
+    'ParentLinks',
     'Roles',
     'Settings',
   ],
@@ -30,4 +44,11 @@ export function useMenu(): Record<'all' | 'tabs' | 'more', SectionName[]> {
   const all = role ? MENUS[role] : [];
   if (all.length <= MAX_TABS) return { all, tabs: all, more: [] };
   return { all, tabs: [...all.slice(0, MAX_TABS - 1), 'More'], more: all.slice(MAX_TABS - 1) };
+}
+
+/** How much waits unread behind each section. */
+export function useUnreadBehind() {
+  const messages = useUnreadMessages();
+  const { more } = useMenu();
+  return (name: SectionName) => ((name === 'More' ? more : [name]).includes('Chats') ? messages : 0);
 }

@@ -1,4 +1,4 @@
-import { Role, STAFF } from '@online-classes/contract';
+import { CHAT_ROLES, Role, STAFF } from '@online-classes/contract';
 import type { ScreenName, ScreenParams, SectionName } from '../core/routes';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { type LazyScreen, lazyScreen } from './lazyScreen';
@@ -44,6 +44,24 @@ export const SECTIONS: Record<SectionName, { path: string; View: LazyScreen<obje
     path: 'settings',
     View: lazyScreen(async () => (await import('../features/institute/SettingsScreen')).SettingsScreen),
   },
+  Announcements: {
+    path: 'announcements',
+    View: lazyScreen(
+      async () => (await import('../features/announcements/AnnouncementsScreen')).AnnouncementsScreen,
+    ),
+  },
+  Chats: {
+    path: 'chats',
+    View: lazyScreen(async () => (await import('../features/chat/ChatsScreen')).ChatsScreen),
+  },
+  Teachers: {
+    path: 'teachers',
+    View: lazyScreen(async () => (await import('../features/chat/TeachersScreen')).TeachersScreen),
+  },
+  ParentLinks: {
+    path: 'parent-links',
+    View: lazyScreen(async () => (await import('../features/parents/ApprovalsScreen')).ApprovalsScreen),
+  },
   Roles: {
     path: 'roles',
     View: lazyScreen(async () => (await import('../features/accounts/RolesScreen')).RolesScreen),
@@ -70,7 +88,7 @@ export const SCREENS: {
   Profile: {
     path: 'profile',
     roles: EVERYONE,
-    View: lazyScreen(async () => (await import('../features/accounts/ProfileScreen')).ProfileScreen),
+    View: lazyScreen(async () => (await import('../features/profile/ProfileScreen')).ProfileScreen),
   },
   Notifications: {
     path: 'notifications',
@@ -78,6 +96,66 @@ export const SCREENS: {
     View: lazyScreen(
       async () => (await import('../features/notifications/NotificationsScreen')).NotificationsScreen,
     ),
+  },
+  Children: {
+    path: 'children',
+    roles: ['parent'],
+    View: lazyScreen(async () => (await import('../features/parents/ChildrenScreen')).ChildrenScreen),
+  },
+  LinkRequests: {
+    path: 'parent-links/waiting',
+    roles: ['admin'],
+    View: lazyScreen(async () => (await import('../features/parents/ApprovalsScreen')).ApprovalsScreen),
+  },
+  Chat: {
+    path: 'chats/:id',
+    roles: CHAT_ROLES,
+    View: lazyScreen(async () => (await import('../features/chat/ChatScreen')).ChatScreen),
+  },
+  AnnouncementFeed: {
+    path: 'announcements/all',
+    roles: EVERYONE,
+    View: lazyScreen(
+      async () => (await import('../features/announcements/AnnouncementsScreen')).AnnouncementsScreen,
+    ),
+  },
+  Announcement: {
+    path: 'announcements/:id',
+    roles: EVERYONE,
+    View: lazyScreen(
+      async () => (await import('../features/announcements/AnnouncementScreen')).AnnouncementScreen,
+    ),
+  },
+  NewAnnouncement: {
+    path: 'announcements/new',
+    roles: STAFF,
+    View: lazyScreen(
+      async () => (await import('../features/announcements/PostScreen')).NewAnnouncementScreen,
+    ),
+  },
+  EditAnnouncement: {
+    path: 'announcements/:id/edit',
+    roles: STAFF,
+    View: lazyScreen(
+      async () => (await import('../features/announcements/PostScreen')).EditAnnouncementScreen,
+    ),
+  },
+  Performance: {
+    path: 'performance',
+    roles: ['student'],
+    View: lazyScreen(
+      async () => (await import('../features/performance/StudentScreen')).OwnPerformanceScreen,
+    ),
+  },
+  Student: {
+    path: 'students/:id',
+    roles: EVERYONE,
+    View: lazyScreen(async () => (await import('../features/performance/StudentScreen')).StudentScreen),
+  },
+  CourseInfo: {
+    path: 'courses/:id/about',
+    roles: ['student'],
+    View: lazyScreen(async () => (await import('../features/batches/CourseInfoScreen')).CourseInfoScreen),
   },
   Batch: {
     path: 'batches/:id',

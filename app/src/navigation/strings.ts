@@ -7,6 +7,7 @@ export const navigationStrings = catalogue({
     updateReady: 'A new version is ready.',
     update: 'Update',
     closeOtherTabs: 'The app is open in another tab too. Close that one first.',
+    withUnread: (section: string, unread: number) => (unread > 0 ? `${section}, ${unread} unread` : section),
     sections: {
       Home: 'Home',
       Classes: 'Classes',
@@ -16,6 +17,10 @@ export const navigationStrings = catalogue({
       Doubts: 'Doubts',
       Batches: 'Batches',
       Enrolment: 'Enrolment',
+      Announcements: 'Announcements',
+      Chats: 'Chats',
+      Teachers: 'Teachers',
+      ParentLinks: 'Parent Links',
       Roles: 'Role Grants',
       Fees: 'Fees',
       Settings: 'Settings',

@@ -33,6 +33,29 @@ export function Badge({
   );
 }
 
+/** A number on the corner of an icon. The label of what it sits on must say it too. */
+export function Count({ amount, ...place }: { amount: number; top: number; left: number }) {
+  const { action, onAction } = useColors();
+  if (amount === 0) return null;
+  return (
+    <View
+      aria-hidden
+      style={{
+        position: 'absolute',
+        ...place,
+        paddingHorizontal: 5,
+        borderRadius: radius.pill,
+        backgroundColor: action,
+        pointerEvents: 'none',
+      }}
+    >
+      <Text variant="tag" allowFontScaling={false} style={{ color: onAction }}>
+        {amount > 9 ? '9+' : amount}
+      </Text>
+    </View>
+  );
+}
+
 const centredSquare = (size: number) =>
   ({ width: size, height: size, alignItems: 'center', justifyContent: 'center' }) as const;
 

@@ -28,6 +28,9 @@ export const errorStatus = {
 
   last_admin: 409,
   unknown_code: 422,
+  link_roles_changed: 409,
+  thread_read_only: 409,
+  unknown_push_service: 422,
 
   file_empty: 422,
   file_too_large: 413,

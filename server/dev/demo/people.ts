@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accounts, batches, enrolment, onboarding } from '@online-classes/contract';
+import { accounts, batches, enrolment, onboarding, parents } from '@online-classes/contract';
 import { chunk } from 'es-toolkit';
 import type { Actor, Stage } from './stage';
 
@@ -81,7 +81,8 @@ export async function seedPeople(stage: Stage) {
   const student = await newStudent('Aarav Sharma', 'student');
   const jeeMorning = await newBatch(jee, 'JEE Morning', 18, [student]);
   const jeeEvening = await newBatch(jee, 'JEE Evening', 7);
-  const neetAchievers = await newBatch(neet, 'NEET Achievers', 9);
+  const sister = await newStudent('Riya Sharma');
+  const neetAchievers = await newBatch(neet, 'NEET Achievers', 9, [sister]);
 
   for (const [index, members] of chunk(jeeMorning.students, 9).entries()) {
     const body = {
@@ -96,10 +97,22 @@ export async function seedPeople(stage: Stage) {
   await newStudent();
   await newStudent();
 
-  const parent = await stage.signIn('parent@demo.example');
-  await parent.call(onboarding.setUpRole, {
-    body: { role: 'parent', name: 'Sunita Sharma', phone: phone(), childCode: student.enrolmentCode },
-  });
+  async function newParent(name: string, child: Actor, handle = name.toLowerCase().replace(' ', '.')) {
+    const actor = await stage.signIn(`${handle}@demo.example`);
+    const body = { role: 'parent', name, phone: phone(), childCode: child.enrolmentCode } as const;
+    return { ...actor, ...(await actor.call(onboarding.setUpRole, { body })) };
+  }
+
+  const parent = await newParent('Sunita Sharma', student, 'parent');
+  stage.travelTo(stage.at(-44, 10));
+  await parent.call(parents.requestLink, { body: { childCode: sister.enrolmentCode } });
+  for (const { id } of (await admin.call(parents.links, { query: {} })).items)
+    await admin.call(parents.approveLink, { params: { id } });
+
+  // Two who wait for approval.
+  stage.travelTo(stage.at(-1, 9));
+  for (const child of jeeMorning.students.slice(1, 3))
+    await newParent(child.name.replace(/^\S+/, 'Suresh'), child);
 
   return { admin, teachers, student, parent, jeeMorning, jeeEvening, neetAchievers };
 }

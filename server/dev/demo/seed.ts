@@ -1,6 +1,7 @@
 import { DAY, plus } from '@online-classes/contract';
 import type { Services } from '../../src/core/services';
 import { seedClasses } from './classes';
+import { seedContact } from './contact';
 import { seedExams } from './exams';
 import { seedFees } from './fees';
 import { seedPeople } from './people';
@@ -16,6 +17,7 @@ export async function seedDemoOnce(services: Services) {
   await seedFees(stage, institute);
   await seedClasses(stage, institute);
   await seedExams(stage, institute);
+  await seedContact(stage, institute);
 
   await db
     .updateTable('notifications')

@@ -55,6 +55,19 @@ export function visibleStudents(ctx: Caller) {
   }
 }
 
+export const visibleStudent = (ctx: Caller, id: string) => visibleStudents(ctx).where('users.id', '=', id);
+
+/** The running batches that any of these students is in. */
+export const batchesOfStudents = (db: Db, students: ReturnType<typeof visibleStudents>) =>
+  db
+    .selectFrom('batches')
+    .where('batches.archived', 'is', false)
+    .where(
+      'batches.id',
+      'in',
+      currentEnrolments(db).select('batchId').where('studentId', 'in', students.select('users.id')),
+    );
+
 /** Batches whose content the caller may read. */
 export function visibleBatches(ctx: Caller) {
   const { db, user } = ctx;
@@ -74,6 +87,13 @@ const studentsOf = (db: Db, batchIds: string[]) =>
     .where('batches.archived', 'is', false)
     .where(isAnyOf('batchId', batchIds));
 
+export const parentsOf = (db: Db, batchIds: string[]) =>
+  db
+    .selectFrom('parentLinks')
+    .select('parentId as id')
+    .where('parentLinks.status', '=', 'approved')
+    .where('parentLinks.studentId', 'in', studentsOf(db, batchIds));
+
 const teachersOf = (db: Db, batchIds: string[]) =>
   db.selectFrom('batchTeachers').select('teacherId as id').where(isAnyOf('batchId', batchIds));
 
@@ -86,6 +106,7 @@ export const everyoneIn = (db: Db, batchIds: string[]) =>
 
 const audiences = {
   students: studentsOf,
+  parents: parentsOf,
   teachers: teachersOf,
   staff: staffOf,
   everyone: everyoneIn,

@@ -1,3 +1,4 @@
+import type { PushMessage, PushToken } from '@online-classes/contract';
 import type { Database } from './db/database';
 import type { FileStore } from './fileStore';
 import type { Payments } from './payments';
@@ -9,6 +10,7 @@ export interface Services {
   /** Null where no gateway is set: fees are then paid at the office. */
   payments: Payments | null;
   identity: IdentityVerifier;
+  push: PushSender;
   files: FileStore;
   /** Null where no media server is set: everything but going live still works. */
   media: MediaServer | null;
@@ -17,6 +19,15 @@ export interface Services {
 export interface Clock {
   /** Milliseconds since the epoch. */
   now(): number;
+}
+
+export interface PushSender {
+  /** What a browser subscribes with. */
+  publicKey: string;
+  /** Whether the address is at a known push service. Nothing is ever sent to any other. */
+  knows(endpoint: string): boolean;
+  /** `gone` means that the token will never work again. Any other failure throws. */
+  send(token: PushToken, message: PushMessage, lifetimeMs: number): Promise<'sent' | 'gone'>;
 }
 
 export interface Identity {

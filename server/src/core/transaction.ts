@@ -1,12 +1,12 @@
 import { type NotificationContent, notifications, type Topic, topicKey } from '@online-classes/contract';
-import { sql } from 'kysely';
 import type { Db } from './db/database';
+import { type Notified, writeNotifications } from './events/notifications';
 import { writeEvents } from './events/store';
 import { type Channel, sendSignal } from './signals';
 
 /** What a change causes beyond its own rows. */
 interface Effects {
-  notifications: { userIds: string[]; content: NotificationContent }[];
+  notifications: Notified[];
   /** User ids by topic. */
   events: Map<string, Set<string>>;
   signals: { channel: Channel; ids: string[] }[];
@@ -40,16 +40,10 @@ export function signal({ effects }: Tx, channel: Channel, ids: string[]) {
 }
 
 async function writeEffects({ db, now, effects }: Tx) {
-  if (effects.notifications.length > 0) {
-    await sql`
-      insert into notifications (user_id, content, created_at)
-      select unnest("userIds"), content, ${now}::timestamptz
-      from jsonb_to_recordset(${JSON.stringify(effects.notifications)}) as sent("userIds" uuid[], content jsonb)
-    `.execute(db);
-  }
   for (const { channel, ids } of effects.signals) await sendSignal(db, channel, ids);
-  // Last, because it locks each reader's counter until commit.
+  // These come last, because they lock each reader's counter until commit.
   if (effects.events.size > 0) await writeEvents(db, effects.events);
+  if (effects.notifications.length > 0) await writeNotifications(db, now, effects.notifications);
 }
 
 /** Runs `work` in a transaction, then writes what it published and notified in that same transaction. */

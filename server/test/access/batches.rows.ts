@@ -8,6 +8,7 @@ const creating = (body) => ({ params: { id: randomUUID() }, body });
 
 export const rows = [
   [batches.courses, ADMIN],
+  [batches.course, STUDENTS_AND_STAFF, (_, batch) => byId({ id: batch.courseId })],
   [batches.saveCourse, ADMIN, () => creating(courseDetails())],
   [batches.list, STUDENTS_AND_STAFF],
   [batches.get, BATCH, theBatch],

@@ -14,13 +14,14 @@ const institute = sharedInstitute();
 let batch, people, operations;
 
 beforeAll(async () => {
-  batch = await aBatch(institute);
+  batch = await aBatch(institute, { students: 2 });
   const other = await aBatch(institute);
   people = {
     ownStudent: batch.student,
     otherStudent: other.student,
     pendingParent: await aParent(institute, batch.student, 'pending'),
     approvedParent: await aParent(institute, batch.student),
+    classmatesParent: await aParent(institute, batch.students[1]),
     ownTeacher: batch.teacher,
     otherTeacher: other.teacher,
     admin: institute.admin,

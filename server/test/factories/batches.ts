@@ -43,11 +43,14 @@ export async function aGroup({ admin }, batch, name, students) {
   return { id };
 }
 
-export async function aParent({ person, db, clock }, child, status = 'approved') {
-  const parent = await person('parent');
-  await db
+export const aLink = ({ db, clock }, parent, child, status = 'approved') =>
+  db
     .insertInto('parentLinks')
     .values({ parentId: parent.id, studentId: child.id, status, createdAt: clock.in(0) })
-    .execute();
-  return parent;
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+export async function aParent(institute, child, status) {
+  const parent = await institute.person('parent');
+  return { ...parent, link: await aLink(institute, parent, child, status) };
 }

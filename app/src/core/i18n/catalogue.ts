@@ -9,7 +9,9 @@ export const catalogue = <Strings>(languages: Catalogue<Strings>) => languages;
 
 const LanguageContext = createContext<Language>('en');
 
-export const useStrings = <Strings>(strings: Catalogue<Strings>): Strings => strings[use(LanguageContext)];
+export const useLanguage = () => use(LanguageContext);
+
+export const useStrings = <Strings>(strings: Catalogue<Strings>): Strings => strings[useLanguage()];
 
 /** For English catalogues: "1 answer", "2 answers". */
 export const count = (amount: number, one: string, many = `${one}s`) =>

@@ -35,6 +35,9 @@ export const errorStrings = catalogue({
 
     last_admin: 'The institute needs an admin. Make someone else an admin first.',
     unknown_code: 'No student has this code. It is shown in the student’s Profile.',
+    link_roles_changed: 'These two are no longer a parent and a student.',
+    thread_read_only: 'This chat is closed to new messages.',
+    unknown_push_service: 'This browser cannot get alerts while it is closed.',
 
     file_empty: 'This file is empty. Choose another.',
     file_too_large: 'This file is too large. Choose a smaller one.',

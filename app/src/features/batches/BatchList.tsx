@@ -6,7 +6,7 @@ import { useGo } from '../../core/routes';
 import { List, ListRow, Tile } from '../../ui';
 import { batchStrings } from './strings';
 
-function BatchRow({ batch, selected }: { batch: Batch; selected?: boolean }) {
+function BatchRow({ batch }: { batch: Batch }) {
   const t = useStrings(batchStrings);
   const go = useGo();
   return (
@@ -14,16 +14,15 @@ function BatchRow({ batch, selected }: { batch: Batch; selected?: boolean }) {
       leading={<Tile icon={Users} />}
       title={batch.name}
       caption={facts(batch.course.title, t.studentCount(batch.studentCount))}
-      selected={selected}
       onPress={() => go.to('Batch', { id: batch.id })}
     />
   );
 }
 
-export const BatchList = ({ items, selectedId }: { items: Batch[]; selectedId?: string }) => (
+export const BatchList = ({ items }: { items: Batch[] }) => (
   <List>
     {items.map((batch) => (
-      <BatchRow key={batch.id} batch={batch} selected={batch.id === selectedId} />
+      <BatchRow key={batch.id} batch={batch} />
     ))}
   </List>
 );

@@ -18,6 +18,8 @@ export const batchStrings = catalogue({
     studentCount: (amount: number) => count(amount, 'student'),
 
     newCourse: 'New course',
+    wantToJoin: 'Want to join?',
+    wantToJoinDetail: 'Give this code to the institute’s office, and they will enrol you.',
     editCourse: 'Edit course',
     editNamed: (name: string) => `Edit ${name}`,
     courseTitle: 'Course title',

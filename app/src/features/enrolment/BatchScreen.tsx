@@ -6,23 +6,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import {
-  Button,
-  Card,
-  Columns,
-  Fact,
-  LoadedScreen,
-  Notice,
-  Paged,
-  Screen,
-  Stack,
-  Text,
-  useWide,
-} from '../../ui';
+import { Button, Card, Columns, Fact, LoadedScreen, Notice, Screen, Section, Text } from '../../ui';
 import { BatchDialog } from '../batches/BatchDialog';
-import { BatchList } from '../batches/BatchList';
 import { Groups } from '../batches/Groups';
-import { useBatch, useMyBatches } from '../batches/queries';
+import { useBatch } from '../batches/queries';
 import { batchStrings } from '../batches/strings';
 import { EnrolDialog } from './EnrolDialog';
 import { Roster } from './Roster';
@@ -30,10 +17,8 @@ import { enrolmentStrings } from './strings';
 
 function BatchPage({ batch }: { batch: Batch }) {
   const t = useStrings(batchStrings);
-  const { enrolByCode } = useStrings(enrolmentStrings);
+  const { enrolByCode, about } = useStrings(enrolmentStrings);
   const user = useUser();
-  const wide = useWide();
-  const allBatches = useMyBatches();
   const [dialog, setDialog] = useState<'edit' | 'enrol'>();
   const close = () => setDialog(undefined);
   const editable = user.role === 'admin' && !batch.archived;
@@ -47,14 +32,10 @@ function BatchPage({ batch }: { batch: Batch }) {
 
   return (
     <Screen title={batch.name} subtitle={batch.course.title} actions={actions}>
-      <Columns weights={[1, 2]}>
-        {wide && isStaff(user) && (
-          <Paged pages={allBatches} empty={null}>
-            {(items) => <BatchList items={items} selectedId={batch.id} />}
-          </Paged>
-        )}
-        <Stack gap="xl">
-          {batch.archived && <Notice tone="warning" text={t.isArchived} />}
+      {batch.archived && <Notice tone="warning" text={t.isArchived} />}
+      <Columns>
+        <Section title={about}>
+          {' '}
           <Card>
             {batch.course.description ? <Text muted>{batch.course.description}</Text> : null}
             <Fact icon={BookOpen} text={batch.course.subjects.join(', ')} />
@@ -64,14 +45,10 @@ function BatchPage({ batch }: { batch: Batch }) {
             />
             <Fact icon={Users} text={t.studentCount(batch.studentCount)} />
           </Card>
-          {isStaff(user) && (
-            <>
-              <Groups batchId={batch.id} editable={editable} />
-              <Roster batch={batch} editable={editable} />
-            </>
-          )}
-        </Stack>
+        </Section>
+        {isStaff(user) && <Groups batchId={batch.id} editable={editable} />}
       </Columns>
+      {isStaff(user) && <Roster batch={batch} editable={editable} />}
       {dialog === 'edit' && <BatchDialog courseId={batch.course.id} batch={batch} onClose={close} />}
       {dialog === 'enrol' && <EnrolDialog batchId={batch.id} onClose={close} />}
     </Screen>

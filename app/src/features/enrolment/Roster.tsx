@@ -1,13 +1,15 @@
-import { type Batch, batches, type BatchStudent, enrolment } from '@online-classes/contract';
+import { type Batch, type BatchStudent, enrolment, EVERYTHING, performance } from '@online-classes/contract';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
-import { useFormat } from '../../core/i18n/format';
+import { facts } from '../../core/i18n/format';
 import { useSearch } from '../../core/queries';
+import { useGo } from '../../core/routes';
 import { Avatar, EmptyLine, IconButton, Paged, SearchInput, Section, Table, useFeedback } from '../../ui';
 import { accountStrings } from '../accounts/strings';
 import { batchStrings } from '../batches/strings';
+import { performanceStrings } from '../performance/strings';
 import { enrolmentStrings } from './strings';
 
 export function Roster({ batch, editable }: { batch: Batch; editable: boolean }) {
@@ -15,15 +17,16 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
   const { students: title, group, removeNamed } = useStrings(batchStrings);
   const people = useStrings(accountStrings);
   const { noMatches } = useStrings(commonStrings);
-  const format = useFormat();
+  const record = useStrings(performanceStrings);
+  const go = useGo();
   const { call, refresh } = useAccount();
   const { confirm } = useFeedback();
-  const students = useSearch(batches.students, { params: { id: batch.id }, query: {} });
+  const students = useSearch(performance.batch, { params: { id: batch.id }, query: {} });
 
   async function remove({ id: studentId, name }: BatchStudent) {
     if (!(await confirm({ ...t.removeQuestion(name, batch.name), destructive: true }))) return;
     await call(enrolment.end, { params: { id: batch.id, studentId } });
-    await refresh(batches);
+    await refresh(EVERYTHING);
   }
   const removeButton = (student: BatchStudent) =>
     editable && (
@@ -41,13 +44,27 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
             row={(student) => ({
               leading: <Avatar name={student.name} />,
               title: student.name,
-              caption: student.groupName ?? '',
+              caption: facts(
+                student.groupName,
+                record.testsAre(record.percent(student.figures.testAverage)),
+                record.attendanceIs(record.percent(student.figures.attendance)),
+              ),
+              onPress: () => go.to('Student', { id: student.id }),
               trailing: removeButton(student),
             })}
             columns={[
               { title: people.name, cell: ({ name }) => name, weight: 3 },
               { title: group, cell: ({ groupName }) => groupName, weight: 2 },
-              { title: t.since, cell: ({ enrolledAt }) => format.day(enrolledAt), weight: 2 },
+              {
+                title: record.attendance,
+                cell: ({ figures }) => record.percent(figures.attendance),
+                weight: 2,
+              },
+              {
+                title: record.testAverage,
+                cell: ({ figures }) => record.percent(figures.testAverage),
+                weight: 2,
+              },
               ...(editable ? [{ title: t.action, cell: removeButton, end: true }] : []),
             ]}
           />

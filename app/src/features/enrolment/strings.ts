@@ -16,7 +16,7 @@ export const enrolmentStrings = catalogue({
     },
     code: 'Code',
     action: 'Action',
-    since: 'Enrolled',
+    about: 'About',
     searchStudents: 'Search students',
     emptyBatch: 'Nobody is enrolled in this batch yet.',
     removeQuestion: (name: string, batch: string) => ({

@@ -1,23 +1,18 @@
 import { isStaff } from '@online-classes/contract';
+import { View } from 'react-native';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { type SectionName, useGo } from '../../core/routes';
-import { Button, Columns, EmptyLine, EmptyState, List, Loaded, Screen, Section, Stack } from '../../ui';
+import { useGo } from '../../core/routes';
+import { Button, EmptyState, Loaded, Screen } from '../../ui';
 import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
-import { PendingAssignments } from '../assignments/PendingAssignments';
 import { useMyBatches } from '../batches/queries';
 import { batchStrings } from '../batches/strings';
-import { ClassRow } from '../classes/ClassRow';
-import { NextClassCard } from '../classes/NextClassCard';
-import { useClasses } from '../classes/queries';
-import { ExamRow } from '../exams/ExamRow';
-import { useExams } from '../exams/queries';
 import { FeeStatus } from '../fees/FeeStatus';
-import { ParentLinks } from '../parents/ParentLinks';
-import { NewMaterial } from '../study/NewMaterial';
+import { AlertPrompt } from '../notifications/AlertPrompt';
+import { ParentHome } from './ParentHome';
+import { StaffHome } from './StaffHome';
 import { homeStrings } from './strings';
-
-const ROWS_SHOWN = 4;
+import { StudentHome } from './StudentHome';
 
 function NoBatchYet() {
   const t = useStrings(homeStrings);
@@ -41,65 +36,20 @@ function NoBatchYet() {
   }
 }
 
-function Agenda() {
-  const t = useStrings(homeStrings);
-  const go = useGo();
-  const testsTitle = isStaff(useUser()) ? t.currentTests : t.upcomingTests;
-  // Asked for together, so that a slow network costs one round trip and not two.
-  const [batches, live, upcoming, tests] = [
-    useMyBatches(),
-    useClasses('live'),
-    useClasses('upcoming'),
-    useExams('current'),
-  ];
-  if (!batches.data?.length) return <Loaded reading={batches}>{() => <NoBatchYet />}</Loaded>;
-
-  const [next, ...later] = [...(live.data ?? []), ...(upcoming.data ?? [])].filter(
-    ({ status }) => status !== 'cancelled',
-  );
-  const seeAll = (title: string, section: SectionName) => (
-    <Button
-      kind="quiet"
-      label={t.seeAll}
-      spokenLabel={t.seeAllOf(title)}
-      onPress={() => go.section(section)}
-    />
-  );
-
+function MemberHome() {
+  const Agenda = isStaff(useUser()) ? StaffHome : StudentHome;
+  const batches = useMyBatches();
+  const inBatch = Boolean(batches.data?.length);
   return (
-    <Stack gap="lg">
-      <Loaded reading={upcoming}>
-        {() => (next ? <NextClassCard liveClass={next} /> : <EmptyLine text={t.noClasses} />)}
-      </Loaded>
-      <PendingAssignments />
-      <Columns gap="lg">
-        <Section title={testsTitle} action={seeAll(testsTitle, 'Exams')}>
-          <Loaded reading={tests}>
-            {(items) =>
-              items.length === 0 ? (
-                <EmptyLine text={t.noTests} />
-              ) : (
-                <List>
-                  {items.slice(0, ROWS_SHOWN).map((exam) => (
-                    <ExamRow key={exam.id} exam={exam} />
-                  ))}
-                </List>
-              )
-            }
-          </Loaded>
-        </Section>
-        {later.length > 0 && (
-          <Section title={t.laterClasses} action={seeAll(t.laterClasses, 'Classes')}>
-            <List>
-              {later.slice(0, ROWS_SHOWN).map((liveClass) => (
-                <ClassRow key={liveClass.id} liveClass={liveClass} />
-              ))}
-            </List>
-          </Section>
-        )}
-      </Columns>
-      <NewMaterial />
-    </Stack>
+    <>
+      {!inBatch && <Loaded reading={batches}>{() => <NoBatchYet />}</Loaded>}
+      {/* It loads unseen beside the batches, so that a slow network costs one round trip and not two. */}
+      {batches.data?.length !== 0 && (
+        <View style={!inBatch && { display: 'none' }}>
+          <Agenda />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -108,7 +58,8 @@ export function HomeScreen() {
   const { id, name, role } = useUser();
   return (
     <Screen title={t.greeting(name)}>
-      {role === 'parent' ? <ParentLinks /> : <Agenda />}
+      <AlertPrompt />
+      {role === 'parent' ? <ParentHome /> : <MemberHome />}
       {role === 'student' && <FeeStatus studentId={id} />}
     </Screen>
   );

@@ -1,16 +1,15 @@
 import { type Notification, notifications } from '@online-classes/contract';
-import { noop } from 'es-toolkit';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
-import { useGo } from '../../core/routes';
 import { Badge, Button, EmptyState, List, ListRow, Paged, Screen, Tile } from '../../ui';
 import { describe } from './describe';
 import { NOTIFICATION_ICONS } from './icons';
 import { useUnreadCount } from './queries';
 import { notificationStrings } from './strings';
+import { useOpenNotification } from './useAlerts';
 import { notificationWording } from './wording';
 
 function NotificationRow({
@@ -20,15 +19,8 @@ function NotificationRow({
 }) {
   const t = useStrings(notificationStrings);
   const format = useFormat();
-  const go = useGo();
-  const { write } = useAccount();
-  const { tag, text, opens } = describe(content, useStrings(notificationWording), format);
-
-  function open() {
-    // Offline it simply stays unread.
-    if (!readAt) write(notifications.markRead, { body: { id } }).catch(noop);
-    go.to(...opens);
-  }
+  const open = useOpenNotification();
+  const { tag, text } = describe(content, useStrings(notificationWording), format);
 
   return (
     <ListRow
@@ -36,7 +28,7 @@ function NotificationRow({
       title={text}
       caption={facts(tag, format.when(createdAt))}
       badge={!readAt && <Badge tone="brand" label={t.unread} />}
-      onPress={open}
+      onPress={() => open({ id, content })}
     />
   );
 }

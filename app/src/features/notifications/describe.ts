@@ -5,13 +5,35 @@ import type { notificationWording } from './wording';
 
 // The service worker words a push with this too, so nothing here may import a screen or React Native.
 
-type Wording = typeof notificationWording.en;
-type Format = ReturnType<typeof createFormat>;
+export type Wording = typeof notificationWording.en;
+export type Format = ReturnType<typeof createFormat>;
 
 function textAndDestination(about: NotificationContent, t: Wording, format: Format): [string, Destination] {
   switch (about.type) {
     case 'course':
-      return [t.course[about.event](about.title), ['Batch', { id: about.batchId }]];
+      return [t.course[about.event](about.title), ['CourseInfo', { id: about.courseId }]];
+    case 'batch': {
+      const closed = about.event === 'left' || about.event === 'archived';
+      return [t.batch[about.event](about.title), closed ? ['Performance'] : ['Batch', { id: about.batchId }]];
+    }
+    case 'link':
+      return [
+        t.link[about.event](about.person.name),
+        about.event === 'requested' ? ['LinkRequests'] : ['Student', { id: about.person.id }],
+      ];
+    case 'link_ended':
+      return [t.link_ended[about.event], ['Children']];
+    case 'child_result':
+      return [t.child_result.text(about.person.name, about.title), ['Student', { id: about.person.id }]];
+    case 'chat':
+      return [t.chat.text(about.person.name), ['Chat', { id: about.threadId }]];
+    case 'announcement':
+      return [t.announcement[about.event](about.title), ['Announcement', { id: about.announcementId }]];
+    case 'reminder':
+      return [
+        t.reminder.text(about.title, about.minutes, format.time(about.at)),
+        ['Class', { id: about.classId }],
+      ];
     case 'fee':
       return [
         t.fee[about.event](about.title, format.money(about.amountMinor), format.date(about.dueOn)),
@@ -33,5 +55,6 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
 /** What a notification says, and what a tap on it opens. */
 export function describe(about: NotificationContent, t: Wording, format: Format) {
   const [text, opens] = textAndDestination(about, t, format);
-  return { tag: t[about.type].tag, text, opens };
+  const tag = about.type === 'announcement' ? t.announcement.kinds[about.kind] : t[about.type].tag;
+  return { tag, text, opens };
 }

@@ -3,9 +3,48 @@ import { catalogue } from '../../core/i18n/catalogue';
 /** Each type of notification has a tag, and a sentence for each of its events. */
 export const notificationWording = catalogue({
   en: {
-    course: {
-      tag: 'Course',
+    channelName: 'Classes, results and messages',
+    course: { tag: 'Course', new: (title: string) => `New course: ${title}` },
+    batch: {
+      tag: 'Batch',
       enrolled: (title: string) => `You are enrolled in ${title}`,
+      left: (title: string) => `You are no longer in ${title}. Your results stay.`,
+      assigned: (title: string) => `You now teach ${title}`,
+      renamed: (title: string) => `Your batch is now called ${title}`,
+      teachers_changed: (title: string) => `The teachers of ${title} have changed`,
+      archived: (title: string) => `${title} has closed. Your results stay.`,
+      restored: (title: string) => `${title} is running again`,
+    },
+    link: {
+      tag: 'Parent link',
+      requested: (parent: string) => `${parent} asks to be linked to a child`,
+      approved: (child: string) => `You are now linked to ${child}`,
+    },
+    link_ended: {
+      tag: 'Parent link',
+      rejected: 'Your request for a link was not approved',
+      revoked: 'The institute has ended your link to a child',
+    },
+    child_result: {
+      tag: 'Test',
+      text: (child: string, title: string) => `${child}: results are out for ${title}`,
+    },
+    chat: { tag: 'Chat', text: (sender: string) => `New message from ${sender}` },
+    announcement: {
+      posted: (title: string) => title,
+      corrected: (title: string) => `Corrected: ${title}`,
+      kinds: {
+        update: 'Update',
+        exam: 'Exam date',
+        special_class: 'Special class',
+        event: 'Event',
+        course: 'Course',
+        session: 'Session',
+      },
+    },
+    reminder: {
+      tag: 'Class reminder',
+      text: (title: string, minutes: number, time: string) => `${title} starts in ${minutes} min, at ${time}`,
     },
     fee: {
       tag: 'Fees',

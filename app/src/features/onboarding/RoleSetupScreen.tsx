@@ -6,11 +6,13 @@ import { Button, Card, Screen, Text } from '../../ui';
 import { ChipsField, FormFailure, TextField, useForm } from '../../ui/form';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
+import { parentStrings } from '../parents/strings';
 import { onboardingStrings } from './strings';
 
 export function RoleSetupScreen() {
   const t = useStrings(onboardingStrings);
   const { roles, name, phone } = useStrings(accountStrings);
+  const { childCode, childCodeHint } = useStrings(parentStrings);
   const user = useUser();
   const { call } = useAccount();
   const { sessions } = useDevice();
@@ -46,8 +48,8 @@ export function RoleSetupScreen() {
           <TextField
             form={form}
             name="childCode"
-            label={t.childCode}
-            hint={t.childCodeHint}
+            label={childCode}
+            hint={childCodeHint}
             autoCapitalize="characters"
             autoCorrect={false}
           />

@@ -6,8 +6,6 @@ export const onboardingStrings = catalogue({
     lead: 'Tell the institute who you are.',
     iAm: 'I am a',
     phoneHint: 'Only the institute’s office can see it.',
-    childCode: 'Your child’s enrolment code',
-    childCodeHint: 'It is in your child’s Profile. The institute then approves the link.',
     proceed: 'Continue',
     staffHint: (email: string) =>
       `A teacher or admin? Ask the institute’s admin to grant the role to ${email}.`,

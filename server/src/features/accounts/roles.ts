@@ -3,7 +3,8 @@ import { audience } from '../../core/access';
 import { publish, type Tx } from '../../core/transaction';
 
 /** The places that a person held through their old role do not carry over to the new one. */
-async function leaveBatchesAndLinks({ db, now }: Tx, userId: string) {
+async function leaveBatchesAndLinks(tx: Tx, userId: string) {
+  const { db, now } = tx;
   await db.deleteFrom('batchTeachers').where('teacherId', '=', userId).execute();
   await db
     .updateTable('enrolments')
@@ -11,12 +12,18 @@ async function leaveBatchesAndLinks({ db, now }: Tx, userId: string) {
     .where('studentId', '=', userId)
     .where('endedAt', 'is', null)
     .execute();
-  await db
+  const revoked = await db
     .updateTable('parentLinks')
     .set({ status: 'revoked' })
     .where((eb) => eb.or({ parentId: userId, studentId: userId }))
     .where('status', 'in', ['pending', 'approved'])
+    .returning('parentId')
     .execute();
+  publish(
+    tx,
+    revoked.map(({ parentId }) => parentId),
+    EVERYTHING,
+  );
 }
 
 export async function changeRole(tx: Tx, user: { id: string; role: Role | null }, role: Role) {

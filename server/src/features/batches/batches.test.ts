@@ -15,7 +15,7 @@ test('enrolling twice is one enrolment and one notification', async () => {
   const batch = await aBatch(institute);
   await enrol(institute, batch, batch.student);
   expect(await itemsOf(batch.student, batches.list)).toMatchObject([{ id: batch.id, studentCount: 1 }]);
-  expect(await feedOf(batch.student, 'course')).toEqual(['enrolled']);
+  expect(await feedOf(batch.student, 'batch')).toEqual(['enrolled']);
 });
 
 test('leaving a batch ends access to it, and the student can be enrolled again', async () => {

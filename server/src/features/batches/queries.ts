@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/access';
 import type { Caller } from '../../core/context';
+import type { Db } from '../../core/db/database';
+import { matches } from '../../core/db/expressions';
 
 export const taughtBatch = (ctx: Caller, id: string) =>
   taughtBatches(ctx).selectAll().where('batches.id', '=', id).executeTakeFirst();
@@ -40,3 +42,11 @@ export const describedBatches = (ctx: Caller) =>
         .$notNull()
         .as('studentCount'),
     ]);
+
+export const studentsIn = (db: Db, batchId: string, search: string | undefined) =>
+  currentEnrolments(db)
+    .innerJoin('users', 'users.id', 'enrolments.studentId')
+    .leftJoin('groups', 'groups.id', 'enrolments.groupId')
+    .select(['users.id', 'users.name', 'groups.name as groupName', 'enrolments.startedAt as enrolledAt'])
+    .where('enrolments.batchId', '=', batchId)
+    .where(matches(search, ['users.name']));

@@ -1,13 +1,14 @@
-import { batches, EVERYTHING, Refusal, STAFF } from '@online-classes/contract';
-import { uniq, uniqBy, xor } from 'es-toolkit';
-import { audience, currentEnrolments } from '../../core/access';
+import { batches, Refusal, STAFF } from '@online-classes/contract';
+import { uniq, uniqBy } from 'es-toolkit';
+import { audience } from '../../core/access';
 import { alphabetical, isAnyOf, matches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { adminOnly, found, route } from '../../core/route';
 import { publish, type Tx } from '../../core/transaction';
 import { groupRoutes } from './groupRoutes';
-import { describedBatches, taughtBatch } from './queries';
+import { tellingOfChanges, tellOfNewCourse } from './news';
+import { describedBatches, studentsIn, taughtBatch } from './queries';
 
 async function setTeachers({ db }: Tx, batchId: string, teacherIds: string[]) {
   await db.deleteFrom('batchTeachers').where('batchId', '=', batchId).execute();
@@ -40,15 +41,29 @@ export const batchesFeature: Feature = {
       },
     }),
 
+    route(batches.course, {
+      authorize: ({ db }, { params }) =>
+        db
+          .selectFrom('courses')
+          .selectAll()
+          .where('id', '=', params.id)
+          .where('archived', 'is', false)
+          .executeTakeFirst(),
+      handle: (_, course) => course,
+    }),
+
     route(batches.saveCourse, {
       authorize: adminOnly,
       async handle(tx, _, { params: { id }, body }) {
         const details = { ...body, subjects: uniqBy(body.subjects, (subject) => subject.toLowerCase()) };
-        await tx.db
+        const created = await tx.db
           .insertInto('courses')
           .values({ id, ...details })
-          .onConflict((conflict) => conflict.column('id').doUpdateSet(details))
-          .execute();
+          .onConflict((conflict) => conflict.column('id').doNothing())
+          .returning('id')
+          .executeTakeFirst();
+        if (!created) await tx.db.updateTable('courses').set(details).where('id', '=', id).execute();
+        else if (!body.archived) await tellOfNewCourse(tx, id, body.title);
 
         const running = await tx.db
           .selectFrom('batches')
@@ -96,36 +111,21 @@ export const batchesFeature: Feature = {
         );
         if (course.archived && !details.archived) throw new Refusal('course_archived');
 
-        const before = await audience(tx, 'everyone', [id]);
-        await tx.db
-          .insertInto('batches')
-          .values({ id, ...details })
-          .onConflict((conflict) => conflict.column('id').doUpdateSet(details))
-          .execute();
-        await setTeachers(tx, id, teacherIds);
-
-        const after = await audience(tx, 'everyone', [id]);
-        publish(tx, after, batches);
-        publish(tx, xor(before, after), EVERYTHING);
+        await tellingOfChanges(tx, { id, name: details.name }, async () => {
+          await tx.db
+            .insertInto('batches')
+            .values({ id, ...details })
+            .onConflict((conflict) => conflict.column('id').doUpdateSet(details))
+            .execute();
+          await setTeachers(tx, id, teacherIds);
+        });
       },
     }),
 
     route(batches.students, {
       authorize: (ctx, { params }) => taughtBatch(ctx, params.id),
-      handle({ db }, batch, { query }) {
-        const students = currentEnrolments(db)
-          .innerJoin('users', 'users.id', 'enrolments.studentId')
-          .leftJoin('groups', 'groups.id', 'enrolments.groupId')
-          .select([
-            'users.id',
-            'users.name',
-            'groups.name as groupName',
-            'enrolments.startedAt as enrolledAt',
-          ])
-          .where('enrolments.batchId', '=', batch.id)
-          .where(matches(query.search, ['users.name']));
-        return paginate(students, query, [alphabetical('users.name'), 'users.id']);
-      },
+      handle: ({ db }, batch, { query }) =>
+        paginate(studentsIn(db, batch.id, query.search), query, [alphabetical('users.name'), 'users.id']),
     }),
 
     ...groupRoutes,

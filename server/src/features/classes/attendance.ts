@@ -18,12 +18,12 @@ export async function recordPresence({ db }: Tx, seatIds: string[]) {
 
 // The expressions below read `classes` from the query that they are placed in.
 
-const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.batch_id
+export const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.batch_id
   and classes.started_at < coalesce(enrolments.ended_at, 'infinity')
   and enrolments.started_at <= coalesce(classes.ended_at, 'infinity')`;
 
 /** Present means there for at least half of the time that the class ran. */
-const attendanceOf = (studentId: Expression<string>, now: string) => sql<Attendance>`(
+export const attendanceOf = (studentId: Expression<string>, now: string) => sql<Attendance>`(
   select json_build_object('minutes', round(attended / 60.0), 'present', attended > 0 and attended * 2 >= seconds_in(ran))
   from ${runningTime(now)} as ran
   left join attendance

@@ -6,6 +6,7 @@ import { transact } from '../../core/transaction';
 import { handRoutes } from './handRoutes';
 import { closeRoom, endAbandonedClasses, endClass, mediaServerOf, tellBatch } from './lifecycle';
 import { requireStatus, taughtClass, visibleClass } from './queries';
+import { sendReminders } from './reminders';
 import { createRooms } from './rooms';
 import { serveRoomSocket } from './roomSocket';
 import { scheduleRoutes } from './scheduleRoutes';
@@ -95,6 +96,7 @@ export function classesFeature(runtime: Runtime): Feature {
     routes: [...scheduleRoutes, ...liveRoutes, roomRoute, ...handRoutes],
     jobs: [closeRoom],
     sweeps: [
+      sendReminders,
       { name: 'classes.heartbeat', everyMs: SOCKET_HEARTBEAT_MS, run: rooms.heartbeat },
       endAbandonedClasses,
     ],

@@ -6,10 +6,21 @@ import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
-import { notify, publish } from '../../core/transaction';
+import { notify, publish, type Tx } from '../../core/transaction';
 import { personMatches, studentWithCode, userColumns } from '../accounts/users';
 import { requireActive, taughtBatch } from '../batches/queries';
 import { issueBatchPlans } from '../fees/issuing';
+
+async function publishEnrolment(tx: Tx, batchId: string, studentId: string) {
+  const links = await tx.db
+    .selectFrom('parentLinks')
+    .select('parentId')
+    .where('studentId', '=', studentId)
+    .where('status', '=', 'approved')
+    .execute();
+  const family = [studentId, ...links.map(({ parentId }) => parentId)];
+  publish(tx, [...family, ...(await audience(tx, 'staff', [batchId]))], EVERYTHING);
+}
 
 export const enrolmentFeature: Feature = {
   routes: [
@@ -43,12 +54,12 @@ export const enrolmentFeature: Feature = {
         if (added) {
           await issueBatchPlans(tx, batch.id, [student.id]);
           notify(tx, [student.id], {
-            type: 'course',
+            type: 'batch',
             event: 'enrolled',
             batchId: batch.id,
             title: batch.name,
           });
-          publish(tx, [student.id, ...(await audience(tx, 'staff', [batch.id]))], EVERYTHING);
+          await publishEnrolment(tx, batch.id, student.id);
         }
         return student;
       },
@@ -64,7 +75,9 @@ export const enrolmentFeature: Feature = {
           .where('endedAt', 'is', null)
           .returning('studentId')
           .executeTakeFirst();
-        if (ended) publish(tx, [ended.studentId, ...(await audience(tx, 'staff', [batch.id]))], EVERYTHING);
+        if (!ended) return;
+        notify(tx, [ended.studentId], { type: 'batch', event: 'left', batchId: batch.id, title: batch.name });
+        await publishEnrolment(tx, batch.id, ended.studentId);
       },
     }),
   ],

@@ -5,6 +5,7 @@ import { found, route } from '../../core/route';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { requireActive, taughtBatch } from '../batches/queries';
 import { detach } from '../files/attachments';
+import { notifyParents } from '../parents/links';
 import { applyCorrection, hasAttempts, stopEveryoneAt, storeExam } from './editing';
 import { loadPaper } from './paper';
 import { taughtExam } from './scopes';
@@ -101,6 +102,11 @@ export const authoringRoutes = [
       if (stillWriting || examWindow(exam, tx.now) !== 'closed') throw new Refusal('exam_still_running');
       await tx.db.updateTable('exams').set({ released: true }).where('id', '=', exam.id).execute();
       await tellBatches(tx, exam, 'released');
+      await notifyParents(tx, exam.batchIds, (person) => ({
+        type: 'child_result',
+        person,
+        title: exam.title,
+      }));
     },
   }),
 ];

@@ -7,6 +7,7 @@ export interface EventTables {
   notifications: {
     id: Generated<string>;
     userId: string;
+    seq: number;
     content: JSONColumnType<NotificationContent>;
     createdAt: string;
     readAt: string | null;

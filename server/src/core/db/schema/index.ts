@@ -1,6 +1,8 @@
 import type { AccountTables } from './accounts';
 import type { AssignmentTables } from './assignments';
+import type { AnnouncementTables } from './announcements';
 import type { BatchTables } from './batches';
+import type { ChatTables } from './chat';
 import type { ClassTables } from './classes';
 import type { DoubtTables } from './doubts';
 import type { EventTables } from './events';
@@ -8,6 +10,7 @@ import type { ExamTables } from './exams';
 import type { FeeTables } from './fees';
 import type { FileTables } from './files';
 import type { StudyTables } from './study';
+import type { NotificationTables } from './notifications';
 
 /** The tables as queries see them: names in camel case, and every timestamp an ISO string. */
 export interface Schema
@@ -21,4 +24,7 @@ export interface Schema
     FeeTables,
     StudyTables,
     AssignmentTables,
-    DoubtTables {}
+    DoubtTables,
+    NotificationTables,
+    AnnouncementTables,
+    ChatTables {}

@@ -1,9 +1,11 @@
 import { accounts } from '@online-classes/contract';
+import Users from 'lucide-react-native/icons/users';
 import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { facts } from '../../core/i18n/format';
+import { useGo } from '../../core/routes';
 import {
   Avatar,
   Button,
@@ -15,17 +17,22 @@ import {
   Screen,
   Section,
   Text,
+  Tile,
   useFeedback,
 } from '../../ui';
 import { FormFailure, TextField, useForm } from '../../ui/form';
-import { EnrolmentCodeCard } from './EnrolmentCodeCard';
-import { SignOutButton } from './SignOutButton';
-import { accountStrings } from './strings';
+import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
+import { SignOutButton } from '../accounts/SignOutButton';
+import { accountStrings } from '../accounts/strings';
+import { AlertSettings } from '../notifications/AlertSettings';
+import { parentStrings } from '../parents/strings';
 
 export function ProfileScreen() {
   const t = useStrings(accountStrings);
   const common = useStrings(commonStrings);
+  const { yourChildren, linkChild } = useStrings(parentStrings);
   const user = useUser();
+  const go = useGo();
   const { write, outbox } = useAccount();
   const { toast, confirm } = useFeedback();
   const queued = useStore(outbox.entries);
@@ -76,6 +83,17 @@ export function ProfileScreen() {
           <Button kind="quiet" label={t.replaceCode} onPress={replaceCode} />
         </Card>
       )}
+      {user.role === 'parent' && (
+        <Card padding="xs">
+          <ListRow
+            leading={<Tile icon={Users} />}
+            title={yourChildren}
+            caption={linkChild}
+            onPress={() => go.to('Children')}
+          />
+        </Card>
+      )}
+      <AlertSettings />
       <SignOutButton />
     </Screen>
   );

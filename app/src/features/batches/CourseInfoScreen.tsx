@@ -1,0 +1,26 @@
+import { batches } from '@online-classes/contract';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useStrings } from '../../core/i18n/catalogue';
+import { useRead } from '../../core/queries';
+import { Card, EmptyState, Fact, LoadedScreen, Screen, Text } from '../../ui';
+import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
+import { batchStrings } from './strings';
+
+export function CourseInfoScreen({ id }: { id: string }) {
+  const t = useStrings(batchStrings);
+  return (
+    <LoadedScreen title={t.newCourse} reading={useRead(batches.course, { params: { id } })}>
+      {({ title, description, subjects }) => (
+        <Screen title={title} width="form">
+          <Card>
+            {description ? <Text>{description}</Text> : null}
+            <Fact icon={BookOpen} text={subjects.join(', ')} />
+          </Card>
+          <EmptyState title={t.wantToJoin} detail={t.wantToJoinDetail}>
+            <EnrolmentCodeCard />
+          </EmptyState>
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

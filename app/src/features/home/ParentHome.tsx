@@ -1,0 +1,88 @@
+import { home, type Person } from '@online-classes/contract';
+import Video from 'lucide-react-native/icons/video';
+import { useStrings } from '../../core/i18n/catalogue';
+import { facts, useFormat } from '../../core/i18n/format';
+import { usePages } from '../../core/queries';
+import { useGo } from '../../core/routes';
+import { Badge, Card, Columns, Divider, EmptyLine, ListRow, Loaded, Stack, Tile } from '../../ui';
+import { classStrings } from '../classes/strings';
+import { ForChosenChild } from '../parents/ForChosenChild';
+import { ScoreChart, Trend } from '../performance/Charts';
+import { FigureStats } from '../performance/FigureStats';
+import { useSummary, useTests, useWhileInView } from '../performance/queries';
+import { performanceStrings } from '../performance/strings';
+import { useTestRow } from '../performance/TestTable';
+import { LatestAnnouncements } from './parts';
+import { HomeSection, Preview, ROWS_SHOWN } from './Preview';
+import { homeStrings } from './strings';
+
+function Tests({ child: { id } }: { child: Person }) {
+  const t = useStrings(performanceStrings);
+  const go = useGo();
+  const rowOf = useTestRow();
+  return (
+    <HomeSection title={t.tests} onSeeAll={() => go.to('Student', { id })}>
+      <Loaded reading={useTests(id)}>
+        {(tests) =>
+          tests[0] ? (
+            <Card padding="none" gap="none">
+              <ListRow {...rowOf(tests[0])} />
+              <Divider />
+              <Stack padding="lg">
+                <Trend tests={tests} />
+                <ScoreChart tests={tests} height={130} />
+              </Stack>
+            </Card>
+          ) : (
+            <EmptyLine text={t.noTests} />
+          )
+        }
+      </Loaded>
+    </HomeSection>
+  );
+}
+
+function ComingClasses({ child: { id } }: { child: Person }) {
+  const t = useStrings(homeStrings);
+  const { statuses } = useStrings(classStrings);
+  const format = useFormat();
+  const coming = usePages(
+    home.childClasses,
+    { params: { id }, query: { limit: ROWS_SHOWN } },
+    useWhileInView(),
+  );
+  return (
+    <Preview title={t.laterClasses} reading={coming} empty={t.noClasses}>
+      {({ id: key, title, subject, teacherName, startAt, status }) => (
+        <ListRow
+          key={key}
+          leading={<Tile icon={Video} />}
+          title={title}
+          caption={`${format.when(startAt)}\n${facts(subject, teacherName)}`}
+          badge={
+            status !== 'scheduled' && (
+              <Badge tone={status === 'live' ? 'brand' : 'danger'} label={statuses[status]} />
+            )
+          }
+        />
+      )}
+    </Preview>
+  );
+}
+
+const ChildOverview = ({ child }: { child: Person }) => (
+  <Stack gap="lg">
+    <Loaded reading={useSummary(child.id)}>{({ figures }) => <FigureStats figures={figures} />}</Loaded>
+    <Columns gap="lg">
+      <Stack gap="lg">
+        <Tests child={child} />
+      </Stack>
+      <Stack gap="lg">
+        <ComingClasses child={child} />
+        <LatestAnnouncements show="all" studentId={child.id} />
+      </Stack>
+    </Columns>
+  </Stack>
+);
+
+export const ParentHome = () => <ForChosenChild>{(child) => <ChildOverview child={child} />}</ForChosenChild>;

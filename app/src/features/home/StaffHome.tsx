@@ -1,0 +1,101 @@
+import { chat, MINUTE, parents, toInstant } from '@online-classes/contract';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { useFromClock, useUser } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { inIst } from '../../core/i18n/format';
+import { usePages } from '../../core/queries';
+import { useGo } from '../../core/routes';
+import { Avatar, Columns, EmptyLine, ListRow, Loaded, Stack } from '../../ui';
+import { ThreadRow } from '../chat/ThreadRow';
+import { ClassRow } from '../classes/ClassRow';
+import { NextClassCard } from '../classes/NextClassCard';
+import { useClasses } from '../classes/queries';
+import { parentStrings } from '../parents/strings';
+import { CurrentTests, useComingClasses } from './parts';
+import { Preview, ROWS_SHOWN } from './Preview';
+import { homeStrings } from './strings';
+
+function TodaysClasses() {
+  const t = useStrings(homeStrings);
+  const go = useGo();
+  const dateOf = (instant: string) => inIst(instant).toFormat('yyyy-MM-dd');
+  const today = useFromClock(MINUTE, (now) => dateOf(toInstant(now)));
+  const [past, coming] = [useClasses('past'), useComingClasses()];
+  const all = coming.data && uniqBy([...(past.data ?? []), ...coming.data], ({ id }) => id);
+  const data = all && sortBy(all, ['startAt']).filter(({ startAt }) => dateOf(startAt) === today);
+  return (
+    <Preview
+      title={t.todaysClasses}
+      onSeeAll={() => go.section('Classes')}
+      reading={{ ...coming, data }}
+      empty={t.noClassesToday}
+      rows={Infinity}
+    >
+      {(liveClass) => <ClassRow key={liveClass.id} liveClass={liveClass} />}
+    </Preview>
+  );
+}
+
+function UnreadChats() {
+  const t = useStrings(homeStrings);
+  const go = useGo();
+  return (
+    <Preview
+      title={t.unreadChats}
+      onSeeAll={() => go.section('Chats')}
+      reading={usePages(chat.threads, { query: { show: 'unread', limit: ROWS_SHOWN } })}
+      empty={useUser().role === 'teacher' ? t.noUnreadChats : undefined}
+    >
+      {(thread) => <ThreadRow key={thread.id} thread={thread} />}
+    </Preview>
+  );
+}
+
+function WaitingParents() {
+  const t = useStrings(homeStrings);
+  const { childIs } = useStrings(parentStrings);
+  const go = useGo();
+  const open = () => go.section('ParentLinks');
+  return (
+    <Preview
+      title={t.waitingParents}
+      onSeeAll={open}
+      reading={usePages(parents.links, { query: { limit: ROWS_SHOWN } })}
+    >
+      {({ id, parent, child }) => (
+        <ListRow
+          key={id}
+          leading={<Avatar name={parent.name} />}
+          title={parent.name}
+          caption={childIs(child.name)}
+          onPress={open}
+        />
+      )}
+    </Preview>
+  );
+}
+
+export function StaffHome() {
+  const t = useStrings(homeStrings);
+  const user = useUser();
+  return (
+    <Stack gap="lg">
+      <Loaded reading={useComingClasses()}>
+        {(coming) => {
+          const next = coming.find(({ teacherId }) => teacherId === user.id) ?? coming[0];
+          return next ? <NextClassCard liveClass={next} /> : <EmptyLine text={t.noClasses} />;
+        }}
+      </Loaded>
+      <Columns gap="lg">
+        <Stack gap="lg">
+          <TodaysClasses />
+        </Stack>
+        <Stack gap="lg">
+          {user.role === 'admin' && <WaitingParents />}
+          <UnreadChats />
+          <CurrentTests title={t.currentTests} />
+        </Stack>
+      </Columns>
+    </Stack>
+  );
+}

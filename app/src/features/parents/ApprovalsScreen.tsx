@@ -1,0 +1,87 @@
+import { type LinkRequest, parents } from '@online-classes/contract';
+import { useState } from 'react';
+import { useAccount } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { commonStrings } from '../../core/i18n/common';
+import { facts, useFormat } from '../../core/i18n/format';
+import { useSearch } from '../../core/queries';
+import {
+  Button,
+  Chips,
+  EmptyLine,
+  Paged,
+  Row,
+  Screen,
+  SearchInput,
+  Stack,
+  Table,
+  Text,
+  useFeedback,
+} from '../../ui';
+import { accountStrings } from '../accounts/strings';
+import { parentStrings } from './strings';
+
+function Decision({ link: { id, status, parent, child } }: { link: LinkRequest }) {
+  const t = useStrings(parentStrings);
+  const { write } = useAccount();
+  const { confirm, toast } = useFeedback();
+  const named = (label: string) => ({ label, spokenLabel: t.decide(label, parent.name, child.name) });
+  const end = () => write(parents.endLink, { params: { id } });
+
+  async function approve() {
+    await write(parents.approveLink, { params: { id } });
+    toast(t.linked(parent.name, child.name));
+  }
+  async function revoke() {
+    if (await confirm({ ...t.revokeQuestion(parent.name, child.name), destructive: true })) await end();
+  }
+
+  if (status === 'approved') return <Button kind="danger" {...named(t.revoke)} onPress={revoke} />;
+  return (
+    <Row gap="sm">
+      <Button kind="secondary" {...named(t.approve)} onPress={approve} />
+      {status === 'pending' && <Button kind="plain" {...named(t.reject)} onPress={end} />}
+    </Row>
+  );
+}
+
+const contactCell = ({ name, phone, email }: LinkRequest['parent']) => (
+  <Stack grow gap="none" padding="xs">
+    <Text variant="strong">{name}</Text>
+    <Text variant="caption">{[phone, email].filter(Boolean).join('\n')}</Text>
+  </Stack>
+);
+
+export function ApprovalsScreen() {
+  const t = useStrings(parentStrings);
+  const { noMatches } = useStrings(commonStrings);
+  const format = useFormat();
+  const [show, setShow] = useState<keyof typeof t.shown>('pending');
+  const links = useSearch(parents.links, { query: { show } });
+
+  return (
+    <Screen title={t.approvals}>
+      <SearchInput label={t.search} onSearch={links.setSearch} />
+      <Chips label={useStrings(accountStrings).show} choices={t.shown} value={show} onChange={setShow} />
+      <Paged pages={links.pages} empty={<EmptyLine text={links.search ? noMatches : t.none[show]} />}>
+        {(items) => (
+          <Table
+            label={t.shown[show]}
+            items={items}
+            row={(link) => ({
+              title: link.parent.name,
+              caption: `${facts(link.parent.phone, link.parent.email)}\n${t.childIs(facts(link.child.name, link.child.phone))}`,
+              badge: <Decision link={link} />,
+            })}
+            columns={[
+              { title: t.parent, cell: ({ parent }) => contactCell(parent), weight: 3 },
+              { title: t.child, cell: ({ child }) => contactCell(child), weight: 3 },
+              { title: t.asked, cell: ({ createdAt }) => format.day(createdAt), weight: 1.5 },
+              { title: t.decision, cell: (link) => <Decision link={link} />, weight: 3, end: true },
+            ]}
+          />
+        )}
+      </Paged>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { isStaff, type StudentSummary } from '@online-classes/contract';
+import { useState } from 'react';
+import { useUser } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { useGo } from '../../core/routes';
+import {
+  Card,
+  Chips,
+  Columns,
+  EmptyLine,
+  Loaded,
+  LoadedScreen,
+  Paged,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../ui';
+import { batchStrings } from '../batches/strings';
+import { StudentsParents } from '../chat/Contacts';
+import { RankChart, ScoreChart, Trend } from './Charts';
+import { FigureStats } from './FigureStats';
+import { useSummary, useTests } from './queries';
+import { performanceStrings } from './strings';
+import { TestTable } from './TestTable';
+
+const ALL_BATCHES = 'all';
+
+function Tests({ id, batchId }: { id: string; batchId?: string }) {
+  const t = useStrings(performanceStrings);
+  const go = useGo();
+  const own = useUser().id === id;
+  return (
+    <Paged pages={useTests(id, batchId)} empty={<EmptyLine text={t.noTests} />}>
+      {(tests) => (
+        <Stack gap="xl">
+          <Columns>
+            <Section title={t.scores}>
+              <Card>
+                <ScoreChart tests={tests} />
+                <Trend tests={tests} />
+              </Card>
+            </Section>
+            <Section title={t.rankHistory}>
+              <Card>
+                <RankChart tests={tests} />
+              </Card>
+            </Section>
+          </Columns>
+          <Section title={t.tests}>
+            <TestTable tests={tests} onOpen={own ? (examId) => go.to('Exam', { id: examId }) : undefined} />
+          </Section>
+        </Stack>
+      )}
+    </Paged>
+  );
+}
+
+function StudentPage({ student: { id, name, batches } }: { student: StudentSummary }) {
+  const t = useStrings(performanceStrings);
+  const { batch, allBatches } = useStrings(batchStrings);
+  const user = useUser();
+  const [chosen, setChosen] = useState(ALL_BATCHES);
+  const batchId = chosen === ALL_BATCHES ? undefined : chosen;
+  const choices = {
+    [ALL_BATCHES]: allBatches,
+    ...Object.fromEntries(batches.map((one) => [one.id, one.name])),
+  };
+  const subtitle = batches.flatMap((one) => (one.current ? one.name : [])).join(', ');
+
+  return (
+    <Screen title={user.id === id ? t.title : name} subtitle={subtitle}>
+      {batches.length > 1 && (
+        <Chips<string> label={batch} choices={choices} value={chosen} onChange={setChosen} />
+      )}
+      <Loaded reading={useSummary(id, batchId)}>
+        {({ figures }) => (
+          <Stack gap="sm">
+            <FigureStats figures={figures} />
+            <Text variant="caption" centred>
+              {t.attended(figures.classesAttended, figures.classesHeld)}
+            </Text>
+          </Stack>
+        )}
+      </Loaded>
+      <Tests id={id} batchId={batchId} />
+      {isStaff(user) && <StudentsParents studentId={id} />}
+    </Screen>
+  );
+}
+
+export const StudentScreen = ({ id }: { id: string }) => (
+  <LoadedScreen title={useStrings(performanceStrings).title} reading={useSummary(id)}>
+    {(student) => <StudentPage student={student} />}
+  </LoadedScreen>
+);
+
+export const OwnPerformanceScreen = () => <StudentScreen id={useUser().id} />;
