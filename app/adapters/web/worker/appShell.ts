@@ -4,7 +4,7 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 declare const self: ServiceWorkerGlobalScope;
 
 /** Addresses that the server answers itself. Every other page is the app. */
-export const SERVER_PATHS = /^\/(api\/|transfer\b)/;
+export const SERVER_PATHS = /^\/(api\/|pay\/|transfer\b)/;
 
 /** Keeps one whole version of the app on the device, so that it opens with no network. */
 export function serveAppShell(build: (PrecacheEntry | string)[]) {
