@@ -15,7 +15,7 @@ interface Props<Value extends string> {
 export function Chips<Value extends string>({ label, choices, value, onChange }: Props<Value>) {
   const colors = useColors();
   return (
-    <Row role="radiogroup" aria-label={label} wrap gap="sm">
+    <Row role="radiogroup" aria-label={label} wrap gap="sm" style={{ maxWidth: '100%' }}>
       {(Object.keys(choices) as Value[]).map((choice) => {
         const chosen = choice === value;
         return (
@@ -27,7 +27,9 @@ export function Chips<Value extends string>({ label, choices, value, onChange }:
             style={{
               justifyContent: 'center',
               minHeight: TOUCH_TARGET,
-              paddingHorizontal: space.lg,
+              minWidth: TOUCH_TARGET,
+              alignItems: 'center',
+              paddingHorizontal: space.md,
               borderRadius: radius.pill,
               backgroundColor: chosen ? colors.text : colors.sunken,
             }}

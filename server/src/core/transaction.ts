@@ -10,6 +10,7 @@ interface Effects {
   /** User ids by topic. */
   events: Map<string, Set<string>>;
   signals: { channel: Channel; ids: string[] }[];
+  crowd?: number;
 }
 
 export interface Tx {
@@ -27,6 +28,11 @@ export function publish({ effects }: Tx, userIds: string[], topic: Topic) {
   effects.events.set(key, audience);
 }
 
+/** For one part of a larger change: spreads this transaction's refetches as if it had told that many people. */
+export function spreadAsFor({ effects }: Tx, crowd: number) {
+  effects.crowd = crowd;
+}
+
 /** Puts one item in each of these people's feeds, however often they are named. */
 export function notify(tx: Tx, userIds: string[], content: NotificationContent) {
   if (userIds.length === 0) return;
@@ -42,7 +48,7 @@ export function signal({ effects }: Tx, channel: Channel, ids: string[]) {
 async function writeEffects({ db, now, effects }: Tx) {
   for (const { channel, ids } of effects.signals) await sendSignal(db, channel, ids);
   // These come last, because they lock each reader's counter until commit.
-  if (effects.events.size > 0) await writeEvents(db, effects.events);
+  if (effects.events.size > 0) await writeEvents(db, effects.events, effects.crowd);
   if (effects.notifications.length > 0) await writeNotifications(db, now, effects.notifications);
 }
 

@@ -1,7 +1,8 @@
 import { SECOND } from '@online-classes/contract';
 import { noop } from 'es-toolkit';
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { CamelCaseRows, SnakeCaseDialect } from './casing';
 import type { Schema } from './schema';
 
 export type Db = Kysely<Schema>;
@@ -61,6 +62,6 @@ export function openDatabase(url: string): Database {
   // A broken connection fails the query that meets it and is replaced. Unheard, its event would end the process.
   pool.on('error', noop).on('connect', (client) => client.on('error', noop));
 
-  const dialect = new PostgresDialect({ pool: withNamedStatements(pool) });
-  return { url, db: new Kysely<Schema>({ dialect, plugins: [new CamelCasePlugin()] }) };
+  const dialect = new SnakeCaseDialect({ pool: withNamedStatements(pool) });
+  return { url, db: new Kysely<Schema>({ dialect, plugins: [new CamelCaseRows()] }) };
 }

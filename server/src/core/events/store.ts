@@ -10,11 +10,11 @@ const MAX_SPREAD_MS = 20 * SECOND;
  * Numbers events from a counter row per user, which stays locked until commit. So one user's events become
  * visible in order, and a cursor can skip none. Locking in id order rules out deadlock.
  */
-export async function writeEvents(db: Db, audiences: Map<string, Set<string>>) {
+export async function writeEvents(db: Db, audiences: Map<string, Set<string>>, crowd?: number) {
   const topics = [...audiences].map(([topic, audience]) => ({
     topic,
     audience: [...audience],
-    spread: Math.min((audience.size - 1) * SPREAD_MS_PER_READER, MAX_SPREAD_MS),
+    spread: Math.min(((crowd ?? audience.size) - 1) * SPREAD_MS_PER_READER, MAX_SPREAD_MS),
   }));
   await sql`
     with published as (

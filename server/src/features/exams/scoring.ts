@@ -1,14 +1,15 @@
 import { type AttemptState, exams, type KeyedSection, scorePaper, SECOND } from '@online-classes/contract';
-import { chunk } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
+import { isAnyOf } from '../../core/db/expressions';
 import type { Sweep } from '../../core/jobs';
-import { publish, transact, type Tx } from '../../core/transaction';
+import { publish, spreadAsFor, transact, type Tx } from '../../core/transaction';
 import { countedAnswers } from './answers';
 import { latestPaper } from './paper';
 
 /** Bounds the answers held in memory, and how long a save can wait behind the sweep. */
-const ATTEMPTS_AT_A_TIME = 250;
+const ATTEMPTS_AT_A_TIME = 500;
 
 export const scoringColumns = [
   'attempts.id',
@@ -87,27 +88,47 @@ export const asAutoSubmitted = (attempt: ScorableAttempt): ScorableAttempt => ({
 const overdueAttempts = ({ db, now }: Context) =>
   db.selectFrom('attempts').where('state', '=', sql.lit('in_progress')).where('deadlineAt', '<=', now);
 
-async function autoSubmitSome(tx: Context & Tx, examId: string) {
-  const attempts = await overdueAttempts(tx)
+async function autoSubmitSome(tx: Context & Tx, examId: string, ids: string[]) {
+  const attempts = await tx.db
+    .selectFrom('attempts')
     .select(scoringColumns)
-    .where('examId', '=', examId)
+    .where(isAnyOf('id', ids))
     .orderBy('id')
-    .limit(ATTEMPTS_AT_A_TIME)
     .forNoKeyUpdate()
     .execute();
-  await scoreAttempts(tx, await latestPaper(tx, examId), attempts.map(asAutoSubmitted));
+  const stillOverdue = attempts.filter(
+    ({ state, deadlineAt }) => state === 'in_progress' && deadlineAt <= tx.now,
+  );
+  await scoreAttempts(tx, await latestPaper(tx, examId), stillOverdue.map(asAutoSubmitted));
+}
+
+async function autoSubmitAll(ctx: Context) {
+  const overdue = await overdueAttempts(ctx).select(['id', 'examId']).orderBy('id').execute();
+  for (const [examId, attempts] of Object.entries(groupBy(overdue, (attempt) => attempt.examId))) {
+    for (const some of chunk(attempts, ATTEMPTS_AT_A_TIME)) {
+      await transact(ctx, (tx) => {
+        spreadAsFor(tx, overdue.length);
+        return autoSubmitSome(
+          tx,
+          examId,
+          some.map(({ id }) => id),
+        );
+      });
+    }
+  }
 }
 
 /** Reads call it first too, so that a deadline holds with the sweep stopped. Not for use inside a transaction. */
 export async function autoSubmitOverdue(ctx: Context) {
-  for (;;) {
-    const overdue = await overdueAttempts(ctx)
-      .select('examId')
-      .orderBy('deadlineAt')
-      .limit(sql.lit(1))
-      .executeTakeFirst();
-    if (!overdue) return;
-    await ctx.memo.share('exams/autoSubmit', () => transact(ctx, (tx) => autoSubmitSome(tx, overdue.examId)));
+  async function anyOverdueAt(moments: string[]) {
+    const { rows } = await sql<{
+      first: string | null;
+    }>`select min(deadline_at) as first from attempts where state = 'in_progress'`.execute(ctx.db);
+    const first = rows[0]?.first;
+    return moments.map((now) => Boolean(first && first <= now));
+  }
+  while (await ctx.memo.batch('exams/overdue', ctx.now, anyOverdueAt)) {
+    await ctx.memo.share('exams/autoSubmit', () => autoSubmitAll(ctx));
   }
 }
 
