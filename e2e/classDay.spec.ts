@@ -43,6 +43,9 @@ test('a class day, from an empty institute to a reviewed test, through the scree
   await teacher.choose('Chemistry');
   await teacher.press('Schedule');
   await teacher.press('Start Live');
+  await expectMovingPicture(teacher, 'Your camera');
+  await teacher.sees('Your microphone works.');
+  await teacher.press('Go live');
   await student.press('Join class');
   await expectMovingPicture(student);
   await student.press('Raise Hand');
@@ -52,7 +55,7 @@ test('a class day, from an empty institute to a reviewed test, through the scree
   await institute.background.catchUp();
   await teacher.press('End class');
   await teacher.press('End class');
-  await expect(teacher.role('row', 'Asha 10 min Present')).toBeVisible();
+  await expect(teacher.role('row', 'Asha 10 min Present 0 min')).toBeVisible();
   await student.press('Class details');
   await student.sees('You attended for 10 min');
 

@@ -31,7 +31,7 @@ test('acceptance 3: a raised hand shows in the teacher’s queue, and Accept unm
   await expectVoices(teacher, 1);
   await expectVoices(classmate, 2);
 
-  await teacher.press(`Finish with ${name}`);
+  await teacher.press(`Mute ${name}`);
   await student.seesNo('Your microphone is on');
   await expectVoices(classmate, 1);
 });
@@ -108,11 +108,12 @@ test('a teacher moves and cancels a class in India’s time, and the student hea
 test.describe('with no media server', () => {
   test.use({ setup: { media: null } });
 
-  test('Start Live says so', async ({ open, institute }) => {
+  test('Go live says so', async ({ open, institute }) => {
     const batch = await aBatch(institute);
     await aClass(institute, batch, { startAt: institute.clock.in(MINUTE) });
     const teacher = await open(batch.teacher);
     await teacher.press('Start Live');
+    await teacher.press('Go live');
     await teacher.sees('No media server is set up');
   });
 });

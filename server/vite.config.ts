@@ -1,7 +1,12 @@
 import { defineConfig } from 'vite';
 
 export default defineConfig({
-  build: { ssr: 'entry/server.ts', target: 'node20', sourcemap: true },
+  build: {
+    ssr: true,
+    rolldownOptions: { input: ['entry/server.ts', 'entry/recorder.ts'] },
+    target: 'node20',
+    sourcemap: true,
+  },
   // The contract is TypeScript source, so it is built in. Every other package is loaded from node_modules.
   ssr: { noExternal: ['@online-classes/contract'] },
 });

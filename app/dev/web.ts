@@ -1,8 +1,9 @@
+import { liveClassClient } from '../adapters/liveClass/client';
 import { browserCapabilities } from '../adapters/web/capabilities';
 import { payments } from '../adapters/web/payments';
 import { startInBrowser } from '../adapters/web/start';
 import { browserWebRtc } from '../adapters/web/webrtc';
-import { standInClassClient } from './standInClassClient';
+import { devLink } from './devLink';
 import { StandInPaymentSheet } from './StandInPaymentSheet';
 import { StandInSignIn } from './StandInSignIn';
 
@@ -10,5 +11,5 @@ startInBrowser({
   ...browserCapabilities(),
   payments: { ...payments, Sheet: StandInPaymentSheet },
   SignInButton: StandInSignIn,
-  createLiveClassClient: () => standInClassClient(browserWebRtc()),
+  createLiveClassClient: () => liveClassClient(browserWebRtc(), devLink),
 });

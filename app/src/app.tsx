@@ -12,6 +12,7 @@ import { SignInScreen } from './features/accounts/SignInScreen';
 import { queuedSubmissions } from './features/assignments/queue';
 import { queuedMessages } from './features/chat/messageQueue';
 import { queuedDoubts, queuedReplies } from './features/doubts/queue';
+import { watchedMinutes } from './features/classes/recording/watching';
 import { attemptSteps } from './features/exams/attempt/answerQueue';
 import { playbackPositions } from './features/files/player/positions';
 import { lazyScreen } from './navigation/lazyScreen';
@@ -23,6 +24,7 @@ import { FeedbackProvider } from './ui/FeedbackProvider';
 const QUEUED_WRITES = [
   attemptSteps,
   playbackPositions,
+  watchedMinutes,
   queuedSubmissions,
   queuedDoubts,
   queuedReplies,

@@ -1,4 +1,13 @@
-import type { NotificationContent, PaymentOrder, PayPlatform, PushToken } from '@online-classes/contract';
+import type {
+  ClassDataMessage,
+  NotificationContent,
+  PaymentOrder,
+  PayPlatform,
+  PushToken,
+  Quality,
+  Slot,
+  Source,
+} from '@online-classes/contract';
 import type { ComponentType } from 'react';
 import type { Language } from './core/i18n/catalogue';
 import type { FileCapabilities, FileShelf } from './fileCapabilities';
@@ -18,8 +27,7 @@ export interface Capabilities extends FileCapabilities {
   updates: Updates | null;
   alerts: Alerts;
   DateTimeInput: ComponentType<DateTimeInputProps>;
-  /** Null in a build that has no client for a media server. */
-  createLiveClassClient: (() => LiveClassClient) | null;
+  createLiveClassClient: () => LiveClassClient;
   FeedView: ComponentType<FeedViewProps>;
 }
 
@@ -192,47 +200,55 @@ export interface FeedViewProps {
   onTop?: boolean;
 }
 
-export type Source = 'microphone' | 'camera' | 'screen';
-
 export interface ClassMedia {
-  /** The teacher's camera and screen. The teacher gets their own. */
-  camera: Feed | null;
-  screen: Feed | null;
-  /** Everyone who can be heard, except oneself. */
-  voices: Feed[];
   /** What this device is really capturing. */
-  sending: Record<Source, boolean>;
+  own: Partial<Record<Source, Feed>>;
+  received: Partial<Record<Slot, Feed>>;
+  /** What is being received, which on a weak connection is less than what the user allows. */
+  quality: Quality;
 }
 
-export interface ClassDataMessage {
-  type: 'hand';
-  raised: boolean;
+export interface ClassTicket {
+  roomId: string;
+  token: string;
+  isHost: boolean;
 }
 
 /** The class's own authorised socket, lent to a client for talking to the media server. */
 export interface RoomChannel {
+  /** Aborts when the socket is closed or lost. */
+  signal: AbortSignal;
   send: (payload: unknown) => void;
   onMessage: (listener: (payload: unknown) => void) => void;
+  sendData: (message: ClassDataMessage) => void;
+  onData: (listener: (message: ClassDataMessage) => void) => void;
   onParticipantCount: (listener: (count: number) => void) => void;
 }
 
-/** One stay in one room. Joining again takes a new client. */
+/** Capture belongs to the client and not to a join, so it can be checked first and outlasts a lost connection. */
 export interface LiveClassClient {
   canShareScreen: boolean;
-  /** Resolves once the media server has let it in. It must listen to the channel before it first waits. */
-  join(ticket: { roomId: string; token: string; isHost: boolean }, channel: RoomChannel): Promise<void>;
-  /** Stops all capture. Safe at any point, a join in progress included. */
+  /**
+   * Resolves once media can flow, and stays in the room for as long as the channel lasts.
+   * It must listen to the channel before it first waits.
+   */
+  join(ticket: ClassTicket, channel: RoomChannel): Promise<void>;
+  /** Stops all capture. Safe at any point. */
   leave(): void;
   mute(): Promise<void>;
   /** Others hear it only if the server has granted speaking. */
   unmute(): Promise<void>;
   setCamera(on: boolean): Promise<void>;
   setScreen(on: boolean): Promise<void>;
+  /** The most that the user wants to receive. */
+  limitQuality(quality: Quality): void;
+  /** Reports a microphone's loudness, from 0 to 1, several times a second. */
+  watchLevel(microphone: Feed, listener: (level: number) => void): Unsubscribe;
   /** Reaches the teacher. */
   sendData(message: ClassDataMessage): void;
   onData(listener: (message: ClassDataMessage) => void): void;
   onParticipantCount(listener: (count: number) => void): void;
   onMedia(listener: (media: ClassMedia) => void): void;
-  /** The media connection has failed for good. */
+  /** The media connection has failed, and only joining again will mend it. */
   onLost(listener: () => void): void;
 }

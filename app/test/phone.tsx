@@ -38,7 +38,6 @@ export function aPhone(user = aUser(), overrides = {}) {
     ),
     DateTimeInput: View,
     FeedView: ({ label }) => <View accessible aria-label={label} />,
-    createLiveClassClient: null,
     ...scriptedFiles(server),
     ...overrides,
   };

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { RoomEvent } from './classRoom';
 import { feature, STAFF } from './core/endpoint';
-import { ById, Done, Id, Instant, Person, ShortName, Title } from './core/fields';
+import { ById, Done, Id, Instant, Person, Search, ShortName, Title } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
+import { SignedFile } from './files';
 
 export const ClassStatus = z.enum(['scheduled', 'live', 'ended', 'recorded', 'cancelled']);
 export type ClassStatus = z.infer<typeof ClassStatus>;
@@ -24,6 +25,8 @@ export const LiveClass = ClassDetails.extend({
   status: ClassStatus,
   batchName: z.string(),
   teacherName: z.string(),
+  /** Why an ended class is not Recorded. Null if no recording of it is to come. */
+  recording: z.enum(['preparing', 'failed']).nullable(),
   /** A student's own, once a class that was held during their enrolment is over. */
   attendance: Attendance.nullable(),
 });
@@ -38,6 +41,19 @@ export const RaisedHand = HandQuestion.extend({
   state: z.enum(['raised', 'accepted', 'lowered']),
 });
 export type RaisedHand = z.infer<typeof RaisedHand>;
+
+export const Participant = Person.extend({ removed: z.boolean() });
+export type Participant = z.infer<typeof Participant>;
+
+export const Recording = z.object({
+  file: SignedFile.nullable(),
+  /** Null for one that staff uploaded. */
+  seconds: z.int().nullable(),
+  watchedMinutes: z.int(),
+});
+export type Recording = z.infer<typeof Recording>;
+
+const MINUTES_IN_A_DAY = 24 * 60;
 
 const MEMBERS = ['student', ...STAFF] as const;
 
@@ -141,6 +157,32 @@ export const classes = feature('classes', {
     params: ById,
     reply: Done,
   },
+  lowerAllHands: {
+    summary: 'Lower every hand that is waiting',
+    method: 'POST',
+    path: '/classes/:id/hands/lower',
+    roles: STAFF,
+    params: ById,
+    reply: Done,
+  },
+  participants: {
+    summary: 'The students who are in a live class, and those who were removed from it',
+    method: 'GET',
+    path: '/classes/:id/participants',
+    roles: STAFF,
+    params: ById,
+    query: PageQuery.extend({ search: Search }),
+    reply: pageOf(Participant),
+  },
+  setRemoved: {
+    summary: 'Remove a student from a live class, or let them back in',
+    method: 'PUT',
+    path: '/classes/:id/participants/:studentId',
+    roles: STAFF,
+    params: ById.extend({ studentId: Id }),
+    body: z.object({ removed: z.boolean() }),
+    reply: Done,
+  },
   attendance: {
     summary: 'Each student’s minutes in a class',
     method: 'GET',
@@ -148,6 +190,40 @@ export const classes = feature('classes', {
     roles: STAFF,
     params: ById,
     query: PageQuery,
-    reply: pageOf(Person.extend({ attendance: Attendance })),
+    reply: pageOf(Person.extend({ attendance: Attendance, watchedMinutes: z.int() })),
+  },
+  recording: {
+    summary: 'A class’s recording, and how many of its minutes one has watched',
+    method: 'GET',
+    path: '/classes/:id/recording',
+    roles: MEMBERS,
+    params: ById,
+    reply: Recording,
+  },
+  retryRecording: {
+    summary: 'Prepare a recording again, after it failed',
+    method: 'POST',
+    path: '/classes/:id/recording/retry',
+    roles: STAFF,
+    params: ById,
+    reply: Done,
+  },
+  setRecording: {
+    summary: 'Make an uploaded video the class’s recording, or remove the recording',
+    method: 'PUT',
+    path: '/classes/:id/recording',
+    roles: STAFF,
+    params: ById,
+    body: z.object({ fileId: Id.nullable() }),
+    reply: Done,
+  },
+  watched: {
+    summary: 'Count minutes of a recording as watched. The first is minute 0, and each counts once',
+    method: 'POST',
+    path: '/classes/:id/recording/watched',
+    roles: ['student'],
+    params: ById,
+    body: z.object({ minutes: z.array(z.int().min(0).max(MINUTES_IN_A_DAY)).min(1).max(MINUTES_IN_A_DAY) }),
+    reply: Done,
   },
 });

@@ -14,6 +14,7 @@ export * from './batches';
 export * from './chat';
 export * from './classes';
 export * from './classRoom';
+export * from './classSignals';
 export * from './doubts';
 export * from './enrolment';
 export * from './events';

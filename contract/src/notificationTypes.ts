@@ -37,7 +37,7 @@ export const NotificationContent = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('class'),
-    event: z.enum(['scheduled', 'moved', 'cancelled', 'live']),
+    event: z.enum(['scheduled', 'moved', 'cancelled', 'live', 'recorded', 'recording_failed']),
     classId: Id,
     title: z.string(),
     at: Instant,

@@ -1,4 +1,5 @@
 import which from 'which';
+import { SLIDES_TITLE } from './slides';
 
 function findChromium() {
   const names = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
@@ -14,6 +15,7 @@ export const chromiumOptions = () => ({
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--deny-permission-prompts',
     '--use-fake-device-for-media-stream',
+    `--auto-select-tab-capture-source-by-title=${SLIDES_TITLE}`,
     '--allow-loopback-in-peer-connection',
     '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,DialMediaRouteProvider,OptimizationHints,Translate',
   ],

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import { diskStore } from '../adapters/disk';
 import { PUSH_SERVICES, webPush } from '../adapters/webPush';
@@ -7,6 +8,7 @@ import { launch, openMigratedDatabase, stopForDatabase } from '../entry/startup'
 import { createServer } from '../src/server';
 import { ensureDatabase, LOCAL_DATABASE_URL } from './databases';
 import { seedDemoOnce } from './demo/seed';
+import { mediaServerOn, startLocalJanus } from './localJanus';
 import { serveSource } from './serveSource';
 import { standInGateway } from './standInGateway';
 import { standInIdentity } from './standInIdentity';
@@ -16,6 +18,10 @@ const settings = readSettings(
   ListenSettings.extend({ DATABASE_URL: DatabaseUrl.default(LOCAL_DATABASE_URL) }),
 );
 const url = settings.DATABASE_URL;
+
+const withJanus = parseArgs({ options: { janus: { type: 'boolean' } } }).values.janus;
+const janus = withJanus ? await startLocalJanus(resolve('data/dev-recordings')) : undefined;
+const media = janus ? mediaServerOn(janus) : standInMediaServer();
 
 await ensureDatabase(url).catch((error: unknown) => stopForDatabase(url, error));
 const database = await openMigratedDatabase(url);
@@ -29,7 +35,7 @@ const services = {
   identity: standInIdentity,
   push,
   files,
-  media: standInMediaServer(),
+  media,
 };
 await seedDemoOnce(services);
 
@@ -43,4 +49,5 @@ closeWithGrace(async ({ err }) => {
   if (err) console.error(err);
   await server.http.close();
   await database.db.destroy();
+  await janus?.stop();
 });

@@ -1,78 +1,103 @@
+import { type Slot, SLOTS, Source } from '@online-classes/contract';
 import * as z from 'zod';
-import type { MediaParticipant, MediaServer } from '../src/core/services';
+import type { MediaConnection, MediaParticipant, MediaServer } from '../src/core/services';
 
 const FromClient = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('data'), message: z.unknown() }),
+  z.object({ kind: z.literal('sending'), source: Source, on: z.boolean() }),
   z.object({
     kind: z.literal('signal'),
-    peer: z.string(),
-    /** Whether the sender is the publishing end of the link. */
-    publishing: z.boolean(),
+    link: z.int(),
     signal: z.looseObject({ candidate: z.looseObject({ candidate: z.string() }).optional() }),
   }),
 ]);
 
-interface Peer extends MediaParticipant {
-  mayPublish: boolean;
+interface Feed {
+  sender: MediaParticipant;
+  source: Source;
+}
+
+/** One feed on its way to one device. */
+interface Link extends Feed {
+  feed: string;
+  viewer: MediaParticipant;
+  slot: Slot;
 }
 
 /**
- * Carries no media itself. It introduces the teacher and the accepted student to everyone else, and the
- * devices connect directly. That suits a few devices on one network, behind one server.
+ * Carries no media itself. It introduces each sender to each viewer, and the devices connect directly. That suits
+ * a few devices on one network, behind one server. Nothing is recorded.
  */
 export function standInMediaServer({ loopbackOnly = false } = {}): MediaServer {
-  const rooms = new Map<string, Map<string, Peer>>();
+  const feeds = new Map<string, Feed>();
+  const links = new Map<number, Link>();
+  let serial = 0;
 
-  function link(kind: 'link' | 'unlink', publisher: Peer, viewer: Peer) {
-    if (!publisher.mayPublish) return;
-    viewer.send({ kind, peer: publisher.seatId, publishing: false });
-    publisher.send({ kind, peer: viewer.seatId, publishing: true });
+  function unlink(which: (link: Link) => boolean) {
+    for (const [id, link] of links) {
+      if (!which(link)) continue;
+      links.delete(id);
+      for (const end of [link.viewer, link.sender]) end.send({ kind: 'unlink', link: id });
+    }
   }
 
-  function connect(participant: MediaParticipant) {
-    const room = rooms.get(participant.roomId) ?? new Map<string, Peer>();
-    const self: Peer = { ...participant, mayPublish: participant.isHost };
-    const others = () => [...room.values()].filter((peer) => peer !== self);
-    function linkBothWays(kind: 'link' | 'unlink') {
-      for (const other of others()) {
-        link(kind, self, other);
-        link(kind, other, self);
+  function connect(self: MediaParticipant): MediaConnection {
+    const own = new Map<Source, string>();
+    let granted: Source[] = [];
+
+    function setSending(source: Source, on: boolean) {
+      const before = own.get(source);
+      if (before) {
+        own.delete(source);
+        feeds.delete(before);
+        unlink(({ feed }) => feed === before);
       }
+      if (on && granted.includes(source)) {
+        const feed = `feed ${++serial}`;
+        own.set(source, feed);
+        feeds.set(feed, { sender: self, source });
+      }
+      if (own.get(source) !== before) self.onFeeds(Object.fromEntries(own));
     }
 
-    rooms.set(participant.roomId, room.set(self.seatId, self));
+    function watch(slot: Slot, feed = '') {
+      const fillsSlot = (link: Link) => link.viewer === self && link.slot === slot;
+      unlink((link) => fillsSlot(link) && link.feed !== feed);
+      const origin = feeds.get(feed);
+      if (!origin || [...links.values()].some(fillsSlot)) return;
+      links.set(++serial, { ...origin, feed, viewer: self, slot });
+      self.send({ kind: 'receive', link: serial, slot });
+      origin.sender.send({ kind: 'send', link: serial, source: origin.source });
+    }
+
     self.send({ kind: 'welcome' });
-    linkBothWays('link');
-
     return {
-      receive(payload: unknown) {
+      receive(payload) {
         const message = FromClient.parse(payload);
-        if (message.kind === 'data')
-          return others()
-            .find(({ isHost }) => isHost)
-            ?.send(message);
+        if (message.kind === 'sending') return setSending(message.source, message.on);
 
-        const other = room.get(message.peer);
+        const link = links.get(message.link);
         const address = message.signal.candidate?.candidate;
-        if (!other || !(message.publishing ? self : other).mayPublish) return;
         if (loopbackOnly && address !== undefined && !address.includes(' 127.0.0.1 ')) return;
-        other.send({ ...message, peer: self.seatId, publishing: !message.publishing });
+        if (link?.sender === self) link.viewer.send(message);
+        else if (link?.viewer === self) link.sender.send(message);
       },
-      setMaySpeak(maySpeak: boolean) {
-        for (const other of others()) link('unlink', self, other);
-        self.mayPublish = maySpeak;
-        for (const other of others()) link('link', self, other);
+      follow(plan) {
+        granted = plan.granted;
+        for (const source of Source.options) if (!granted.includes(source)) setSending(source, false);
+        for (const slot of SLOTS) watch(slot, plan.watching[slot]);
       },
       close() {
-        linkBothWays('unlink');
-        room.delete(self.seatId);
+        for (const source of Source.options) setSending(source, false);
+        unlink(({ viewer }) => viewer === self);
       },
     };
   }
 
   return {
     openRoom: (classId) => Promise.resolve(`stand-in:${classId}`),
-    closeRoom: (roomId) => Promise.resolve(void rooms.delete(roomId)),
+    closeRoom: () => Promise.resolve(),
     connect: (participant) => Promise.resolve(connect(participant)),
+    recorderOf: () => null,
+    close: () => undefined,
   };
 }

@@ -7,12 +7,14 @@ import { GOOGLE_KEYS_URL, googleIdentity } from '../adapters/google';
 import { PUSH_SERVICES, webPush } from '../adapters/webPush';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
+import { mediaServerFromSettings } from './media';
 import { paymentsFromSettings } from './payments';
 import { ProductionSettings, readSettings } from './settings';
 import { launch, openMigratedDatabase, stop } from './startup';
 
 const settings = readSettings(ProductionSettings);
 const payments = paymentsFromSettings();
+const media = mediaServerFromSettings();
 const webApp = fileURLToPath(new URL('../../app/dist', import.meta.url));
 if (!existsSync(webApp)) stop('The web app has not been built. Run "npm run build" first.');
 
@@ -27,7 +29,7 @@ const files = await diskStore(resolve(settings.FILES_DIR));
 const push = await webPush({ database, services: PUSH_SERVICES, host: new URL(settings.PUBLIC_URL).host });
 
 const server = await createServer(
-  { database, clock: Date, payments, identity, push, files, media: null },
+  { database, clock: Date, payments, identity, push, files, media },
   { publicOrigin: new URL(settings.PUBLIC_URL).origin, logLevel: 'info' },
 );
 await serveWebApp(server.http, webApp);

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { stop } from './startup';
 
-const missingOr = (wrong: string) => ({
+export const missingOr = (wrong: string) => ({
   error: ({ input }: { input?: unknown }) =>
     input === undefined ? `is not set. It must be ${wrong}` : `must be ${wrong}`,
 });
@@ -10,7 +10,7 @@ const ClientId = z
   .string(missingOr('a Google OAuth client id, ending in .apps.googleusercontent.com'))
   .endsWith('.apps.googleusercontent.com');
 
-function isSafeOrigin(address: string) {
+export function isSafeOrigin(address: string) {
   const { protocol, hostname, pathname } = new URL(address);
   return pathname === '/' && (protocol === 'https:' || ['localhost', '127.0.0.1'].includes(hostname));
 }

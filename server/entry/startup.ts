@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { openDatabase } from '../src/core/db/database';
@@ -39,15 +40,24 @@ export async function openMigratedDatabase(url: string) {
   return database;
 }
 
-/** Starts the jobs and listens. Returns the address. */
-export async function launch(
-  { http, background }: Awaited<ReturnType<typeof createServer>>,
-  { HOST, PORT }: { HOST: string; PORT: number },
-) {
-  await background.start();
-  return http
+interface Address {
+  HOST: string;
+  PORT: number;
+}
+
+/** Returns the address. */
+export const listen = (http: FastifyInstance, { HOST, PORT }: Address) =>
+  http
     .listen({ host: HOST, port: PORT, backlog: 4096 })
     .catch((error: unknown) =>
       stop(`Could not listen on ${HOST}:${PORT}: ${reasonOf(error)}`, 'Set HOST or PORT.'),
     );
+
+/** Starts the jobs and listens. Returns the address. */
+export async function launch(
+  { http, background }: Awaited<ReturnType<typeof createServer>>,
+  address: Address,
+) {
+  await background.start();
+  return listen(http, address);
 }

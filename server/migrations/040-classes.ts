@@ -14,6 +14,9 @@ create table classes (
   host_seen_at timestamptz,
   started_at timestamptz,
   ended_at timestamptz check (ended_at >= started_at),
+  recording text check (recording in ('preparing', 'failed')),
+  recording_seconds int,
+  check (recording is null or status = 'ended'),
   check (status <> 'live' or (room_id, host_id, host_seen_at, started_at) is not null)
 );
 create index on classes (batch_id, start_at, id);
@@ -28,10 +31,18 @@ create table class_seats (
   session_id uuid references sessions on delete set null,
   is_host boolean not null,
   joined_at timestamptz,
-  seen_at timestamptz
+  seen_at timestamptz,
+  feeds jsonb not null default '{}',
+  issue_order bigint generated always as identity
 );
 create index on class_seats (class_id);
 create index on class_seats (session_id);
+
+create table class_removals (
+  class_id uuid not null references classes,
+  student_id uuid not null references users,
+  primary key (class_id, student_id)
+);
 
 create function seconds_in(spans tstzmultirange) returns int language sql immutable
 return (select coalesce(extract(epoch from sum(upper(span) - lower(span))), 0)::int from unnest(spans) as span);
@@ -50,6 +61,8 @@ create table hand_raises (
   id uuid primary key,
   class_id uuid not null references classes,
   student_id uuid not null references users,
+  -- Tells which of the student's devices gets to speak.
+  session_id uuid not null,
   question text not null,
   raised_at timestamptz not null,
   state text not null check (state in ('raised', 'accepted', 'lowered'))

@@ -69,12 +69,12 @@ export async function startInstitute({
   const { clock } = services;
 
   const servers = [];
-  async function addServer() {
+  async function addServer(port = 0) {
     const server = await createServer(services, { publicOrigin });
     servers.push(server);
     gateway.serve(server.http);
     if (webApp) await serveWebApp(server.http, webApp);
-    return { ...server, url: await server.http.listen({ host: '127.0.0.1', port: 0 }) };
+    return { ...server, url: await server.http.listen({ host: '127.0.0.1', port }) };
   }
   const { url, background, http } = await addServer();
 
@@ -111,12 +111,23 @@ export async function startInstitute({
     };
   }
 
-  async function stop() {
-    for (const { http } of servers) {
+  async function stopServers() {
+    for (const { http } of servers.splice(0)) {
       const closing = http.close();
       http.server.closeAllConnections();
       await closing;
     }
+  }
+
+  /** Stops the backend, lets `meanwhile` happen, and starts it again at the same address. */
+  async function restart(meanwhile) {
+    await stopServers();
+    await meanwhile();
+    await addServer(Number(new URL(url).port));
+  }
+
+  async function stop() {
+    await stopServers();
     await db.destroy();
     await dropDatabase(databaseUrl);
     await rm(filesFolder, { recursive: true });
@@ -138,6 +149,7 @@ export async function startInstitute({
     person,
     signedIn,
     addServer,
+    restart,
     stop,
   };
 }

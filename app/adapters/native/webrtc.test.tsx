@@ -1,6 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
-import { permissions as devicePermissions, mediaDevices } from 'react-native-webrtc';
-import { createCapture } from '../capture';
+import { Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { permissions as devicePermissions, mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
+import { createCapture } from '../liveClass/capture';
+import { liveClassClient } from '../liveClass/client';
 import { FeedView } from './FeedView';
 import { permissions } from './permissions';
 import { phoneWebRtc } from './webrtc';
@@ -8,8 +11,12 @@ import { phoneWebRtc } from './webrtc';
 jest.mock('react-native-webrtc', () => ({
   RTCView: 'RTCView',
   permissions: { request: jest.fn() },
-  mediaDevices: { getUserMedia: jest.fn() },
+  mediaDevices: { getUserMedia: jest.fn(), getDisplayMedia: jest.fn() },
+  RTCPeerConnection: jest.fn(),
 }));
+jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn() }));
+
+const aStream = () => ({ getTracks: () => [{ addEventListener: jest.fn() }], release: jest.fn() });
 
 test('a permission is granted, denied, or denied when asking fails', async () => {
   devicePermissions.request
@@ -37,21 +44,76 @@ test('video is drawn from the stream’s URL, and sound needs no view', async ()
 });
 
 test('a microphone that is switched off while it is still opening ends up off', async () => {
-  const track = { stop: jest.fn(), addEventListener: jest.fn() };
-  mediaDevices.getUserMedia.mockReturnValueOnce(
-    new Promise((resolve) => setTimeout(resolve, 500, { getTracks: () => [track] })),
-  );
-  const capture = createCapture(phoneWebRtc, jest.fn());
+  const stream = aStream();
+  mediaDevices.getUserMedia.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 500, stream)));
+  const capture = createCapture(phoneWebRtc(), jest.fn());
   void capture.set('microphone', true);
   await jest.advanceTimersByTimeAsync(100);
   capture.stop();
   await jest.advanceTimersByTimeAsync(400);
-  expect([track.stop.mock.calls.length, capture.sending().microphone]).toEqual([1, false]);
+  expect([stream.release.mock.calls.length, capture.streams.microphone]).toEqual([1, null]);
 });
 
 test('a refused capture rejects, and nothing is sent', async () => {
   mediaDevices.getUserMedia.mockRejectedValueOnce({ name: 'SecurityError', message: 'Permission denied.' });
-  const capture = createCapture(phoneWebRtc, jest.fn());
+  const capture = createCapture(phoneWebRtc(), jest.fn());
   await expect(capture.set('camera', true)).rejects.toMatchObject({ name: 'SecurityError' });
-  expect(capture.sending().camera).toBe(false);
+  expect(capture.streams.camera).toBeNull();
+});
+
+test('an Android phone shares its screen at 1280 pixels unless the user declines, and an iPhone cannot', async () => {
+  expect(phoneWebRtc().captureScreen).toBeNull();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const capture = createCapture(phoneWebRtc(), jest.fn());
+  platform.restore();
+
+  const stream = aStream();
+  mediaDevices.getDisplayMedia
+    .mockRejectedValueOnce({ name: 'Error', message: 'NotAllowedError' })
+    .mockResolvedValueOnce(stream);
+  await expect(capture.set('screen', true)).rejects.toMatchObject({ message: 'NotAllowedError' });
+  await capture.set('screen', true);
+  expect(mediaDevices.getDisplayMedia).toHaveBeenLastCalledWith({
+    android: { resolutionScale: 1280 / 2668 },
+  });
+  await capture.set('screen', false);
+  expect(stream.release).toHaveBeenCalledTimes(1);
+});
+
+test('from the first join until leaving, the phone is set up as for a video call', () => {
+  const client = liveClassClient(phoneWebRtc(), () => ({ limitQuality: jest.fn() }));
+  for (const stay of [new AbortController(), new AbortController()]) {
+    void client.join({}, { signal: stay.signal, onData: jest.fn(), onParticipantCount: jest.fn() });
+    stay.abort();
+  }
+  expect([InCallManager.start.mock.calls, InCallManager.stop.mock.calls]).toEqual([
+    [[{ media: 'video' }]],
+    [],
+  ]);
+  client.leave();
+  expect(InCallManager.stop).toHaveBeenCalledTimes(1);
+});
+
+test('the microphone’s level is read from a call to oneself, which is hung up afterwards', async () => {
+  const steps = [
+    'addEventListener',
+    'addTrack',
+    'setLocalDescription',
+    'setRemoteDescription',
+    'createAnswer',
+    'close',
+  ];
+  const peer = Object.fromEntries(steps.map((step) => [step, jest.fn()]));
+  peer.getStats = async () =>
+    new Map([
+      ['a', { type: 'transport' }],
+      ['b', { type: 'media-source', audioLevel: 0.4 }],
+    ]);
+  RTCPeerConnection.mockReturnValue(peer);
+  const heard = jest.fn();
+  const stop = phoneWebRtc().watchLevel(aStream(), heard);
+  await jest.advanceTimersByTimeAsync(200);
+  stop();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect([heard.mock.calls, peer.close.mock.calls.length]).toEqual([[[0.4]], 2]);
 });

@@ -59,7 +59,9 @@ export const errorStatus = {
   class_in_past: 422,
   class_not_scheduled: 409,
   class_not_live: 409,
+  class_not_over: 409,
   hand_not_raised: 409,
+  removed_from_class: 403,
   media_not_configured: 409,
   media_unavailable: 503,
 

@@ -1,8 +1,8 @@
 import { EventEmitter, setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { plus, SECOND } from '@online-classes/contract';
-import { noop } from 'es-toolkit';
-import { Logger, run, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { noop, partition } from 'es-toolkit';
+import { type JobHelpers, Logger, run, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import { type Context, newContext, type Runtime } from './context';
 import type { Tx } from './transaction';
@@ -10,7 +10,16 @@ import type { Tx } from './transaction';
 /** Work that one change causes. It is retried until it succeeds, so it must be safe to run twice. */
 export interface Job<Payload> {
   name: string;
-  run: (ctx: Context, payload: Payload) => Promise<unknown>;
+  /** It takes minutes, so it runs apart from the others and cannot hold them up. */
+  long?: true;
+  run: (ctx: Context, payload: Payload, turn: JobTurn) => Promise<unknown>;
+}
+
+export interface JobTurn {
+  /** The first is 1. */
+  attempt: number;
+  /** Aborts when the server is stopping. */
+  signal: AbortSignal;
 }
 
 /** Work that time causes. Every server runs it, so it must be safe to run side by side. */
@@ -24,15 +33,15 @@ const RUNNER_HEARTBEAT_MS = 10 * SECOND;
 const RUNNER_DEAD_AFTER_MS = 40 * SECOND;
 const CONCURRENT_JOBS = 4;
 
-/** The job exists only if the transaction commits. */
+/** The job exists only if the transaction commits. Jobs of one lane run one at a time, across all servers. */
 export async function enqueue<Payload>(
   { db }: Pick<Tx, 'db'>,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0 } = {},
+  { delayMs = 0, lane }: { delayMs?: number; lane?: string } = {},
 ) {
   const runAt = sql`now() + ${delayMs} * interval '1 millisecond'`;
-  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt})`.execute(
+  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, queue_name => ${lane ?? null}, run_at => ${runAt})`.execute(
     db,
   );
 }
@@ -61,17 +70,17 @@ const reportAlive = (id: string): Sweep => ({
 
 export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSweeps: Sweep[]) {
   const sweeps = [freeOrphanedJobs, ...featureSweeps];
-  const taskList: TaskList = Object.fromEntries(
-    jobs.map((job) => [
-      job.name,
-      async (payload: unknown) => {
-        await job.run(newContext(runtime), payload as never);
-      },
-    ]),
-  );
+  const tasksOf = (some: Job<never>[]): TaskList =>
+    Object.fromEntries(
+      some.map((job) => [
+        job.name,
+        async (payload: unknown, { job: { attempts } }: JobHelpers) => {
+          await job.run(newContext(runtime), payload as never, { attempt: attempts, signal });
+        },
+      ]),
+    );
   const options = {
     connectionString: runtime.services.database.url,
-    taskList,
     noHandleSignals: true,
     logger: new Logger(() => (level: string, message) => {
       if (level === 'error') runtime.log.error(message);
@@ -95,22 +104,25 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
 
   return {
     async start() {
-      const events = new EventEmitter() as WorkerEvents;
-      events.on('pool:create', ({ workerPool }) => running.push(repeat(reportAlive(workerPool.id))));
-      const runner = await run({
-        ...options,
-        events,
-        concurrency: CONCURRENT_JOBS,
-        maxPoolSize: CONCURRENT_JOBS,
-        parsedCronItems: [],
-      });
-      signal.addEventListener('abort', () => running.push(runner.stop()));
+      for (const some of partition(jobs, ({ long }) => long === true)) {
+        const events = new EventEmitter() as WorkerEvents;
+        events.on('pool:create', ({ workerPool }) => running.push(repeat(reportAlive(workerPool.id))));
+        const runner = await run({
+          ...options,
+          taskList: tasksOf(some),
+          events,
+          concurrency: CONCURRENT_JOBS,
+          maxPoolSize: CONCURRENT_JOBS,
+          parsedCronItems: [],
+        });
+        signal.addEventListener('abort', () => running.push(runner.stop()));
+      }
       running.push(...sweeps.map(repeat));
     },
     /** Runs each sweep and every waiting job once, for a caller that holds the clock. */
     async catchUp() {
       for (const sweep of sweeps) await sweep.run(newContext(runtime));
-      await runOnce(options);
+      await runOnce({ ...options, taskList: tasksOf(jobs) });
     },
     async stop() {
       stopping.abort();

@@ -1,4 +1,4 @@
-import type { PushMessage, PushToken } from '@online-classes/contract';
+import type { PushMessage, PushToken, Slot, Source } from '@online-classes/contract';
 import type { Database } from './db/database';
 import type { FileStore } from './fileStore';
 import type { Payments } from './payments';
@@ -45,12 +45,19 @@ export interface IdentityVerifier {
 }
 
 export interface MediaServer {
-  /** Gives the room's id. Safe to call again for the same class. */
-  openRoom(classId: string): Promise<string>;
+  /** Gives the room's id. `inUse` are the rooms that are live already. Safe to call again for the same class. */
+  openRoom(classId: string, inUse: { roomId: string; students: number }[]): Promise<string>;
   /** Safe to call again. */
   closeRoom(roomId: string): Promise<void>;
   connect(participant: MediaParticipant): Promise<MediaConnection>;
+  /** Null if the room is not recorded. */
+  recorderOf(roomId: string): Recorder | null;
+  /** Lets go of the media server. Rooms stay open. */
+  close(): void;
 }
+
+/** The media server's own names for what one participant is sending. */
+export type Feeds = Partial<Record<Source, string>>;
 
 export interface MediaParticipant {
   roomId: string;
@@ -58,13 +65,43 @@ export interface MediaParticipant {
   isHost: boolean;
   /** Reaches this participant's `LiveClassClient`. */
   send: (payload: unknown) => void;
+  /** Called with all of the participant's feeds, whenever one starts or stops. */
+  onFeeds: (feeds: Feeds) => void;
+  /** The connection is of no more use, and the participant has to join again. */
+  onLost: () => void;
+}
+
+/** All that one participant may send and receive. */
+export interface MediaPlan {
+  granted: Source[];
+  watching: Partial<Record<Slot, string>>;
 }
 
 /** One participant's media handles. Calls on one connection never overlap. */
 export interface MediaConnection {
   /** A message from the participant's `LiveClassClient`, as yet unchecked. */
   receive(payload: unknown): Promise<void> | void;
-  /** Once withdrawn, nobody hears the participant, whatever their client does. */
-  setMaySpeak(maySpeak: boolean): Promise<void> | void;
+  /** Once it returns, nothing outside the plan flows either way, whatever the client does. */
+  follow(plan: MediaPlan): Promise<void> | void;
   close(): Promise<void> | void;
+}
+
+export interface FinishedRecording {
+  /** An MP4 on this machine, which has been checked. */
+  path: string;
+  seconds: number;
+}
+
+/** Turns what one media server wrote during a class into a video. */
+export interface Recorder {
+  /** Work for recorders of one name is done one class at a time. */
+  name: string;
+  /** Lends the result to `keep`. False if nothing was sent in the class. Safe to call again. */
+  deliver(
+    classId: string,
+    keep: (recording: FinishedRecording) => Promise<void>,
+    signal: AbortSignal,
+  ): Promise<boolean>;
+  /** Removes the raw pieces. Safe to call again. */
+  discard(classId: string): Promise<void>;
 }

@@ -1,10 +1,11 @@
 import { classes } from '@online-classes/contract';
 import { byId } from '../factories/batches';
-import { aClass, aLiveClass, aRaisedHand } from '../factories/classes';
+import { aClass, aLiveClass, anEndedClass, aRaisedHand } from '../factories/classes';
 import { BATCH, OWN_STAFF, STUDENTS_AND_STAFF } from './callers';
 
 const scheduled = async (institute, batch) => byId(await aClass(institute, batch));
 const live = async (institute, batch) => byId(await aLiveClass(institute, batch));
+const ended = async (institute, batch) => byId(await anEndedClass(institute, batch));
 const hand = async (institute, batch) =>
   byId(await aRaisedHand(batch.student, await aLiveClass(institute, batch)));
 
@@ -33,5 +34,27 @@ export const rows = [
   ],
   [classes.acceptHand, OWN_STAFF, hand],
   [classes.lowerHand, BATCH, hand],
+  [classes.lowerAllHands, OWN_STAFF, live],
+  [classes.participants, OWN_STAFF, live],
+  [
+    classes.setRemoved,
+    OWN_STAFF,
+    async (institute, batch) => ({
+      params: { id: (await aLiveClass(institute, batch)).id, studentId: batch.student.id },
+      body: { removed: true },
+    }),
+  ],
   [classes.attendance, OWN_STAFF, live],
+  [classes.recording, BATCH, ended],
+  [classes.retryRecording, OWN_STAFF, ended],
+  [
+    classes.setRecording,
+    OWN_STAFF,
+    async (...given) => ({ ...(await ended(...given)), body: { fileId: null } }),
+  ],
+  [
+    classes.watched,
+    ['ownStudent'],
+    async (...given) => ({ ...(await ended(...given)), body: { minutes: [0] } }),
+  ],
 ];

@@ -25,6 +25,12 @@ export async function aLiveClass(institute, batch, changes) {
   return liveClass;
 }
 
+export async function anEndedClass(institute, batch, changes) {
+  const liveClass = await aLiveClass(institute, batch, changes);
+  await batch.teacher.call(classes.end, byId(liveClass));
+  return liveClass;
+}
+
 export async function aRaisedHand(student, liveClass, question = '') {
   const id = randomUUID();
   await student.call(classes.raiseHand, { ...byId(liveClass), body: { id, question } });

@@ -67,7 +67,9 @@ export const errorStrings = catalogue({
     class_in_past: 'This time has passed. Choose a later one.',
     class_not_scheduled: 'This class has already started, or it was cancelled.',
     class_not_live: 'This class is not live.',
+    class_not_over: 'This class has not ended yet.',
     hand_not_raised: 'This hand has been lowered.',
+    removed_from_class: 'The teacher has removed you from this class.',
     media_not_configured:
       'No media server is set up, so classes cannot go live. Ask the person who runs the institute’s server.',
     media_unavailable: 'The media server did not answer. Try again in a moment.',

@@ -2,8 +2,15 @@ import { type Attendance, type LiveClass, MINUTE, plus } from '@online-classes/c
 import Radio from 'lucide-react-native/icons/radio';
 import { useNow } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { Badge } from '../../ui';
+import { Badge, Row } from '../../ui';
 import { classStrings } from './strings';
+
+const RECORDING_TONES = {
+  recorded: 'accent',
+  preparing: 'neutral',
+  failed: 'warning',
+  ended: 'neutral',
+} as const;
 
 export function AttendanceBadge({ attendance: { present } }: { attendance: Attendance }) {
   const t = useStrings(classStrings);
@@ -14,11 +21,20 @@ export function AttendanceBadge({ attendance: { present } }: { attendance: Atten
 export function useClassBadge() {
   const { statuses } = useStrings(classStrings);
   const now = useNow(MINUTE);
-  return ({ status, startAt, durationMin, attendance }: LiveClass) => {
-    if (attendance) return <AttendanceBadge attendance={attendance} />;
+  return ({ status, startAt, durationMin, attendance, recording }: LiveClass) => {
+    if (status === 'ended' || status === 'recorded') {
+      const state = recording ?? status;
+      return (
+        <Row wrap gap="xs" style={{ flexShrink: 1 }}>
+          {(state !== 'ended' || !attendance) && (
+            <Badge tone={RECORDING_TONES[state]} label={statuses[state]} />
+          )}
+          {attendance && <AttendanceBadge attendance={attendance} />}
+        </Row>
+      );
+    }
     if (status === 'live') return <Badge tone="brand" icon={Radio} label={statuses.live} />;
-    if (status !== 'scheduled')
-      return <Badge tone={status === 'cancelled' ? 'danger' : 'neutral'} label={statuses[status]} />;
+    if (status === 'cancelled') return <Badge tone="danger" label={statuses.cancelled} />;
     return plus(startAt, durationMin * MINUTE) <= now && <Badge label={statuses.notHeld} />;
   };
 }

@@ -6,7 +6,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { useAccount, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { useFormat } from '../../core/i18n/format';
+import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import {
@@ -27,6 +27,7 @@ import { AttendanceBadge, useClassBadge } from './ClassBadge';
 import { EnterButton } from './EnterButton';
 import { Countdown } from './NextClassCard';
 import { useClass } from './queries';
+import { Recording } from './recording/Recording';
 import { classStrings } from './strings';
 
 function Register({ id }: { id: string }) {
@@ -42,16 +43,20 @@ function Register({ id }: { id: string }) {
           <Table
             label={t.attendance}
             items={students}
-            row={({ name, attendance }) => ({
+            row={({ name, attendance, watchedMinutes }) => ({
               leading: <Avatar name={name} />,
               title: name,
-              caption: format.minutes(attendance.minutes),
+              caption: facts(
+                t.minutesLive(format.minutes(attendance.minutes)),
+                watchedMinutes > 0 && t.minutesRecorded(format.minutes(watchedMinutes)),
+              ),
               trailing: <AttendanceBadge attendance={attendance} />,
             })}
             columns={[
               { title: t.student, cell: ({ name }) => name, weight: 2 },
               { title: t.attended, cell: ({ attendance }) => format.minutes(attendance.minutes) },
               { title: t.attendance, cell: ({ attendance }) => <AttendanceBadge attendance={attendance} /> },
+              { title: t.watched, cell: ({ watchedMinutes }) => format.minutes(watchedMinutes) },
             ]}
           />
         )}
@@ -83,6 +88,7 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
       width="form"
       actions={(changeable || status === 'live') && <EnterButton liveClass={liveClass} />}
     >
+      {(status === 'ended' || status === 'recorded') && <Recording liveClass={liveClass} />}
       <Card>
         <Row>{badge || <Countdown startAt={liveClass.startAt} />}</Row>
         <Fact icon={Calendar} text={format.when(liveClass.startAt)} />

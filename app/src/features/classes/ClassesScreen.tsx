@@ -33,7 +33,7 @@ function ClassTable({ label, items }: { label: string; items: LiveClass[] }) {
         {
           title: useStrings(commonStrings).status,
           cell: (liveClass) => badgeOf(liveClass) || <Badge tone="accent" label={t.statuses.scheduled} />,
-          weight: 1.5,
+          weight: 2.4,
         },
       ]}
     />

@@ -14,7 +14,7 @@ export function SavedList({ saved }: { saved: SavedFile[] }) {
   const remove = useRemoveSaved();
   return (
     <List>
-      {saved.map(({ file, title }) => (
+      {saved.map(({ file, title, opens }) => (
         <ListRow
           key={file.id}
           leading={<Tile icon={KIND_ICONS[file.kind]} tone="success" />}
@@ -23,7 +23,7 @@ export function SavedList({ saved }: { saved: SavedFile[] }) {
           trailing={
             <IconButton icon={Trash} label={t.removeSaved(title)} onPress={() => remove({ file, title })} />
           }
-          onPress={() => go.to('File', { id: file.id })}
+          onPress={() => (opens ? go.to(...opens) : go.to('File', { id: file.id }))}
         />
       ))}
     </List>

@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Account } from '../../core/account';
 import { useAccount } from '../../core/context';
+import type { Destination } from '../../core/routes';
 import { type Store, useStored } from '../../core/store';
 import { download } from './download';
 import { renewed } from './transfer';
@@ -13,14 +14,16 @@ const PREFIX = 'saved/';
 export interface SavedFile {
   file: FileFacts;
   title: string;
+  /** The screen that shows it, where that is not the plain one for a file. */
+  opens?: Destination;
 }
 
 /** The record is written last, so that it never names bytes that are not all there. */
-export async function saveOffline(account: Account, { file, title }: SavedFile) {
+export async function saveOffline(account: Account, { file, ...about }: SavedFile) {
   const { url } = await renewed(account, file);
   if (file.kind === 'pdf') await account.capabilities.preloadPdfView?.();
   await account.store.files.set(file, await download(account, url, file.id));
-  account.store.set(PREFIX + file.id, { file: FileFacts.parse(file), title } satisfies SavedFile);
+  account.store.set(PREFIX + file.id, { file: FileFacts.parse(file), ...about } satisfies SavedFile);
 }
 
 export function removeSaved({ store }: Account, file: FileFacts) {

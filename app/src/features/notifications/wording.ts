@@ -60,6 +60,8 @@ export const notificationWording = catalogue({
       moved: (title: string, when: string) => `${title} has moved to ${when}`,
       cancelled: (title: string, when: string) => `${title} (${when}) is cancelled`,
       live: (title: string) => `${title} has gone live`,
+      recorded: (title: string) => `The recording of ${title} is ready`,
+      recording_failed: (title: string) => `The recording of ${title} failed. You can retry, or upload one`,
     },
     exam: {
       tag: 'Test',

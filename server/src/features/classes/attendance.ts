@@ -16,6 +16,20 @@ export async function recordPresence({ db }: Tx, seatIds: string[]) {
   `.execute(db);
 }
 
+/** A recording's minutes are stored as the minutes that follow the class's start. Any past its end are passed over. */
+export async function recordWatching({ db, user }: Caller, classId: string, minutes: number[]) {
+  await sql`
+    insert into attendance (class_id, student_id, mode, spans)
+    select id, ${user.id}::uuid, 'recorded',
+      range_agg(tstzrange(started_at + make_interval(mins => watched), started_at + make_interval(mins => watched + 1)))
+    from classes, unnest(${minutes}::int[]) as watched
+    where id = ${classId} and status = 'recorded'
+      and watched * 60 < coalesce(recording_seconds, greatest(duration_min * 60, extract(epoch from ended_at - started_at)))
+    group by id
+    on conflict (class_id, student_id, mode) do update set spans = attendance.spans + excluded.spans
+  `.execute(db);
+}
+
 // The expressions below read `classes` from the query that they are placed in.
 
 export const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.batch_id
@@ -31,6 +45,11 @@ export const attendanceOf = (studentId: Expression<string>, now: string) => sql<
   seconds_in(attendance.spans * ran) as attended
 )`;
 
+export const watchedMinutesOf = (studentId: Expression<string> | string) => sql<number>`coalesce((
+  select seconds_in(spans) / 60 from attendance
+  where attendance.class_id = classes.id and attendance.student_id = ${studentId} and attendance.mode = 'recorded'
+), 0)`;
+
 export const ownAttendance = ({ user, now }: Caller) => sql<Attendance | null>`(
   select ${attendanceOf(sql.ref('enrolments.student_id'), now)} from enrolments
   where ${statusAt(now)} in ('ended', 'recorded') and enrolments.student_id = ${user.id} and ${heldDuringEnrolment}
@@ -41,6 +60,11 @@ export const ownAttendance = ({ user, now }: Caller) => sql<Attendance | null>`(
 export const register = ({ db, now }: Context, classId: string) =>
   db
     .selectFrom(['classes', 'users'])
-    .select(['users.id', 'users.name', attendanceOf(sql.ref('users.id'), now).as('attendance')])
+    .select([
+      'users.id',
+      'users.name',
+      attendanceOf(sql.ref('users.id'), now).as('attendance'),
+      watchedMinutesOf(sql.ref('users.id')).as('watchedMinutes'),
+    ])
     .where('classes.id', '=', classId)
     .where('users.id', 'in', db.selectFrom('enrolments').select('studentId').where(heldDuringEnrolment));

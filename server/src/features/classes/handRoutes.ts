@@ -1,11 +1,11 @@
 import { classes, isStaff, Refusal } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
-import { audience } from '../../core/access';
 import type { Caller } from '../../core/context';
 import { paginate } from '../../core/db/paging';
 import { route } from '../../core/route';
-import { publish, signal, type Tx } from '../../core/transaction';
-import { requireStatus, visibleClass, visibleClasses } from './queries';
+import { lowerHands, publishQueue } from './hands';
+import { requireStatus, taughtClass, visibleClass, visibleClasses } from './queries';
+import { requireNotRemoved } from './removals';
 
 const mayHandle = ({ user }: Caller) =>
   isStaff(user) ? sql<SqlBool>`true` : sql<SqlBool>`hand_raises.student_id = ${user.id}`;
@@ -19,11 +19,6 @@ const lockedHand = (ctx: Caller, { params }: { params: { id: string } }) =>
     .where(mayHandle(ctx))
     .forNoKeyUpdate()
     .executeTakeFirst();
-
-async function publishQueue(tx: Tx, liveClass: { id: string; batchId: string }, studentIds: string[]) {
-  publish(tx, [...studentIds, ...(await audience(tx, 'staff', [liveClass.batchId]))], classes.hands);
-  signal(tx, 'rooms', [liveClass.id]);
-}
 
 export const handRoutes = [
   route(classes.hands, {
@@ -44,9 +39,11 @@ export const handRoutes = [
     authorize: (ctx, { params }) => visibleClass(ctx, params.id).forShare().executeTakeFirst(),
     async handle(tx, liveClass, { body }) {
       requireStatus(liveClass, 'live');
+      await requireNotRemoved(tx, liveClass.id);
+      const { id: studentId, sessionId } = tx.user;
       await tx.db
         .insertInto('handRaises')
-        .values({ ...body, classId: liveClass.id, studentId: tx.user.id, raisedAt: tx.now, state: 'raised' })
+        .values({ ...body, classId: liveClass.id, studentId, sessionId, raisedAt: tx.now, state: 'raised' })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
       await publishQueue(tx, liveClass, [tx.user.id]);
@@ -58,23 +55,19 @@ export const handRoutes = [
     async handle(tx, { handId, studentId, state, ...liveClass }) {
       if (state === 'accepted') return;
       if (state === 'lowered') throw new Refusal('hand_not_raised');
-      const silenced = await tx.db
-        .updateTable('handRaises')
-        .set({ state: 'lowered' })
-        .where('classId', '=', liveClass.id)
-        .where('state', '=', sql.lit('accepted'))
-        .returning('studentId')
-        .execute();
+      await lowerHands(tx, liveClass, { state: 'accepted' });
       await tx.db.updateTable('handRaises').set({ state: 'accepted' }).where('id', '=', handId).execute();
-      await publishQueue(tx, liveClass, [studentId, ...silenced.map((hand) => hand.studentId)]);
+      await publishQueue(tx, liveClass, [studentId]);
     },
   }),
 
   route(classes.lowerHand, {
     authorize: lockedHand,
-    async handle(tx, { handId, studentId, ...liveClass }) {
-      await tx.db.updateTable('handRaises').set({ state: 'lowered' }).where('id', '=', handId).execute();
-      await publishQueue(tx, liveClass, [studentId]);
-    },
+    handle: (tx, { handId, ...liveClass }) => lowerHands(tx, liveClass, { id: handId }),
+  }),
+
+  route(classes.lowerAllHands, {
+    authorize: (ctx, { params }) => taughtClass(ctx, params.id).forNoKeyUpdate().executeTakeFirst(),
+    handle: (tx, liveClass) => lowerHands(tx, liveClass, { state: 'raised' }),
   }),
 ];

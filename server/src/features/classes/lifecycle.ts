@@ -1,30 +1,13 @@
-import { classes, type NotificationContent, Refusal, SECOND } from '@online-classes/contract';
+import { Refusal, SECOND } from '@online-classes/contract';
 import { sql } from 'kysely';
-import { audience } from '../../core/access';
 import type { Context } from '../../core/context';
 import { enqueue, type Job, type Sweep } from '../../core/jobs';
-import { notify, publish, signal, transact, type Tx } from '../../core/transaction';
+import { signal, transact, type Tx } from '../../core/transaction';
 import { recordPresence } from './attendance';
+import { tellBatch } from './news';
+import { orderRecording } from './recording';
 import { presentSince } from './seats';
 import { isAbandoned } from './status';
-
-type ClassEvent = Extract<NotificationContent, { type: 'class' }>['event'];
-
-export async function tellBatch(
-  tx: Tx,
-  { id, batchId, title, startAt }: { id: string; batchId: string; title: string; startAt: string },
-  event?: ClassEvent,
-) {
-  publish(tx, await audience(tx, 'everyone', [batchId]), classes);
-  if (event)
-    notify(tx, await audience(tx, 'students', [batchId]), {
-      type: 'class',
-      event,
-      classId: id,
-      title,
-      at: startAt,
-    });
-}
 
 export function mediaServerOf({ services }: Context) {
   if (!services.media) throw new Refusal('media_not_configured');
@@ -37,7 +20,7 @@ export const closeRoom: Job<{ roomId: string }> = {
 };
 
 /** The caller holds the class's lock. */
-export async function endClass(tx: Tx, id: string, endedAt: string) {
+export async function endClass(tx: Context & Tx, id: string, endedAt: string) {
   const { db, now } = tx;
   const ended = await db
     .updateTable('classes')
@@ -67,6 +50,7 @@ export async function endClass(tx: Tx, id: string, endedAt: string) {
     .execute();
 
   await enqueue(tx, closeRoom, { roomId: ended.roomId });
+  await orderRecording(tx, ended);
   signal(tx, 'rooms', [id]);
   await tellBatch(tx, ended);
 }

@@ -1,7 +1,7 @@
 import { type ClassStatus, DAY, plus, Refusal } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
-import { taughtBatches, visibleBatches } from '../../core/access';
-import type { Caller } from '../../core/context';
+import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/access';
+import type { Caller, Context } from '../../core/context';
 import { ownAttendance } from './attendance';
 import { isAbandoned, statusAt } from './status';
 
@@ -19,6 +19,7 @@ const classesIn = ({ db, now }: Caller, batches: ReturnType<typeof visibleBatche
       'classes.durationMin',
       'classes.roomId',
       'classes.hostId',
+      'classes.recording',
       statusAt(now).as('status'),
     ]);
 
@@ -28,6 +29,8 @@ export const visibleClass = (ctx: Caller, id: string) => visibleClasses(ctx).whe
 
 export const taughtClass = (ctx: Caller, id: string) =>
   classesIn(ctx, taughtBatches(ctx)).where('classes.id', '=', id);
+
+export const isOver = ({ status }: { status: ClassStatus }) => status === 'ended' || status === 'recorded';
 
 export function requireStatus(liveClass: { status: ClassStatus }, status: 'scheduled' | 'live') {
   if (liveClass.status !== status) throw new Refusal(`class_not_${status}`);
@@ -54,3 +57,14 @@ export function belongsUnder(when: 'live' | 'upcoming' | 'past', now: string) {
     past: sql<SqlBool>`(${statusAt(now)} in ('ended', 'recorded') or classes.status = 'scheduled' and ${slotHasPassed})`,
   }[when];
 }
+
+/** Counts who is enrolled rather than who has come, since classes that start together all start empty. */
+export const roomsInUse = ({ db }: Context) =>
+  db
+    .selectFrom('classes')
+    .leftJoin(currentEnrolments(db).select('batchId').as('enrolled'), 'enrolled.batchId', 'classes.batchId')
+    .select(['roomId', (eb) => eb.fn.count<number>('enrolled.batchId').as('students')])
+    .where('status', '=', sql.lit('live'))
+    .groupBy('classes.id')
+    .$narrowType<{ roomId: string }>()
+    .execute();

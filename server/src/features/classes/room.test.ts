@@ -15,7 +15,14 @@ async function knock(person, liveClass, token, url = institute.url) {
   return {
     ...socket,
     state: () => last('state')?.state,
-    media: () => last('media')?.payload,
+    data: () => last('data')?.message,
+    /** The slots in which the stand-in has been told to send to this seat. */
+    receives: () =>
+      socket.messages.filter(({ payload }) => payload?.kind === 'receive').map(({ payload }) => payload.slot),
+    sends: (...sources) =>
+      sources.forEach((source) =>
+        socket.send({ type: 'media', payload: { kind: 'sending', source, on: true } }),
+      ),
     dismissal: () => socket.closed.then(() => last('dismissed')?.reason),
     async leave() {
       socket.close();
@@ -61,7 +68,7 @@ test('a person on two devices is one participant, and joining makes nobody refet
   await enter(asha, liveClass);
   const tablet = await enter(await institute.signedIn(asha), liveClass);
 
-  expect(tablet.state()).toEqual({ participants: 2, hostPresent: true, speaker: null });
+  expect(tablet.state()).toEqual({ participants: 2, hostPresent: true, speaker: null, granted: [] });
   await expect.poll(() => host.state().participants).toBe(2);
   expect((await ravi.call(events.poll, { query: { after: cursor } })).events).toEqual([]);
 });
@@ -95,12 +102,81 @@ test('accepting a hand lets that student alone speak, until the next is accepted
 
   await teacher.call(classes.acceptHand, byId(first));
   await expect.poll(() => seat.state().speaker?.id).toBe(asha.id);
-  expect(seat.media()).toMatchObject({ kind: 'link', publishing: true });
+  expect(seat.state().granted).toEqual(['microphone', 'camera']);
 
   await teacher.call(classes.acceptHand, byId(second));
   await expect.poll(() => seat.state().speaker?.id).toBe(ravi.id);
-  expect(seat.media()).toMatchObject({ kind: 'unlink', publishing: true });
+  expect(seat.state().granted).toEqual([]);
   await expect(teacher.call(classes.acceptHand, byId(first))).toBeRefused('hand_not_raised');
+});
+
+test('across servers, everyone gets the host’s feeds and the speaker’s voice, and only the host the speaker’s camera', async () => {
+  const { students, teacher, liveClass, host } = await aRoom(2);
+  const { url } = await institute.addServer();
+  const [speaker, classmate] = [
+    await enter(students[0], liveClass, url),
+    await enter(students[1], liveClass, url),
+  ];
+  classmate.sends('microphone', 'screen');
+  host.sends('screen');
+  await teacher.call(classes.acceptHand, byId(await aRaisedHand(students[0], liveClass)));
+  await expect.poll(() => speaker.state().granted).toContain('camera');
+  speaker.sends('screen', 'camera', 'microphone');
+
+  await expect.poll(() => classmate.receives().sort()).toEqual(['screen', 'speakerMicrophone']);
+  await expect.poll(() => host.receives().sort()).toEqual(['speakerCamera', 'speakerMicrophone']);
+  expect(speaker.receives()).toEqual(['screen']);
+});
+
+test('of a student’s devices, the one that raised the hand speaks, and a fourth displaces the oldest', async () => {
+  const { student, teacher, liveClass } = await aRoom();
+  const elsewhere = await institute.signedIn(student);
+  const [phone, tablet] = [await enter(student, liveClass), await enter(elsewhere, liveClass)];
+  await teacher.call(classes.acceptHand, byId(await aRaisedHand(student, liveClass)));
+  await expect
+    .poll(() => [phone, tablet].map((device) => device.state().speaker && device.state().granted.length))
+    .toEqual([2, 0]);
+
+  await enter(elsewhere, liveClass);
+  const newest = await enter(elsewhere, liveClass);
+  expect([await phone.dismissal(), newest.state().granted.length]).toEqual(['replaced', 2]);
+});
+
+test('a raised hand reaches the host as a data message', async () => {
+  const { student, liveClass, host } = await aRoom();
+  (await enter(student, liveClass)).send({ type: 'data', message: { type: 'hand', raised: true } });
+  await expect.poll(host.data).toEqual({ type: 'hand', raised: true });
+});
+
+test('lowering all hands leaves the speaker speaking', async () => {
+  const { students, teacher, liveClass } = await aRoom(3);
+  const hands = await Promise.all(students.map((student) => aRaisedHand(student, liveClass)));
+  await teacher.call(classes.acceptHand, byId(hands[1]));
+  await teacher.call(classes.lowerAllHands, byId(liveClass));
+  expect(await itemsOf(teacher, classes.hands, byId(liveClass))).toMatchObject([hands[1]]);
+});
+
+test('a removed student loses seat and hand, and stays out until the teacher lets them back in', async () => {
+  const { student, teacher, liveClass } = await aRoom(2);
+  const seat = await enter(student, liveClass);
+  const spare = await student.call(classes.join, byId(liveClass));
+  await aRaisedHand(student, liveClass);
+  const setRemoved = (removed, { id } = student) =>
+    teacher.call(classes.setRemoved, { params: { id: liveClass.id, studentId: id }, body: { removed } });
+  const listed = () => itemsOf(teacher, classes.participants, byId(liveClass));
+
+  await setRemoved(true);
+  expect(await seat.dismissal()).toBe('removed');
+  expect(await (await knock(student, liveClass, spare.token)).dismissal()).toBe('removed');
+  await expect(student.call(classes.join, byId(liveClass))).toBeRefused('removed_from_class');
+  await expect(aRaisedHand(student, liveClass)).toBeRefused('removed_from_class');
+  expect(await itemsOf(teacher, classes.hands, byId(liveClass))).toEqual([]);
+  expect(await listed()).toMatchObject([{ id: student.id, removed: true }]);
+  await expect(setRemoved(true, institute.admin)).toBeRefused('no_access');
+
+  await setRemoved(false);
+  await enter(student, liveClass);
+  expect(await listed()).toMatchObject([{ id: student.id, removed: false }]);
 });
 
 test('a join token works once, and only for its own session', async () => {

@@ -1,11 +1,21 @@
-import { type Dismissal, type RoomEvent, RoomRequest, SOCKET_REFUSED } from '@online-classes/contract';
-import { attempt } from 'es-toolkit';
+import {
+  type ClassDataMessage,
+  type Dismissal,
+  type RoomEvent,
+  RoomRequest,
+  type RoomState,
+  SECOND,
+  SOCKET_REFUSED,
+} from '@online-classes/contract';
+import { attempt, isEqual, once } from 'es-toolkit';
+import { throttle } from 'es-toolkit/compat';
 import type { WebSocket } from '@fastify/websocket';
 import { newContext, type Runtime } from '../../core/context';
 import type { MediaConnection, MediaServer } from '../../core/services';
-import { transact } from '../../core/transaction';
+import { transact, type Tx } from '../../core/transaction';
 import type { Rooms } from './rooms';
-import { leaveSeat, takeSeat } from './seats';
+import type { SeatView } from './roomView';
+import { leaveSeat, storeFeeds, takeSeat } from './seats';
 
 const MAX_WAITING_MESSAGES = 200;
 const CLOSE_BAD_MESSAGE = 1008;
@@ -18,34 +28,48 @@ export interface Admission {
   mediaServer: MediaServer;
 }
 
+/** A change in the count alone goes out once a second, or 300 students who join together would cause 45,000 messages. */
+function stateSender(send: (event: RoomEvent) => void) {
+  const sendSoon = throttle((state: RoomState) => send({ type: 'state', state }), SECOND);
+  let last: RoomState | undefined;
+  return (state: RoomState) => {
+    sendSoon(state);
+    if (!isEqual(state, { ...last, participants: state.participants })) sendSoon.flush();
+    last = state;
+  };
+}
+
 /** One participant's socket, from `hello` to leaving. Resolves once all that it held is given back. */
 export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocket, admission: Admission) {
   const { liveClass, roomId, sessionId, mediaServer } = admission;
   const toGiveBack: (() => unknown)[] = [];
   let media: MediaConnection | undefined;
-  let maySpeak = false;
+  let unseen: SeatView | undefined;
+
+  const isOpen = () => socket.readyState === socket.OPEN;
+  const send = (event: RoomEvent) => socket.send(JSON.stringify(event));
+  const sendState = stateSender(send);
+  const write = <Result>(work: (tx: Tx) => Promise<Result>) => transact(newContext(runtime), work);
+  const tellHost = throttle((message: ClassDataMessage) => rooms.tellHost(liveClass.id, message), SECOND);
 
   // Steps run strictly in turn, so a close that overtakes the hello still undoes all that the hello did.
   let turn: Promise<unknown> = Promise.resolve();
-  let waiting = 0;
   function inTurn(step: () => unknown) {
-    waiting += 1;
-    turn = turn
-      .then(step)
-      .catch((error: unknown) => {
-        runtime.log.warn(error, 'A live class socket failed');
-        socket.close(CLOSE_SERVER_FAULT);
-      })
-      .finally(() => (waiting -= 1));
+    turn = turn.then(step).catch((error: unknown) => {
+      runtime.log.warn(error, 'A live class socket failed');
+      hangUp(CLOSE_SERVER_FAULT);
+    });
   }
 
-  const send = (event: RoomEvent) => socket.send(JSON.stringify(event));
-
   // It does not wait for the socket to close, which a client could put off while it goes on watching.
+  const hangUp = once((code: number) => {
+    socket.close(code);
+    inTurn(giveBack);
+  });
+
   function dismiss(reason: Dismissal) {
     send({ type: 'dismissed', reason });
-    socket.close(SOCKET_REFUSED);
-    inTurn(giveBack);
+    hangUp(SOCKET_REFUSED);
   }
 
   async function giveBack() {
@@ -53,47 +77,61 @@ export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocke
     for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
   }
 
+  async function catchUp() {
+    if (!unseen || !isOpen()) return;
+    const { state, plan } = unseen;
+    unseen = undefined;
+    // A grant is in force before the client hears of it.
+    await media?.follow(plan);
+    sendState(state);
+  }
+
   async function greet(token: string) {
-    const claim = { id: token, classId: liveClass.id, sessionId };
-    const seat = await transact(newContext(runtime), (tx) => takeSeat(tx, claim));
+    const seat = await write((tx) => takeSeat(tx, { id: token, classId: liveClass.id, sessionId }));
     if (!seat) return dismiss('no_access');
-    toGiveBack.push(() => transact(newContext(runtime), (tx) => leaveSeat(tx, liveClass.id, seat.id)));
+    const { id: seatId, userId, isHost } = seat;
+    toGiveBack.push(() => write((tx) => leaveSeat(tx, liveClass.id, seatId)));
 
     const connection = await mediaServer.connect({
       roomId,
-      seatId: seat.id,
-      isHost: seat.isHost,
+      seatId,
+      isHost,
       send: (payload) => send({ type: 'media', payload }),
+      onFeeds: (feeds) =>
+        inTurn(() => isOpen() && write((tx) => storeFeeds(tx, liveClass.id, seatId, feeds))),
+      onLost: () => hangUp(CLOSE_SERVER_FAULT),
     });
     media = connection;
-    const leaveRoom = rooms.enter(liveClass, {
-      seatId: seat.id,
-      userId: seat.userId,
+    const leaveRoom = await rooms.enter(liveClass, {
+      seatId,
+      userId,
+      isHost,
       dismiss,
-      show: (state) =>
-        inTurn(async () => {
-          if (socket.readyState !== socket.OPEN) return;
-          const granted = state.speaker?.id === seat.userId;
-          // The grant is in force before the client hears of it.
-          if (granted !== maySpeak) await connection.setMaySpeak(granted);
-          maySpeak = granted;
-          send({ type: 'state', state });
-        }),
+      hear: (message) => send({ type: 'data', message }),
+      show(view) {
+        unseen = view;
+        inTurn(catchUp);
+      },
     });
     toGiveBack.push(leaveRoom, () => connection.close());
+    // Before the next message, which may be the offer of a microphone that was already on.
+    await catchUp();
   }
 
   async function receive(text: string) {
-    if (socket.readyState !== socket.OPEN) return;
+    if (!isOpen()) return;
     const [, request] = attempt(() => RoomRequest.parse(JSON.parse(text)));
     if (request?.type === 'hello' && !media) await greet(request.token);
     else if (request?.type === 'media' && media) await media.receive(request.payload);
-    else socket.close(CLOSE_BAD_MESSAGE);
+    else if (request?.type === 'data' && media) tellHost(request.message);
+    else hangUp(CLOSE_BAD_MESSAGE);
   }
 
+  let waiting = 0;
   socket.on('message', (data: Buffer) => {
-    if (waiting > MAX_WAITING_MESSAGES) socket.close(CLOSE_BAD_MESSAGE);
-    else inTurn(() => receive(data.toString()));
+    waiting += 1;
+    if (waiting > MAX_WAITING_MESSAGES) hangUp(CLOSE_BAD_MESSAGE);
+    else inTurn(() => receive(data.toString()).finally(() => (waiting -= 1)));
   });
 
   return new Promise<void>((resolve) => {

@@ -1,13 +1,16 @@
-import { coalesced, type Dismissal, type RoomState } from '@online-classes/contract';
+import { type ClassDataMessage, coalesced, type Dismissal } from '@online-classes/contract';
 import { type Context, newContext, type Runtime } from '../../core/context';
 import { transact } from '../../core/transaction';
-import { markSeen, readRoom } from './seats';
+import { readRoom, type SeatView } from './roomView';
+import { markSeen } from './seats';
 
 /** A seat whose socket this server holds. */
 export interface Occupant {
   seatId: string;
   userId: string;
-  show: (state: RoomState) => void;
+  isHost: boolean;
+  show: (view: SeatView) => void;
+  hear: (message: ClassDataMessage) => void;
   dismiss: (reason: Dismissal) => void;
 }
 
@@ -28,13 +31,11 @@ export function createRooms(runtime: Runtime) {
       // Taken before reading: whoever enters meanwhile is not in what is read, and gets the next run.
       const seated = [...occupants];
       if (seated.length === 0) return;
-      const { isLive, state, seats } = await readRoom(newContext(runtime), liveClass);
+      const viewFrom = await readRoom(newContext(runtime), liveClass);
       for (const occupant of seated) {
-        const seat = seats.get(occupant.seatId);
-        if (!isLive) occupant.dismiss('ended');
-        else if (!seat) occupant.dismiss('replaced');
-        else if (!seat.allowed) occupant.dismiss('no_access');
-        else occupant.show(state);
+        const view = viewFrom(occupant.seatId);
+        if (typeof view === 'string') occupant.dismiss(view);
+        else occupant.show(view);
       }
     });
     return {
@@ -58,16 +59,21 @@ export function createRooms(runtime: Runtime) {
   });
 
   return {
-    /** Returns the way out. */
-    enter(liveClass: { id: string; batchId: string }, occupant: Occupant) {
+    /** Resolves once the occupant has been shown the room, and gives the way out. */
+    async enter(liveClass: { id: string; batchId: string }, occupant: Occupant) {
       const room = rooms.get(liveClass.id) ?? openRoom(liveClass);
       rooms.set(liveClass.id, room);
       room.occupants.add(occupant);
-      void room.reconcile();
+      await room.reconcile();
       return () => {
         room.occupants.delete(occupant);
         if (room.occupants.size === 0) rooms.delete(liveClass.id);
       };
+    },
+
+    /** A short cut to a host on this server. One on another server learns the same from the stored row. */
+    tellHost(classId: string, message: ClassDataMessage) {
+      for (const occupant of rooms.get(classId)?.occupants ?? []) if (occupant.isHost) occupant.hear(message);
     },
 
     heartbeat: async (ctx: Context) => {

@@ -4,9 +4,14 @@ import type { Feature } from '../../core/feature';
 import { bareRoute, found, route, socketRoute } from '../../core/route';
 import { transact } from '../../core/transaction';
 import { handRoutes } from './handRoutes';
-import { closeRoom, endAbandonedClasses, endClass, mediaServerOf, tellBatch } from './lifecycle';
-import { requireStatus, taughtClass, visibleClass } from './queries';
+import { closeRoom, endAbandonedClasses, endClass, mediaServerOf } from './lifecycle';
+import { tellBatch } from './news';
+import { participantRoutes } from './participantRoutes';
+import { isOver, requireStatus, roomsInUse, taughtClass, visibleClass, visibleClasses } from './queries';
+import { discardPieces, prepareRecording } from './recording';
+import { recordingRoutes } from './recordingRoutes';
 import { sendReminders } from './reminders';
+import { requireNotRemoved } from './removals';
 import { createRooms } from './rooms';
 import { serveRoomSocket } from './roomSocket';
 import { scheduleRoutes } from './scheduleRoutes';
@@ -23,7 +28,7 @@ const liveRoutes = [
       if (status === 'live') return;
       requireStatus({ status }, 'scheduled');
       const roomId = await mediaServerOf(ctx)
-        .openRoom(id)
+        .openRoom(id, await roomsInUse(ctx))
         .catch((cause: unknown) => Promise.reject(new Refusal('media_unavailable', { cause })));
 
       await transact(ctx, async (tx) => {
@@ -43,7 +48,7 @@ const liveRoutes = [
   route(classes.end, {
     authorize: (ctx, { params }) => taughtClass(ctx, params.id).forNoKeyUpdate().executeTakeFirst(),
     async handle(tx, liveClass) {
-      if (liveClass.status === 'ended') return;
+      if (isOver(liveClass)) return;
       requireStatus(liveClass, 'live');
       await endClass(tx, liveClass.id, tx.now);
     },
@@ -51,8 +56,10 @@ const liveRoutes = [
 
   route(classes.join, {
     authorize: (ctx, { params }) => visibleClass(ctx, params.id).forShare().executeTakeFirst(),
-    async handle({ db, user }, liveClass) {
+    async handle(tx, liveClass) {
+      const { db, user } = tx;
       const roomId = roomOf(liveClass);
+      await requireNotRemoved(tx, liveClass.id);
       const seat = await db
         .insertInto('classSeats')
         .values({
@@ -93,13 +100,24 @@ export function classesFeature(runtime: Runtime): Feature {
   });
 
   return {
-    routes: [...scheduleRoutes, ...liveRoutes, roomRoute, ...handRoutes],
-    jobs: [closeRoom],
+    routes: [
+      ...scheduleRoutes,
+      ...liveRoutes,
+      roomRoute,
+      ...handRoutes,
+      ...participantRoutes,
+      ...recordingRoutes,
+    ],
+    jobs: [closeRoom, prepareRecording, discardPieces],
+    fileHolders: { recording: visibleClasses },
     sweeps: [
       sendReminders,
       { name: 'classes.heartbeat', everyMs: SOCKET_HEARTBEAT_MS, run: rooms.heartbeat },
       endAbandonedClasses,
     ],
-    close: () => Promise.all(sockets),
+    async close() {
+      await Promise.all(sockets);
+      runtime.services.media?.close();
+    },
   };
 }

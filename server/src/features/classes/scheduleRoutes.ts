@@ -5,7 +5,7 @@ import { paginate } from '../../core/db/paging';
 import { found, route } from '../../core/route';
 import { requireActive, taughtBatch } from '../batches/queries';
 import { register } from './attendance';
-import { tellBatch } from './lifecycle';
+import { tellBatch } from './news';
 import { belongsUnder, describedClasses, requireStatus, taughtClass } from './queries';
 
 /** A teacher who schedules "now" takes a while to fill in the form. */

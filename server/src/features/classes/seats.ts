@@ -1,12 +1,10 @@
-import { MINUTE, plus, type RoomState } from '@online-classes/contract';
-import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { everyoneIn } from '../../core/access';
-import type { Context } from '../../core/context';
+import { MINUTE, plus } from '@online-classes/contract';
 import { isAnyOf } from '../../core/db/expressions';
+import type { Feeds } from '../../core/services';
 import { signal, type Tx } from '../../core/transaction';
 import { recordPresence } from './attendance';
-import { statusAt } from './status';
+
+const DEVICES_PER_VIEWER = 3;
 
 /** A seat last seen before this belongs to a server that died. */
 export const presentSince = (now: string) => plus(now, -MINUTE);
@@ -29,15 +27,19 @@ export async function takeSeat(tx: Tx, claim: { id: string; classId: string; ses
     .where('joinedAt', 'is', null)
     .returning(['id', 'userId', 'isHost'])
     .executeTakeFirst();
-  if (seat?.isHost) {
-    await db
-      .deleteFrom('classSeats')
-      .where('classId', '=', claim.classId)
-      .where('isHost', 'is', true)
-      .where('id', '<>', seat.id)
-      .execute();
-    await markHostSeen(tx, claim.classId);
-  }
+  if (!seat) return undefined;
+
+  const displaced = db
+    .selectFrom('classSeats')
+    .select('id')
+    .where('classId', '=', claim.classId)
+    .where('userId', '=', seat.userId)
+    .where('id', '<>', seat.id)
+    .where('joinedAt', 'is not', null)
+    .orderBy('issueOrder', 'desc')
+    .offset(seat.isHost ? 0 : DEVICES_PER_VIEWER - 1);
+  await db.deleteFrom('classSeats').where('id', 'in', displaced).execute();
+  if (seat.isHost) await markHostSeen(tx, claim.classId);
   signal(tx, 'rooms', [claim.classId]);
   return seat;
 }
@@ -60,39 +62,7 @@ export async function leaveSeat(tx: Tx, classId: string, seatId: string) {
   signal(tx, 'rooms', [classId]);
 }
 
-/** The stored truth about a room, which each server brings its own sockets in line with. */
-export async function readRoom({ db, now }: Context, { id, batchId }: { id: string; batchId: string }) {
-  const seats = await db
-    .selectFrom('classSeats')
-    .select(['id', 'userId', 'isHost', 'seenAt'])
-    .select((eb) =>
-      eb('sessionId', 'is not', null)
-        .and('userId', 'in', everyoneIn(db, [batchId]))
-        .as('allowed'),
-    )
-    .where('classId', '=', id)
-    .where('joinedAt', 'is not', null)
-    .$narrowType<{ seenAt: string }>()
-    .execute();
-  // Read after the seats: if they are gone because the class ended, the status says so.
-  const acceptedStudent = db
-    .selectFrom('handRaises')
-    .innerJoin('users', 'users.id', 'handRaises.studentId')
-    .select(['users.id', 'users.name'])
-    .where('classId', '=', id)
-    .where('state', '=', sql.lit('accepted'));
-  const { status, speaker } = await db
-    .selectFrom('classes')
-    .select([statusAt(now).as('status'), jsonObjectFrom(acceptedStudent).as('speaker')])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-
-  const cutOff = presentSince(now);
-  const present = seats.filter(({ allowed, seenAt }) => allowed && seenAt >= cutOff);
-  const state: RoomState = {
-    participants: new Set(present.map(({ userId }) => userId)).size,
-    hostPresent: present.some(({ isHost }) => isHost),
-    speaker,
-  };
-  return { isLive: status === 'live', state, seats: new Map(seats.map((seat) => [seat.id, seat])) };
+export async function storeFeeds(tx: Tx, classId: string, seatId: string, feeds: Feeds) {
+  await tx.db.updateTable('classSeats').set({ feeds }).where('id', '=', seatId).execute();
+  signal(tx, 'rooms', [classId]);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { classes, MINUTE, SECOND } from '@online-classes/contract';
+import { classes, MINUTE, SECOND, Source } from '@online-classes/contract';
 import { act, screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../../test/acting';
 import { aPhone, aUser } from '../../../../test/phone';
@@ -9,16 +9,18 @@ function aClassClient() {
   const sending = { microphone: false, camera: false, screen: false };
   let onMedia, onCount;
   async function capture(changes) {
-    onMedia({
-      camera: { id: 'camera' },
-      screen: null,
-      voices: [],
-      sending: { ...Object.assign(sending, changes) },
-    });
+    const on = Object.keys(Object.assign(sending, changes)).filter((source) => sending[source]);
+    const feeds = (names) => Object.fromEntries(names.map((id) => [id, { id }]));
+    onMedia({ own: feeds(on), received: feeds(['camera', 'screen']), quality: 'high' });
   }
   return {
     sending,
-    join: async (_, channel) => channel.onParticipantCount(onCount),
+    join: jest.fn(async (_, channel) => {
+      channel.onParticipantCount(onCount);
+      await capture();
+    }),
+    limitQuality: jest.fn(),
+    watchLevel: jest.fn(),
     leave: jest.fn(),
     mute: () => capture({ microphone: false }),
     unmute: () => capture({ microphone: true }),
@@ -31,7 +33,7 @@ function aClassClient() {
   };
 }
 
-async function aLiveClass({ role = 'student', allowed = true } = {}) {
+async function aLiveClass({ role = 'student', allowed = true, status = 'live' } = {}) {
   const client = aClassClient();
   const request = jest.fn(async () => allowed);
   const { server, user, signIn } = aPhone(aUser(role), {
@@ -43,7 +45,8 @@ async function aLiveClass({ role = 'student', allowed = true } = {}) {
       id: randomUUID(),
       title: 'Friction',
       subject: 'Physics',
-      status: 'live',
+      status,
+      recording: null,
       startAt: server.in(0),
       durationMin: 60,
       attendance: null,
@@ -51,7 +54,9 @@ async function aLiveClass({ role = 'student', allowed = true } = {}) {
     ...{ batchId: randomUUID(), batchName: 'Morning', teacherId: randomUUID(), teacherName: 'Vikram Rao' },
   };
   const hands = [];
-  server.on(classes.list, ({ query }) => (query.when === 'live' ? page(liveClass) : page()));
+  server.on(classes.list, ({ query }) =>
+    query.when === (status === 'live' ? 'live' : 'upcoming') ? page(liveClass) : page(),
+  );
   server.on(classes.get, () => liveClass);
   server.on(classes.hands, () =>
     page(
@@ -72,9 +77,22 @@ async function aLiveClass({ role = 'student', allowed = true } = {}) {
   await tap('tab', 'Classes');
 
   const tell = (event) => act(async () => server.socketTo('/room').push(event));
-  const show = (speaker = null) =>
-    tell({ type: 'state', state: { participants: 12, hostPresent: true, speaker } });
-  return { server, user, client, request, hands, admit, tell, show, enter: () => press(/Friction/) };
+  function show(speaker = null) {
+    const granted = role === 'teacher' ? Source.options : speaker ? ['microphone', 'camera'] : [];
+    return tell({ type: 'state', state: { participants: 12, hostPresent: true, speaker, granted } });
+  }
+  return {
+    server,
+    user,
+    liveClass,
+    client,
+    request,
+    hands,
+    admit,
+    tell,
+    show,
+    enter: () => press(/Friction/),
+  };
 }
 
 test('a student watches, raises a hand, and has the microphone on only while the server grants it', async () => {
@@ -143,10 +161,11 @@ test('raising a hand offline is blocked with a message', async () => {
 });
 
 test('a teacher goes on air, accepts a hand, and stays muted through a lost connection', async () => {
-  const { server, client, hands, enter, tell } = await aLiveClass({ role: 'teacher' });
+  const { server, client, hands, enter, show, tell } = await aLiveClass({ role: 'teacher' });
   const accepts = server.on(classes.acceptHand);
   hands.push({ id: randomUUID() });
   await enter();
+  await show();
   await press('Accept Asha Rao');
   expect(accepts.mock.calls).toMatchObject([[{ params: hands[0] }]]);
   expect(client.sending).toMatchObject({ microphone: true, camera: true });
@@ -160,4 +179,58 @@ test('a teacher goes on air, accepts a hand, and stays muted through a lost conn
 
   await tell({ type: 'dismissed', reason: 'ended' });
   await sees('The class has ended');
+});
+
+test('a teacher checks camera and microphone before anything is joined, and then goes live', async () => {
+  const { server, client, liveClass, enter, show } = await aLiveClass({
+    role: 'teacher',
+    status: 'scheduled',
+  });
+  server.on(classes.start, () => void (liveClass.status = 'live'));
+  await enter();
+  await press('Start Live');
+  await sees(/Say something/);
+  expect(screen.getByLabelText('Your camera')).toBeOnTheScreen();
+  await act(async () => client.watchLevel.mock.lastCall[1](0.3));
+  await sees('Your microphone works.');
+  await press('Turn camera off');
+  expect(client.join).not.toHaveBeenCalled();
+
+  await press('Go live');
+  await show();
+  await sees('12 in class');
+  expect(client.sending).toMatchObject({ microphone: true, camera: false });
+});
+
+test('someone who has been in keeps trying through a long outage, and gets back in unaided', async () => {
+  const { server, enter, show } = await aLiveClass();
+  await enter();
+  await show();
+  server.online = false;
+  await act(async () => server.socketTo('/room').onclose());
+  await pass(2 * MINUTE);
+  await sees('Class unavailable, retrying');
+
+  server.online = true;
+  await pass(6 * SECOND);
+  await sees('12 in class');
+});
+
+test('a student swaps the pictures, goes full screen, and has the choice to save data kept', async () => {
+  const { client, enter, show } = await aLiveClass();
+  await enter();
+  await show();
+  const largest = () => screen.getAllByLabelText(/Teacher’s/)[0].props['aria-label'];
+  expect(largest()).toBe('Teacher’s screen');
+  await press('Swap screen and camera');
+  await press('Full screen');
+  expect(largest()).toBe('Teacher’s camera');
+  await press('Leave full screen');
+
+  await press('Save data');
+  await press(/Slides and sound/);
+  await press('Leave');
+  client.limitQuality.mockClear();
+  await enter();
+  expect(client.limitQuality.mock.calls).toEqual([['slides']]);
 });

@@ -1,163 +1,72 @@
-import { classes, isStaff, type LiveClass } from '@online-classes/contract';
+import { isStaff, type LiveClass } from '@online-classes/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import ScreenShare from 'lucide-react-native/icons/screen-share';
-import ScreenShareOff from 'lucide-react-native/icons/screen-share-off';
 import Users from 'lucide-react-native/icons/users';
-import Video from 'lucide-react-native/icons/video';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Source } from '../../../capabilities';
 import { useAccount, useUser } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { commonStrings } from '../../../core/i18n/common';
 import { facts } from '../../../core/i18n/format';
 import { useGo } from '../../../core/routes';
-import {
-  Badge,
-  Button,
-  Columns,
-  EmptyState,
-  LoadedScreen,
-  Notice,
-  Row,
-  Screen,
-  Stack,
-  useFeedback,
-  useWide,
-} from '../../../ui';
+import { Badge, Button, Columns, EmptyState, LoadedScreen, Screen, Stack } from '../../../ui';
 import { useClass } from '../queries';
+import { Controls } from './Controls';
+import { DeviceCheck } from './DeviceCheck';
 import { HandQueue } from './HandQueue';
+import { Notices } from './Notices';
 import { OwnHand } from './OwnHand';
-import { createRoomVisit, type RoomVisit, type VisitState } from './roomVisit';
+import { ParticipantsButton } from './Participants';
+import { createRoomVisit, type RoomVisit } from './roomVisit';
 import { Stage } from './Stage';
 import { liveStrings } from './strings';
 
-const SOURCE_ICONS = {
-  microphone: { on: Mic, off: MicOff },
-  camera: { on: Video, off: VideoOff },
-  screen: { on: ScreenShareOff, off: ScreenShare },
-};
-
-function Controls({ id, visit }: { id: string; visit: RoomVisit }) {
-  const t = useStrings(liveStrings);
-  const go = useGo();
-  const user = useUser();
-  const wide = useWide();
-  const { write } = useAccount();
-  const { confirm } = useFeedback();
-  const { isHost, canShareScreen, speaker, media } = useStore(visit.state);
-
-  function toggle(source: Source) {
-    const on = media.sending[source];
-    const label = (on ? t.turnOff : t.turnOn)[source];
-    return (
-      <Button
-        kind={on ? 'secondary' : 'neutral'}
-        iconOnly={isHost && !wide}
-        icon={SOURCE_ICONS[source][on ? 'on' : 'off']}
-        label={label}
-        onPress={() => visit.switchSource(source, !on)}
-      />
-    );
-  }
-
-  async function end() {
-    if (!(await confirm({ ...t.endQuestion, destructive: true }))) return;
-    await write(classes.end, { params: { id } });
-    go.instead('Class', { id });
-  }
-
-  return (
-    <Row grow wrap justify="between" gap="sm">
-      <Row gap="sm">
-        {(isHost || speaker?.id === user.id) && toggle('microphone')}
-        {isHost && toggle('camera')}
-        {isHost && canShareScreen && toggle('screen')}
-      </Row>
-      <Row gap="sm">
-        {!isHost && <Button kind="neutral" label={t.leave} onPress={go.back} />}
-        {isStaff(user) && <Button kind="danger" label={t.end} onPress={end} />}
-      </Row>
-    </Row>
-  );
-}
-
-function Notices({ visit: { isHost, allowed, speaker, media } }: { visit: VisitState }) {
-  const t = useStrings(liveStrings);
-  const user = useUser();
-  if (isHost) {
-    return (['microphone', 'camera'] as const).map(
-      (part) => allowed[part] === false && <Notice key={part} tone="warning" text={t.hostLacks[part]} />,
-    );
-  }
-  if (media.sending.microphone) return <Notice tone="success" icon={Mic} text={t.microphoneOn} />;
-  return (
-    <>
-      {speaker &&
-        (speaker.id === user.id ? (
-          <Notice icon={MicOff} text={t.yourTurnMuted} />
-        ) : (
-          <Notice icon={Mic} text={t.speaking(speaker.name)} />
-        ))}
-      {allowed.microphone === false && !isStaff(user) && (
-        <Notice tone="warning" icon={MicOff} text={t.cannotSpeak} />
-      )}
-    </>
-  );
-}
-
-function LiveRoom({ liveClass: { id, title, subject, teacherName, status } }: { liveClass: LiveClass }) {
+function Room({ liveClass, visit }: { liveClass: LiveClass; visit: RoomVisit }) {
   const t = useStrings(liveStrings);
   const common = useStrings(commonStrings);
   const go = useGo();
-  const user = useUser();
-  const account = useAccount();
-  const [visit] = useState(() => createRoomVisit(account, id));
+  const staff = isStaff(useUser());
   const state = useStore(visit.state);
-  useFocusEffect(visit.enter);
-
+  const { id, title, subject, teacherName, status } = liveClass;
+  const { phase, participants, media } = state;
   const heading = { title, subtitle: facts(subject, teacherName) };
-  const { phase } = state;
+
   if (phase === 'failed') {
     return (
       <Screen {...heading}>
         <EmptyState icon={WifiOff} {...t.failed}>
-          <Button label={common.retry} onPress={visit.rejoin} />
+          <Button label={common.retry} onPress={visit.join} />
         </EmptyState>
       </Screen>
     );
   }
-  if (phase === 'ended' || phase === 'no_access' || phase === 'replaced') {
+  if (phase === 'ended' || phase === 'no_access' || phase === 'removed' || phase === 'replaced') {
     return (
       <Screen {...heading}>
         <EmptyState {...(status === 'scheduled' || status === 'cancelled' ? t.notLive : t.dismissals[phase])}>
-          {phase === 'replaced' && <Button label={t.teachHere} onPress={visit.rejoin} />}
+          {phase === 'replaced' && <Button label={t.continueHere} onPress={visit.join} />}
+          {phase === 'removed' && <Button kind="secondary" label={t.joinAgain} onPress={visit.join} />}
           {phase === 'ended' && <Button label={t.seeClass} onPress={() => go.instead('Class', { id })} />}
         </EmptyState>
       </Screen>
     );
   }
 
+  const count = staff ? (
+    <ParticipantsButton classId={id} count={participants} />
+  ) : (
+    <Badge tone="brand" icon={Users} label={t.participants(participants)} />
+  );
   return (
-    <Screen
-      {...heading}
-      status={
-        phase === 'in' && <Badge tone="brand" icon={Users} label={t.participants(state.participants)} />
-      }
-      footer={<Controls id={id} visit={visit} />}
-    >
+    <Screen {...heading} status={phase === 'in' && count} footer={<Controls id={id} visit={visit} />}>
       <Columns weights={[2.2, 1]} gap="lg">
-        <Stage visit={state} />
+        <Stage visit={visit} />
         <Stack>
-          <Notices visit={state} />
-          {isStaff(user) ? (
-            <HandQueue classId={id} />
+          <Notices state={state} />
+          {staff ? (
+            <HandQueue classId={id} speakerCamera={media.received.speakerCamera} />
           ) : (
-            <OwnHand classId={id} announce={visit.announceHand} />
+            <OwnHand classId={id} camera={media.own.camera} announce={visit.announceHand} />
           )}
         </Stack>
       </Columns>
@@ -165,8 +74,28 @@ function LiveRoom({ liveClass: { id, title, subject, teacherName, status } }: { 
   );
 }
 
+/** One visit spans the check and the class, so that the camera stays on from one into the other. */
+function Visit({ liveClass }: { liveClass: LiveClass }) {
+  const account = useAccount();
+  const staff = isStaff(useUser());
+  const [visit] = useState(() => createRoomVisit(account, liveClass.id));
+  const scheduled = liveClass.status === 'scheduled';
+
+  useFocusEffect(visit.open);
+  // It runs again when the class starts, which lets in a student who came early.
+  useFocusEffect(
+    useCallback(() => (scheduled && staff ? visit.rehearse() : visit.join()), [scheduled, staff, visit]),
+  );
+
+  return scheduled && staff ? (
+    <DeviceCheck liveClass={liveClass} visit={visit} />
+  ) : (
+    <Room liveClass={liveClass} visit={visit} />
+  );
+}
+
 export const LiveRoomScreen = ({ id }: { id: string }) => (
   <LoadedScreen title={useStrings(liveStrings).title} reading={useClass(id)}>
-    {(liveClass) => <LiveRoom liveClass={liveClass} />}
+    {(liveClass) => <Visit liveClass={liveClass} />}
   </LoadedScreen>
 );

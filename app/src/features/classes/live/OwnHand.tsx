@@ -1,11 +1,13 @@
 import { classes, HandQuestion } from '@online-classes/contract';
 import Hand from 'lucide-react-native/icons/hand';
 import { v4 as newId } from 'uuid';
+import type { Feed } from '../../../capabilities';
 import { useAccount } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { Button, Card, Text } from '../../../ui';
 import { FormFailure, TextField, useForm } from '../../../ui/form';
 import { useHands } from '../queries';
+import { Picture } from './Picture';
 import type { RoomVisit } from './roomVisit';
 import { liveStrings } from './strings';
 
@@ -34,7 +36,7 @@ function RaiseHand({ classId, announce }: Props) {
   );
 }
 
-export function OwnHand({ classId, announce }: Props) {
+export function OwnHand({ classId, camera, announce }: Props & { camera?: Feed }) {
   const t = useStrings(liveStrings);
   const { write } = useAccount();
   const hand = useHands(classId).data?.[0];
@@ -49,6 +51,12 @@ export function OwnHand({ classId, announce }: Props) {
         </Text>
       )}
       {hand.question ? <Text muted>{hand.question}</Text> : null}
+      {camera && (
+        <>
+          <Picture shot={{ feed: camera, label: t.ownCamera, mirrored: true }} />
+          <Text variant="caption">{t.cameraIsPrivate}</Text>
+        </>
+      )}
       <Button kind="secondary" icon={Hand} label={t.lowerHand} onPress={lower} />
     </Card>
   );

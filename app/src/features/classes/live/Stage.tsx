@@ -1,51 +1,109 @@
-import { View } from 'react-native';
+import { SLOTS_AT, VOICES } from '@online-classes/contract';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Mic from 'lucide-react-native/icons/mic';
+import Minimize from 'lucide-react-native/icons/minimize';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useState } from 'react';
+import { Modal, StatusBar, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useCapabilities } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { paper, radius, space, Text } from '../../../ui';
-import type { VisitState } from './roomVisit';
+import { Badge, IconButton, Row, space, Stack } from '../../../ui';
+import { Picture, type Shot } from './Picture';
+import { QualityButton } from './QualityButton';
+import type { RoomVisit, VisitState } from './roomVisit';
 import { liveStrings } from './strings';
 
-const frame = {
-  aspectRatio: 16 / 9,
-  overflow: 'hidden',
-  justifyContent: 'center',
-  backgroundColor: paper.night,
-} as const;
-const inset = {
+const INSET: ViewStyle = {
   position: 'absolute',
   right: space.sm,
   bottom: space.sm,
-  width: '28%',
+  width: '22%',
+  aspectRatio: 16 / 9,
   borderRadius: space.sm,
-} as const;
+};
 
-/** The teacher's screen with their camera in its corner, or the camera alone, and everyone's sound. */
-export function Stage({ visit: { phase, media, isHost, hostPresent } }: { visit: VisitState }) {
+type Strings = typeof liveStrings.en;
+
+function whyNoPicture({ phase, hostPresent, media }: VisitState, t: Strings) {
+  if (phase !== 'in') return phase === 'retrying' ? t.retrying : t.joining;
+  if (!hostPresent) return t.waitingForTeacher;
+  return SLOTS_AT[media.quality].includes('camera') ? t.cameraOff : t.soundOnly;
+}
+
+function teacherShots({ phase, isHost, media }: VisitState, t: Strings): Shot[] {
+  // A teacher who saw their own picture while cut off would go on teaching to nobody.
+  if (phase !== 'in') return [];
+  const { screen, camera } = isHost ? media.own : media.received;
+  return [
+    ...(screen ? [{ feed: screen, label: t.teacherScreen }] : []),
+    ...(camera ? [{ feed: camera, label: t.teacherCamera, mirrored: isHost }] : []),
+  ];
+}
+
+/** The teacher's screen and camera, one in the corner of the other, and everyone's sound. */
+export function Stage({ visit }: { visit: RoomVisit }) {
   const t = useStrings(liveStrings);
   const { FeedView } = useCapabilities();
-  const camera = media.camera && (
-    <FeedView
-      kind="video"
-      feed={media.camera}
-      label={t.teacherCamera}
-      mirrored={isHost}
-      onTop={Boolean(media.screen)}
-    />
+  const { top, right } = useSafeAreaInsets();
+  const state = useStore(visit.state);
+  const [swapped, setSwapped] = useState(false);
+  const [full, setFull] = useState(false);
+
+  const shots = teacherShots(state, t);
+  const [large, small] = swapped ? shots.reverse() : shots;
+  const picture = { shot: large, instead: whyNoPicture(state, t) };
+  const inset = small && <Picture shot={{ ...small, onTop: true }} style={INSET} />;
+  const buttons = (
+    <>
+      {small && (
+        <IconButton kind="raised" icon={ArrowLeftRight} label={t.swap} onPress={() => setSwapped(!swapped)} />
+      )}
+      <IconButton
+        kind="raised"
+        icon={full ? Minimize : Maximize}
+        label={full ? t.leaveFullScreen : t.fullScreen}
+        onPress={() => setFull(!full)}
+      />
+    </>
   );
-  const screen = media.screen && <FeedView kind="video" feed={media.screen} label={t.teacherScreen} />;
-  const inRoom = hostPresent ? t.cameraOff : t.waitingForTeacher;
 
   return (
-    <View style={[frame, { borderRadius: radius.card }]}>
-      {screen ?? camera ?? (
-        <Text role="status" variant="strong" centred style={{ color: paper.white }}>
-          {phase === 'retrying' ? t.retrying : phase === 'joining' ? t.joining : inRoom}
-        </Text>
+    <Stack gap="sm">
+      {full ? (
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          supportedOrientations={['portrait', 'landscape']}
+          aria-label={t.fullScreen}
+          onRequestClose={() => setFull(false)}
+        >
+          <StatusBar hidden />
+          <Picture {...picture} style={{ flex: 1 }}>
+            {inset}
+            <Row gap="sm" padding="sm" style={{ position: 'absolute', top, right }}>
+              {!state.isHost && state.media.own.microphone && (
+                <Badge tone="success" icon={Mic} label={t.onAir} />
+              )}
+              {buttons}
+            </Row>
+          </Picture>
+        </Modal>
+      ) : (
+        <>
+          <Picture {...picture}>{inset}</Picture>
+          <Row justify={state.isHost ? 'end' : 'between'} wrap gap="sm">
+            {!state.isHost && <QualityButton limit={state.qualityLimit} onChange={visit.limitQuality} />}
+            <Row gap="sm">{buttons}</Row>
+          </Row>
+        </>
       )}
-      {screen && camera && <View style={[frame, inset]}>{camera}</View>}
-      {media.voices.map((feed) => (
-        <FeedView key={feed.id} kind="audio" feed={feed} label={t.voice} />
-      ))}
-    </View>
+      {VOICES.map((slot) => {
+        const feed = state.media.received[slot];
+        const label = slot === 'microphone' ? t.teacherVoice : t.studentVoice;
+        return feed && <FeedView key={slot} kind="audio" feed={feed} label={label} />;
+      })}
+    </Stack>
   );
 }

@@ -1,31 +1,35 @@
 import {
   classes,
   type Dismissal,
-  isRefusal,
-  type RoomEvent,
-  type RoomRequest,
+  type ErrorCode,
+  type Quality,
+  Refusal,
   type RoomState,
   SECOND,
+  Source,
 } from '@online-classes/contract';
-import { noop } from 'es-toolkit';
+import { noop, random } from 'es-toolkit';
 import { createStore } from 'zustand';
-import type { ClassMedia, LiveClassClient, Permission, RoomChannel, Source } from '../../../capabilities';
+import type { ClassMedia, Feed, Permission } from '../../../capabilities';
 import type { Account } from '../../../core/account';
+import { openRoomChannel } from './roomChannel';
 
 const RETRY_DELAYS_MS = [SECOND, 2 * SECOND, 4 * SECOND];
+const QUALITY_KEY = 'classes/quality';
 
-const NO_MEDIA: ClassMedia = {
-  camera: null,
-  screen: null,
-  voices: [],
-  sending: { microphone: false, camera: false, screen: false },
+const DISMISSALS: Partial<Record<ErrorCode, Dismissal>> = {
+  class_not_live: 'ended',
+  no_access: 'no_access',
+  removed_from_class: 'removed',
 };
 
 export interface VisitState extends RoomState {
-  phase: 'joining' | 'retrying' | 'failed' | 'in' | Dismissal;
+  /** `outside`: not joining, as while a teacher checks the camera. */
+  phase: 'outside' | 'joining' | 'retrying' | 'failed' | 'in' | Dismissal;
   isHost: boolean;
-  canShareScreen: boolean;
   media: ClassMedia;
+  /** The user's choice, which is kept for their next class. */
+  qualityLimit: Quality;
   /** Absent until the user has decided. */
   allowed: Partial<Record<Permission, boolean>>;
 }
@@ -34,38 +38,37 @@ export type RoomVisit = ReturnType<typeof createRoomVisit>;
 
 /** One person's time in a live class, through any number of lost connections. */
 export function createRoomVisit(account: Account, classId: string) {
-  const { createLiveClassClient, permissions } = account.capabilities;
-  const params = { id: classId };
+  const { createLiveClassClient, permissions, network } = account.capabilities;
+  const client = createLiveClassClient();
+  const qualityLimit = (account.store.get(QUALITY_KEY) as Quality | undefined) ?? 'high';
   const state = createStore<VisitState>(() => ({
-    phase: 'joining',
+    phase: 'outside',
     isHost: false,
-    canShareScreen: false,
     participants: 0,
     hostPresent: false,
     speaker: null,
-    media: NO_MEDIA,
+    granted: [],
+    media: { own: {}, received: {}, quality: qualityLimit },
+    qualityLimit,
     allowed: {},
   }));
-  /** What the user has switched on. It is captured only while they also may send it. */
-  const wanted = { microphone: true, camera: true };
-  let stay: { ending: AbortController; client?: LiveClassClient } | undefined;
+  /** What the user has switched on or off. A source is captured only while the server also grants it. */
+  let chosen: Partial<Record<Permission, boolean>> = {};
+  let stay: AbortController | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retries = 0;
+  let hasBeenIn = false;
 
   const setAllowed = (permission: Permission, granted: boolean) =>
     state.setState(({ allowed }) => ({ allowed: { ...allowed, [permission]: granted } }));
 
   async function applyCapture() {
-    const { phase, isHost, speaker, allowed } = state.getState();
-    const client = stay?.client;
-    if (phase !== 'in' || !client) return;
-    const maySpeak = isHost || speaker?.id === account.session.userId;
-    const speaking = maySpeak && wanted.microphone && allowed.microphone;
+    const { isHost, granted, allowed } = state.getState();
+    const wanted = { microphone: true, camera: isHost, ...chosen };
+    const isOn = (part: Permission) => wanted[part] && granted.includes(part) && allowed[part] === true;
     await Promise.all([
-      (speaking ? client.unmute() : client.mute()).catch(() => setAllowed('microphone', false)),
-      client
-        .setCamera(isHost && wanted.camera && allowed.camera === true)
-        .catch(() => setAllowed('camera', false)),
+      (isOn('microphone') ? client.unmute() : client.mute()).catch(() => setAllowed('microphone', false)),
+      client.setCamera(isOn('camera')).catch(() => setAllowed('camera', false)),
     ]);
   }
 
@@ -74,114 +77,102 @@ export function createRoomVisit(account: Account, classId: string) {
     await applyCapture();
   }
 
-  function endStay(phase: VisitState['phase']) {
-    clearTimeout(retryTimer);
-    stay?.ending.abort();
-    stay = undefined;
-    state.setState({ phase, media: NO_MEDIA });
-  }
-
-  function retryOrGiveUp() {
-    const delay = RETRY_DELAYS_MS[retries++];
-    endStay(delay === undefined ? 'failed' : 'retrying');
-    if (delay !== undefined) retryTimer = setTimeout(beginStay, delay);
-  }
-
-  function showRoom({ hostPresent, speaker }: RoomState) {
-    const before = state.getState();
-    state.setState({ hostPresent, speaker });
-    if (speaker?.id === before.speaker?.id) return;
-    if (!before.isHost) wanted.microphone = true;
+  function showRoom({ hostPresent, speaker, granted }: RoomState) {
+    const before = state.getState().granted;
+    state.setState({ hostPresent, speaker, granted });
+    if (granted.length === before.length) return;
+    // A student's next turn starts afresh, with the microphone on and the camera off.
+    if (granted.length === 0) chosen = {};
     void applyCapture();
   }
 
-  function openChannel(token: string, signal: AbortSignal) {
-    const heard: { message: (payload: unknown) => void; count: (count: number) => void } = {
-      message: noop,
-      count: noop,
-    };
-    return new Promise<RoomChannel>((resolve) => {
-      const send = (request: RoomRequest) => socket.send(request);
-      const socket = account.openSocket(
-        classes.room,
-        { params },
-        {
-          onLost: retryOrGiveUp,
-          onOpen() {
-            send({ type: 'hello', token });
-            resolve({
-              send: (payload) => send({ type: 'media', payload }),
-              onMessage: (listener) => (heard.message = listener),
-              onParticipantCount: (listener) => (heard.count = listener),
-            });
-          },
-          onMessage(event: RoomEvent) {
-            if (event.type === 'media') return heard.message(event.payload);
-            if (event.type === 'dismissed') return endStay(event.reason);
-            heard.count(event.state.participants);
-            showRoom(event.state);
-          },
-        },
-      );
-      signal.addEventListener('abort', socket.close);
-    });
+  function endStay(phase: VisitState['phase']) {
+    clearTimeout(retryTimer);
+    stay?.abort();
+    state.setState({ phase });
   }
 
-  async function join(current: NonNullable<typeof stay>) {
-    const { signal } = current.ending;
-    const isOver = () => signal.aborted;
-    const ticket = await account.call(classes.join, { params });
-    if (isOver()) return;
-    if (!createLiveClassClient) throw new Error('This build cannot join live classes');
-    const channel = await openChannel(ticket.token, signal);
-    if (isOver()) return;
+  function leave(phase: VisitState['phase']) {
+    endStay(phase);
+    state.setState({ granted: [] });
+    client.leave();
+  }
 
-    const client = createLiveClassClient();
-    signal.addEventListener('abort', () => client.leave());
-    client.onMedia((media) => isOver() || state.setState({ media }));
-    client.onParticipantCount((participants) => state.setState({ participants }));
-    client.onData(() => void account.refresh(classes.hands));
-    client.onLost(() => isOver() || retryOrGiveUp());
+  /** Someone who has been in never gives up. Their tries are spread out, since a whole class may be waiting. */
+  function retry() {
+    const delay = RETRY_DELAYS_MS[retries++] ?? (hasBeenIn ? random(3, 6) * SECOND : undefined);
+    if (delay === undefined) return leave('failed');
+    endStay('retrying');
+    retryTimer = setTimeout(beginStay, delay);
+  }
+
+  async function join(signal: AbortSignal) {
+    const isOver = () => signal.aborted;
+    const ticket = await account.call(classes.join, { params: { id: classId } });
+    if (isOver()) return;
+    state.setState({ isHost: ticket.isHost });
+    const listeners = { onState: showRoom, onDismissed: leave, onLost: retry };
+    const channel = await openRoomChannel(account, { classId, token: ticket.token, signal, ...listeners });
+    if (isOver()) return;
+    client.limitQuality(ticket.isHost ? 'high' : state.getState().qualityLimit);
     await client.join(ticket, channel);
     if (isOver()) return;
-
-    current.client = client;
-    retries = 0;
-    state.setState({ phase: 'in', isHost: ticket.isHost, canShareScreen: client.canShareScreen });
-    await applyCapture();
+    [retries, hasBeenIn] = [0, true];
+    state.setState({ phase: 'in' });
   }
 
   function beginStay() {
-    const current = (stay = { ending: new AbortController() });
-    join(current).catch((error: unknown) => {
-      if (stay !== current) return;
-      if (isRefusal(error, 'class_not_live')) endStay('ended');
-      else if (isRefusal(error, 'no_access')) endStay('no_access');
-      else retryOrGiveUp();
+    clearTimeout(retryTimer);
+    stay?.abort();
+    const { signal } = (stay = new AbortController());
+    join(signal).catch((error: unknown) => {
+      if (signal.aborted) return;
+      const dismissal = error instanceof Refusal && DISMISSALS[error.code];
+      if (dismissal) leave(dismissal);
+      else retry();
     });
   }
 
-  function rejoin() {
-    retries = 0;
-    endStay('joining');
-    beginStay();
-  }
+  client.onMedia((media) => state.setState({ media }));
+  client.onParticipantCount((participants) => state.setState({ participants }));
+  client.onData(() => void account.refresh(classes.hands));
+  client.onLost(retry);
 
   return {
     state,
-    rejoin,
-    /** Returns the way out. Watching does not wait for an answer to the permission prompts. */
-    enter: () => {
-      rejoin();
+    canShareScreen: client.canShareScreen,
+    /** Returns the way out. Nothing waits for an answer to the permission prompts. */
+    open: () => {
       void ask('microphone').then(() => ask('camera'));
-      return () => endStay('joining');
+      const stopListening = network.onChange(() => state.getState().phase === 'retrying' && beginStay());
+      return () => {
+        stopListening();
+        leave('outside');
+      };
+    },
+    /** Turns on a teacher's camera and microphone before the class, for nobody else to see or hear. */
+    rehearse: () => {
+      state.setState({ isHost: true, granted: Source.options });
+      void applyCapture();
+    },
+    join: () => {
+      retries = 0;
+      endStay('joining');
+      beginStay();
     },
     async switchSource(source: Source, on: boolean) {
       // Closing the screen chooser rejects, and means only that nothing is shared.
-      if (source === 'screen') return stay?.client?.setScreen(on).catch(noop);
-      wanted[source] = on;
-      await (on ? ask(source) : applyCapture());
+      if (source === 'screen') return client.setScreen(on).catch(noop);
+      chosen[source] = on;
+      await (on && !state.getState().allowed[source] ? ask(source) : applyCapture());
     },
-    announceHand: (raised: boolean) => stay?.client?.sendData({ type: 'hand', raised }),
+    limitQuality: (quality: Quality) => {
+      account.store.set(QUALITY_KEY, quality);
+      state.setState({ qualityLimit: quality });
+      client.limitQuality(quality);
+    },
+    watchLevel: (microphone: Feed, listener: (level: number) => void) =>
+      client.watchLevel(microphone, listener),
+    announceHand: (raised: boolean) => client.sendData({ type: 'hand', raised }),
   };
 }

@@ -1,5 +1,5 @@
-import type { ClassStatus, RaisedHand } from '@online-classes/contract';
-import type { Generated } from 'kysely';
+import type { ClassStatus, LiveClass, RaisedHand, Source } from '@online-classes/contract';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface ClassTables {
   classes: {
@@ -16,6 +16,8 @@ export interface ClassTables {
     hostSeenAt: string | null;
     startedAt: string | null;
     endedAt: string | null;
+    recording: LiveClass['recording'];
+    recordingSeconds: number | null;
   };
   classSeats: {
     id: Generated<string>;
@@ -25,12 +27,16 @@ export interface ClassTables {
     isHost: boolean;
     joinedAt: string | null;
     seenAt: string | null;
+    feeds: Generated<Partial<Record<Source, string>>>;
+    issueOrder: GeneratedAlways<number>;
   };
+  classRemovals: { classId: string; studentId: string };
   attendance: { classId: string; studentId: string; mode: 'live' | 'recorded'; spans: string };
   handRaises: {
     id: string;
     classId: string;
     studentId: string;
+    sessionId: string;
     question: string;
     raisedAt: string;
     state: RaisedHand['state'];

@@ -1,0 +1,32 @@
+import { classes } from '@online-classes/contract';
+import { sql } from 'kysely';
+import { audience } from '../../core/access';
+import { publish, signal, type Tx } from '../../core/transaction';
+
+interface ClassKey {
+  id: string;
+  batchId: string;
+}
+
+export async function publishQueue(tx: Tx, liveClass: ClassKey, studentIds: string[]) {
+  publish(tx, [...studentIds, ...(await audience(tx, 'staff', [liveClass.batchId]))], classes.hands);
+  signal(tx, 'rooms', [liveClass.id]);
+}
+
+/** The caller holds the class's lock. */
+export async function lowerHands(
+  tx: Tx,
+  liveClass: ClassKey,
+  which: { id: string } | { studentId: string } | { state: 'raised' | 'accepted' },
+) {
+  const lowered = await tx.db
+    .updateTable('handRaises')
+    .set({ state: 'lowered' })
+    .where('classId', '=', liveClass.id)
+    .where('state', '<>', sql.lit('lowered'))
+    .where((eb) => eb.and(which))
+    .returning('studentId')
+    .execute();
+  const studentIds = lowered.map(({ studentId }) => studentId);
+  if (lowered.length > 0) await publishQueue(tx, liveClass, studentIds);
+}
