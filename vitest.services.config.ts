@@ -1,5 +1,5 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
-import base from './vitest.config';
+import base from './vitest.config.js';
 
 /** Suites that need a real outside service's program on `PATH`, so `npm test` leaves them out. */
 export default defineConfig({

@@ -38,6 +38,11 @@ export default defineConfig(({ mode }) => ({
   publicDir: '../public',
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  optimizeDeps: {
+    // Found late, these would reload the first page that a dev server serves.
+    entries: ['index.html', 'worker/serviceWorker.ts'],
+    include: ['workbox-window'],
+    rolldownOptions: { resolve: { extensions } },
+  },
   build: { chunkSizeWarningLimit: 1000, reportCompressedSize: false },
 }));

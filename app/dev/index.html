@@ -12,7 +12,15 @@
     <style>
       @import '../adapters/web/page.css';
     </style>
-    <script type="module" src="./web.ts"></script>
+    <script>
+      // The first visit loads its source before the service worker is there to keep it, so it is asked for again.
+      performance.setResourceTimingBufferSize(5000);
+      navigator.serviceWorker?.addEventListener('controllerchange', () => {
+        const loaded = performance.getEntriesByType('resource').filter(({ name }) => !name.includes('/api/'));
+        for (const { name } of [{ name: '/' }, ...loaded]) fetch(name);
+      });
+    </script>
+    <script type="module" src="/web.ts"></script>
   </head>
   <body></body>
 </html>

@@ -78,6 +78,8 @@ export const test = base.extend({
         baseURL: institute.url,
         timezoneId: 'America/Denver',
         permissions: ['camera', 'microphone'],
+        // Installing fetches the whole app, so only the tests that need it allow it.
+        serviceWorkers: 'block',
         ...size,
         ...options,
       });

@@ -1,14 +1,13 @@
 import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
-import { diskStore } from '../adapters/disk';
 import { GOOGLE_KEYS_URL, googleIdentity } from '../adapters/google';
 import { PUSH_SERVICES, webPush } from '../adapters/webPush';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
 import { mediaServerFromSettings } from './media';
 import { paymentsFromSettings } from './payments';
+import { openFileStore } from './fileStore';
 import { ProductionSettings, readSettings } from './settings';
 import { launch, openMigratedDatabase, stop } from './startup';
 
@@ -25,8 +24,8 @@ const identity = googleIdentity({
   webClientId: settings.GOOGLE_WEB_CLIENT_ID,
   iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
 });
-const files = await diskStore(resolve(settings.FILES_DIR));
 const push = await webPush({ database, services: PUSH_SERVICES, host: new URL(settings.PUBLIC_URL).host });
+const files = await openFileStore();
 
 const server = await createServer(
   { database, clock: Date, payments, identity, push, files, media },

@@ -35,7 +35,6 @@ export const ProductionSettings = ListenSettings.extend({
     .refine(isSafeOrigin, 'must start with https:// (or be on localhost), and have no path'),
   GOOGLE_WEB_CLIENT_ID: ClientId,
   GOOGLE_IOS_CLIENT_ID: ClientId.optional(),
-  FILES_DIR: z.string().default('data/files'),
 });
 
 /** Reads the environment, or stops with a line for each setting that is missing or wrong. Empty counts as unset. */

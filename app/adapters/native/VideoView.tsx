@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Video from 'react-native-video';
 import type { VideoViewProps } from '../../src/fileCapabilities';
 
+/** It plays each new source, whatever `playing` says, since Android reports a stall and a failure as pauses too. */
 export function VideoView({
   source,
   label,
@@ -21,14 +22,12 @@ export function VideoView({
     <Video
       aria-label={label}
       source={video}
-      paused={!source.playing}
       rate={speed}
       controls
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       onProgress={({ currentTime }: { currentTime: number }) => onProgress(currentTime)}
       onSeek={({ seekTime }: { seekTime: number }) => onProgress(seekTime)}
-      // The playing state also turns false while it buffers. The rate is 0 only when it is paused.
       onPlaybackRateChange={({ playbackRate }) => onPlayingChange(playbackRate > 0)}
       onBuffer={({ isBuffering }) => isBuffering && onStall()}
       onEnd={onEnd}

@@ -13,7 +13,7 @@ export function createFileShelf(): FileShelf {
   return {
     async set(key, { uri }) {
       if (!(await fs.exists(folder))) await fs.mkdir(folder);
-      if (Platform.OS === 'ios') await ios.excludeFromBackupKey(uriOf(folder));
+      if (Platform.OS === 'ios') await ios.excludeFromBackupKey(folder);
       if (await fs.exists(pathFor(key))) await fs.unlink(pathFor(key));
       // A lecture may not fit on the phone twice.
       await (isDownload(uri) ? fs.mv(pathOf(uri), pathFor(key)) : fs.cp(pathOf(uri), pathFor(key)));

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import type { VideoViewProps } from '../../src/fileCapabilities';
 
@@ -17,9 +18,10 @@ export function VideoView({
   useEffect(() => {
     const video = element.current;
     if (!video) return;
-    video.autoplay = source.playing;
     video.src = source.uri;
     video.onloadedmetadata = () => (video.currentTime = source.startAt);
+    // `autoplay` would wait for a full buffer, which a slow line never gives. A browser may refuse until a tap.
+    if (source.playing) video.play().catch(noop);
   }, [source]);
 
   useEffect(() => {

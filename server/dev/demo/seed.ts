@@ -1,11 +1,14 @@
 import { DAY, plus } from '@online-classes/contract';
 import type { Services } from '../../src/core/services';
+import { seedAssignments } from './assignments';
 import { seedClasses } from './classes';
 import { seedContact } from './contact';
+import { seedDoubts } from './doubts';
 import { seedExams } from './exams';
 import { seedFees } from './fees';
 import { seedPeople } from './people';
 import { createStage } from './stage';
+import { seedStudy } from './study';
 
 /** Fills an empty database with a demo institute in the middle of its term. All of it is made up. */
 export async function seedDemoOnce(services: Services) {
@@ -18,6 +21,9 @@ export async function seedDemoOnce(services: Services) {
   await seedClasses(stage, institute);
   await seedExams(stage, institute);
   await seedContact(stage, institute);
+  await seedStudy(stage, institute);
+  await seedAssignments(stage, institute);
+  await seedDoubts(stage, institute);
 
   await db
     .updateTable('notifications')

@@ -2,6 +2,8 @@ import {
   accounts,
   type Client,
   createClient,
+  type FilePurpose,
+  files,
   IST_OFFSET_MINUTES,
   toInstant,
   type User,
@@ -57,6 +59,16 @@ export async function createStage(services: Services) {
         body: { idToken: standInToken(email), keepIn: 'token' },
       });
       return { ...user, call: clientWith({ authorization: `Bearer ${token ?? ''}` }) };
+    },
+    /** Gives the file's id. */
+    async upload({ call }: Actor, purpose: FilePurpose, name: string, bytes: Buffer) {
+      const params = { id: crypto.randomUUID() };
+      const { target } = await call(files.startUpload, {
+        params,
+        body: { purpose, name, size: bytes.length },
+      });
+      await http.inject({ ...target, method: 'PUT', body: bytes });
+      return (await call(files.finishUpload, { params })).id;
     },
     close: () => http.close(),
   };

@@ -3,8 +3,12 @@ import { doubts } from '@online-classes/contract';
 import { byId } from './batches';
 import { aFile } from './files';
 
-export async function aDoubt(institute, batch, { student = batch.student, ...given } = {}) {
-  const [id, file] = [randomUUID(), await aFile(institute, student, 'doubt')];
+export async function aDoubt(
+  institute,
+  batch,
+  { id = randomUUID(), student = batch.student, ...given } = {},
+) {
+  const file = await aFile(institute, student, 'doubt');
   const details = {
     batchId: batch.id,
     subject: 'Physics',

@@ -61,6 +61,7 @@ export const fileStrings = catalogue({
     pdfLocked: 'This PDF is locked with a password. Ask for a copy without one.',
     videoFailed: 'This video could not be played.',
     speed: 'Speed',
+    download: 'Download',
 
     saveOfflineSized: (bytes: number) => `Save for offline (${size(bytes)})`,
     saveNamed: (title: string) => `Save ${title} for offline`,

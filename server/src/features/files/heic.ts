@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
-import { PHOTO_MAX_INPUT_PIXELS } from '@online-classes/contract';
+import { MINUTE, PHOTO_MAX_INPUT_PIXELS } from '@online-classes/contract';
 
 // The decoder is WebAssembly, which would hold up every request for seconds and never give its memory back.
 // So it gets a thread that ends with the photo. The thread's code is text, so that it needs no build of its own.
@@ -18,7 +18,8 @@ export async function decodeHeic(buffer: Buffer) {
   const library = createRequire(import.meta.url).resolve('heic-decode');
   const workerData = { library, buffer, maxPixels: PHOTO_MAX_INPUT_PIXELS };
   const thread = new Worker(DECODE, { eval: true, workerData, execArgv: [], stdout: true });
-  const [image] = (await once(thread, 'message').finally(() => void thread.terminate())) as [
+  const signal = AbortSignal.timeout(MINUTE);
+  const [image] = (await once(thread, 'message', { signal }).finally(() => void thread.terminate())) as [
     { width: number; height: number; pixels?: Uint8ClampedArray },
   ];
   return image;

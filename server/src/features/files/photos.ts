@@ -38,7 +38,7 @@ export async function normalisePhoto(bytes: Buffer, type: string) {
     throw cause instanceof Refusal ? cause : new Refusal('file_damaged', { cause });
   });
   const thumbnail = await sharp(data)
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { withoutEnlargement: true })
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 70 })
     .toBuffer();
   return { content: data, thumbnail, width: info.width, height: info.height };
