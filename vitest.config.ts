@@ -2,7 +2,7 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server}/**/*.test.ts'],
+    include: ['{bench,contract,server}/**/*.test.ts'],
     exclude: [...defaultExclude, '**/*.services.test.ts'],
     globalSetup: 'server/test/templateDatabase.ts',
     setupFiles: 'server/test/setup.ts',

@@ -52,17 +52,19 @@ const CHECKOUT_SCRIPT = /* js */ `{
   };
 }`;
 
+export const adapterAimedAt = (origin: string) =>
+  razorpay({ ...KEYS, apiUrl: origin + PREFIX, scriptUrl: `${PREFIX}/checkout.js`, origins: [] });
+
 const newId = (kind: string) => `${kind}_${randomBytes(7).toString('hex')}`;
 
 /**
  * Follows Razorpay's documented orders API, checkout script and webhooks, so that the real adapter runs against it.
  * It is served by the app's own server, and forgets its orders when that stops.
  */
-export function standInGateway() {
+export function standInGateway({ webhookOrigin }: { webhookOrigin?: () => string } = {}) {
   const payments: Payment[] = [];
   let origin = '';
-  const adapter = () =>
-    razorpay({ ...KEYS, apiUrl: origin + PREFIX, scriptUrl: `${PREFIX}/checkout.js`, origins: [] });
+  const adapter = () => adapterAimedAt(origin);
 
   /** An order's id carries its amount, so that one made before a restart can still be paid. */
   function charge(orderId: string, status: Payment['status']) {
@@ -92,7 +94,7 @@ export function standInGateway() {
       'x-razorpay-signature': signature,
       'x-razorpay-event-id': `${event}_${entity.id}`,
     };
-    return fetch(`${origin}/api/payments/webhook`, { method: 'POST', headers, body });
+    return fetch(`${webhookOrigin?.() ?? origin}/api/payments/webhook`, { method: 'POST', headers, body });
   }
 
   function serve(http: FastifyInstance) {

@@ -1,20 +1,17 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { apiPath, createClient, toInstant } from '@online-classes/contract';
-import { WebSocket } from 'ws';
+import { toInstant } from '@online-classes/contract';
 import { diskStore } from '../adapters/disk';
 import { webPush } from '../adapters/webPush';
 import { createDatabase, dropDatabase } from '../dev/databases';
 import { standInGateway } from '../dev/standInGateway';
-import { standInAccount, standInIdentity } from '../dev/standInIdentity';
+import { standInIdentity } from '../dev/standInIdentity';
 import { standInMediaServer } from '../dev/standInMediaServer';
 import { openDatabase } from '../src/core/db/database';
 import { serveWebApp } from '../src/core/http/webApp';
-import { createSession } from '../src/core/sessions';
-import { newEnrolmentCode } from '../src/features/accounts/users';
 import { createServer } from '../src/server';
+import { clientOf, openSocket, peopleOf } from './people';
 import { unusedDatabaseUrl } from './templateDatabase';
 
 /** Stands still unless it is advanced. With `Date` as its base it also runs by itself. */
@@ -24,24 +21,7 @@ export function testClock(base = { now: () => Date.parse('2027-01-11T04:30:00Z')
   return { now, advance: (ms) => (ahead += ms), in: (ms) => toInstant(now() + ms) };
 }
 
-export const clientOf = (url, headers = {}) =>
-  createClient((path, request) =>
-    fetch(url + path, { ...request, headers: { ...request.headers, ...headers } }),
-  );
-
-export async function openSocket(url, endpoint, input, headers) {
-  const socket = new WebSocket(url + apiPath(endpoint.path, input), { headers });
-  const messages = [];
-  socket.on('message', (data) => messages.push(JSON.parse(data)));
-  const closed = new Promise((resolve) => socket.on('close', resolve));
-  await once(socket, 'open');
-  return {
-    messages,
-    closed,
-    send: (message) => socket.send(JSON.stringify(message)),
-    close: () => socket.close(),
-  };
-}
+export { clientOf, openSocket };
 
 /** The real server on a database of its own, listening on loopback. */
 export async function startInstitute({
@@ -78,38 +58,7 @@ export async function startInstitute({
   }
   const { url, background, http } = await addServer();
 
-  let people = 0;
-  /** Someone who is signed in. `call` and `socket` act as them. */
-  async function person(role, name = `${role} ${people + 1}`) {
-    const { sub: googleSub, ...account } = standInAccount(`person${++people}@gmail.com`, name);
-    const now = clock.in(0);
-    const user = await db
-      .insertInto('users')
-      .values({
-        ...account,
-        googleSub,
-        role,
-        phone: '9876543210',
-        enrolmentCode: newEnrolmentCode(),
-        createdAt: now,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return signedIn(user);
-  }
-
-  /** The same person in a new session, as on a second device. */
-  async function signedIn(user) {
-    const token = await createSession({ db, now: clock.in(0) }, user.id);
-    const headers = { authorization: `Bearer ${token}` };
-    return {
-      ...user,
-      token,
-      headers,
-      call: clientOf(url, headers),
-      socket: (endpoint, input) => openSocket(url, endpoint, input, headers),
-    };
-  }
+  const { person, signedIn } = peopleOf({ url, db, clock });
 
   async function stopServers() {
     for (const { http } of servers.splice(0)) {

@@ -1,39 +1,22 @@
 import * as contract from '@online-classes/contract';
 import { beforeAll, expect, test } from 'vitest';
-import { aBatch, aParent } from '../factories/batches';
+import { aBatch } from '../factories/batches';
 import { sharedInstitute } from '../harness';
 import { openSocket } from '../institute';
 import { ANYONE } from './callers';
+import { castFor, nameOf, rows } from './cast';
 
-// A row is [endpoint, who may call it, a function that makes a valid input aimed at `batch`, options].
-// Everyone else must be refused.
-const rows = Object.values(import.meta.glob('./*.rows.ts', { eager: true, import: 'rows' })).flat();
+// Each endpoint is called as each kind of caller, and must refuse all whom its row does not name.
 
-const nameOf = ({ feature, name }) => `${feature}.${name}`;
 const institute = sharedInstitute();
-let batch, people, operations;
+let batch, people, sessionOf, operations;
 
 beforeAll(async () => {
   batch = await aBatch(institute, { students: 2 });
-  const other = await aBatch(institute);
-  people = {
-    ownStudent: batch.student,
-    otherStudent: other.student,
-    pendingParent: await aParent(institute, batch.student, 'pending'),
-    approvedParent: await aParent(institute, batch.student),
-    classmatesParent: await aParent(institute, batch.students[1]),
-    ownTeacher: batch.teacher,
-    otherTeacher: other.teacher,
-    admin: institute.admin,
-  };
+  ({ people, sessionOf } = await castFor(institute, batch));
   const { paths } = await (await fetch(`${institute.url}/api/openapi.json`)).json();
   operations = Object.values(paths).flatMap(Object.values);
 });
-
-async function sessionOf(who) {
-  if (who === 'nobody') return { call: institute.call };
-  return who === 'newcomer' ? institute.person(null) : institute.signedIn(people[who]);
-}
 
 test('every endpoint of the contract is served, and has a row', () => {
   const declared = Object.values(contract)
