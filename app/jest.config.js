@@ -1,5 +1,6 @@
 const UNTRANSPILED = [
   '(@react-native|react-native)[^/]*',
+  '@notifee',
   '@react-navigation',
   'lucide-react-native',
   'uuid',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accounts, events } from '@online-classes/contract';
+import { accounts } from '@online-classes/contract';
 import { render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { deviceClock } from '../adapters/clock';
@@ -64,6 +64,5 @@ export function aPhone(user = aUser(), overrides = {}) {
   };
   server.on(accounts.signIn, () => ({ user: phone.user, token: `token-of-${phone.user.id}` }));
   server.on(accounts.me, () => phone.user);
-  server.on(events.poll, () => ({ cursor: 0, events: [] }));
   return phone;
 }

@@ -1,4 +1,4 @@
-import { Refusal, SERVER_TIME_HEADER, toInstant } from '@online-classes/contract';
+import { events, Refusal, SERVER_TIME_HEADER, toInstant, topicKey } from '@online-classes/contract';
 
 /**
  * Answers the app with what a test has scripted. Requests and replies pass through the contract's schemas,
@@ -6,6 +6,7 @@ import { Refusal, SERVER_TIME_HEADER, toInstant } from '@online-classes/contract
  */
 export function scriptedServer() {
   const routes = [];
+  const published = [];
   const startedAt = performance.now();
   const now = () => Date.parse('2027-01-11T04:30:00Z') + performance.now() - startedAt;
 
@@ -64,9 +65,13 @@ export function scriptedServer() {
       });
       return handler;
     },
+    /** The app hears of these topics when it next polls. */
+    publish: (...topics) =>
+      published.push(...topics.map((topic) => ({ topic: topicKey(topic), spreadMs: 0 }))),
     refuse: (endpoint, code) => server.on(endpoint, () => Promise.reject(new Refusal(code))),
     network: { serverUrl: 'http://server.test', fetch, openSocket, onChange: () => () => {} },
   };
+  server.on(events.poll, ({ query }) => ({ cursor: published.length, events: published.slice(query.after) }));
   return server;
 }
 

@@ -8,5 +8,6 @@ const theStudent = (_, batch) => byId(batch.student);
 export const rows = [
   [performance.summary, FOLLOWERS, theStudent],
   [performance.tests, FOLLOWERS, theStudent],
+  [performance.work, FOLLOWERS, theStudent],
   [performance.batch, OWN_STAFF, (_, batch) => byId(batch)],
 ];

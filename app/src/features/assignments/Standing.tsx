@@ -7,7 +7,7 @@ import { Badge, Row } from '../../ui';
 import { laneOf, queuedSubmissions } from './queue';
 import { assignmentStrings } from './strings';
 
-const TONES = {
+export const STAGE_TONES = {
   pending: 'brand',
   overdue: 'danger',
   waiting: 'warning',
@@ -45,7 +45,7 @@ export function Standing({
     stage === 'graded' ? t.outOf(format.number(submission?.marks ?? 0), maxMarks) : t.stages[stage];
   return (
     <Row gap="xs">
-      <Badge tone={TONES[stage]} label={label} />
+      <Badge tone={STAGE_TONES[stage]} label={label} />
       {submission?.late && <LateBadge />}
     </Row>
   );

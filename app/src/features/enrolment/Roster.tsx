@@ -1,4 +1,11 @@
-import { type Batch, type BatchStudent, enrolment, EVERYTHING, performance } from '@online-classes/contract';
+import {
+  type Batch,
+  type BatchStudent,
+  enrolment,
+  EVERYTHING,
+  performance,
+  type StudentInBatch,
+} from '@online-classes/contract';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
@@ -6,7 +13,17 @@ import { commonStrings } from '../../core/i18n/common';
 import { facts } from '../../core/i18n/format';
 import { useSearch } from '../../core/queries';
 import { useGo } from '../../core/routes';
-import { Avatar, EmptyLine, IconButton, Paged, SearchInput, Section, Table, useFeedback } from '../../ui';
+import {
+  Avatar,
+  Badge,
+  EmptyLine,
+  IconButton,
+  Paged,
+  SearchInput,
+  Section,
+  Table,
+  useFeedback,
+} from '../../ui';
 import { accountStrings } from '../accounts/strings';
 import { batchStrings } from '../batches/strings';
 import { performanceStrings } from '../performance/strings';
@@ -32,6 +49,8 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
     editable && (
       <IconButton icon={UserMinus} label={removeNamed(student.name)} onPress={() => remove(student)} />
     );
+  const missingWork = ({ figures }: StudentInBatch) =>
+    figures.missingWork > 0 && <Badge tone="warning" label={record.missing(figures.missingWork)} />;
 
   return (
     <Section title={title}>
@@ -50,6 +69,7 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
                 record.attendanceIs(record.percent(student.figures.attendance)),
               ),
               onPress: () => go.to('Student', { id: student.id }),
+              badge: missingWork(student),
               trailing: removeButton(student),
             })}
             columns={[
@@ -65,6 +85,12 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
                 cell: ({ figures }) => record.percent(figures.testAverage),
                 weight: 2,
               },
+              {
+                title: record.assignments,
+                cell: ({ figures }) => record.percent(figures.assignmentAverage),
+                weight: 2,
+              },
+              { title: record.missingWork, cell: missingWork, weight: 2 },
               ...(editable ? [{ title: t.action, cell: removeButton, end: true }] : []),
             ]}
           />

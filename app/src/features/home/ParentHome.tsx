@@ -4,14 +4,15 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
-import { Badge, Card, Columns, Divider, EmptyLine, ListRow, Loaded, Stack, Tile } from '../../ui';
+import { Badge, Card, Columns, Divider, EmptyLine, ListRow, Loaded, Notice, Stack, Tile } from '../../ui';
 import { classStrings } from '../classes/strings';
 import { ForChosenChild } from '../parents/ForChosenChild';
 import { ScoreChart, Trend } from '../performance/Charts';
 import { FigureStats } from '../performance/FigureStats';
-import { useSummary, useTests, useWhileInView } from '../performance/queries';
+import { useSummary, useTests, useWhileInView, useWork } from '../performance/queries';
 import { performanceStrings } from '../performance/strings';
 import { useTestRow } from '../performance/TestTable';
+import { WorkRow } from '../performance/WorkRow';
 import { LatestAnnouncements } from './parts';
 import { HomeSection, Preview, ROWS_SHOWN } from './Preview';
 import { homeStrings } from './strings';
@@ -70,19 +71,38 @@ function ComingClasses({ child: { id } }: { child: Person }) {
   );
 }
 
-const ChildOverview = ({ child }: { child: Person }) => (
-  <Stack gap="lg">
-    <Loaded reading={useSummary(child.id)}>{({ figures }) => <FigureStats figures={figures} />}</Loaded>
-    <Columns gap="lg">
-      <Stack gap="lg">
-        <Tests child={child} />
-      </Stack>
-      <Stack gap="lg">
-        <ComingClasses child={child} />
-        <LatestAnnouncements show="all" studentId={child.id} />
-      </Stack>
-    </Columns>
-  </Stack>
-);
+function ChildOverview({ child }: { child: Person }) {
+  const t = useStrings(performanceStrings);
+  const go = useGo();
+  return (
+    <Stack gap="lg">
+      <Loaded reading={useSummary(child.id)}>
+        {({ figures }) => (
+          <>
+            <FigureStats figures={figures} />
+            {figures.missingWork > 0 && <Notice tone="warning" text={t.isMissingWork(figures.missingWork)} />}
+          </>
+        )}
+      </Loaded>
+      <Columns gap="lg">
+        <Stack gap="lg">
+          <Tests child={child} />
+          <Preview
+            title={t.assignments}
+            onSeeAll={() => go.to('Student', { id: child.id })}
+            reading={useWork(child.id)}
+            empty={t.noAssignments}
+          >
+            {(work) => <WorkRow key={work.id} work={work} />}
+          </Preview>
+        </Stack>
+        <Stack gap="lg">
+          <ComingClasses child={child} />
+          <LatestAnnouncements show="all" studentId={child.id} />
+        </Stack>
+      </Columns>
+    </Stack>
+  );
+}
 
 export const ParentHome = () => <ForChosenChild>{(child) => <ChildOverview child={child} />}</ForChosenChild>;

@@ -1,15 +1,17 @@
-import { chat, MINUTE, parents, toInstant } from '@online-classes/contract';
+import { assignments, chat, doubts, MINUTE, parents, toInstant } from '@online-classes/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { useFromClock, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { inIst } from '../../core/i18n/format';
+import { facts, inIst, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import { Avatar, Columns, EmptyLine, ListRow, Loaded, Stack } from '../../ui';
+import { LateBadge } from '../assignments/Standing';
 import { ThreadRow } from '../chat/ThreadRow';
 import { ClassRow } from '../classes/ClassRow';
 import { NextClassCard } from '../classes/NextClassCard';
 import { useClasses } from '../classes/queries';
+import { DoubtRow } from '../doubts/DoubtRow';
 import { parentStrings } from '../parents/strings';
 import { CurrentTests, useComingClasses } from './parts';
 import { Preview, ROWS_SHOWN } from './Preview';
@@ -32,6 +34,46 @@ function TodaysClasses() {
       rows={Infinity}
     >
       {(liveClass) => <ClassRow key={liveClass.id} liveClass={liveClass} />}
+    </Preview>
+  );
+}
+
+function WorkToGrade() {
+  const t = useStrings(homeStrings);
+  const format = useFormat();
+  const go = useGo();
+  return (
+    <Preview
+      title={t.workToGrade}
+      onSeeAll={() => go.to('GradeQueue', {})}
+      reading={usePages(assignments.submissions, { query: { state: 'submitted', limit: ROWS_SHOWN } })}
+      empty={t.nothingToGrade}
+    >
+      {({ id, assignmentId, studentName, title, submittedAt, late }) => (
+        <ListRow
+          key={id}
+          leading={<Avatar name={studentName} />}
+          title={title}
+          caption={facts(studentName, format.day(submittedAt))}
+          badge={late && <LateBadge />}
+          onPress={() => go.to('GradeQueue', { assignmentId })}
+        />
+      )}
+    </Preview>
+  );
+}
+
+function OpenDoubts() {
+  const t = useStrings(homeStrings);
+  const go = useGo();
+  return (
+    <Preview
+      title={t.openDoubts}
+      onSeeAll={() => go.section('Doubts')}
+      reading={usePages(doubts.list, { query: { show: 'open', limit: ROWS_SHOWN } })}
+      empty={t.noOpenDoubts}
+    >
+      {(doubt) => <DoubtRow key={doubt.id} doubt={doubt} onPress={() => go.to('Doubt', { id: doubt.id })} />}
     </Preview>
   );
 }
@@ -89,6 +131,8 @@ export function StaffHome() {
       <Columns gap="lg">
         <Stack gap="lg">
           <TodaysClasses />
+          <WorkToGrade />
+          <OpenDoubts />
         </Stack>
         <Stack gap="lg">
           {user.role === 'admin' && <WaitingParents />}

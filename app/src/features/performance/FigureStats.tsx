@@ -9,6 +9,7 @@ export function FigureStats({ figures }: { figures: Figures }) {
     <Row wrap gap="sm" style={{ alignItems: 'stretch' }}>
       <Stat label={t.testAverage} value={t.percent(figures.testAverage)} />
       <Stat label={t.attendance} value={t.percent(figures.attendance)} />
+      <Stat label={t.assignmentAverage} value={t.percent(figures.assignmentAverage)} />
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import {
   Chips,
   Columns,
   EmptyLine,
+  List,
   Loaded,
   LoadedScreen,
   Paged,
@@ -20,9 +21,10 @@ import { batchStrings } from '../batches/strings';
 import { StudentsParents } from '../chat/Contacts';
 import { RankChart, ScoreChart, Trend } from './Charts';
 import { FigureStats } from './FigureStats';
-import { useSummary, useTests } from './queries';
+import { useSummary, useTests, useWork } from './queries';
 import { performanceStrings } from './strings';
 import { TestTable } from './TestTable';
+import { WorkRow } from './WorkRow';
 
 const ALL_BATCHES = 'all';
 
@@ -56,6 +58,29 @@ function Tests({ id, batchId }: { id: string; batchId?: string }) {
   );
 }
 
+function Work({ id, batchId }: { id: string; batchId?: string }) {
+  const t = useStrings(performanceStrings);
+  const go = useGo();
+  const own = useUser().id === id;
+  return (
+    <Section title={t.assignments}>
+      <Paged pages={useWork(id, batchId)} empty={<EmptyLine text={t.noAssignments} />}>
+        {(items) => (
+          <List>
+            {items.map((work) => (
+              <WorkRow
+                key={work.id}
+                work={work}
+                onPress={own ? () => go.to('Assignment', { id: work.id }) : undefined}
+              />
+            ))}
+          </List>
+        )}
+      </Paged>
+    </Section>
+  );
+}
+
 function StudentPage({ student: { id, name, batches } }: { student: StudentSummary }) {
   const t = useStrings(performanceStrings);
   const { batch, allBatches } = useStrings(batchStrings);
@@ -84,6 +109,7 @@ function StudentPage({ student: { id, name, batches } }: { student: StudentSumma
         )}
       </Loaded>
       <Tests id={id} batchId={batchId} />
+      <Work id={id} batchId={batchId} />
       {isStaff(user) && <StudentsParents studentId={id} />}
     </Screen>
   );

@@ -10,3 +10,6 @@ export const useSummary = (id: string, batchId?: string) =>
 
 export const useTests = (id: string, batchId?: string) =>
   usePages(performance.tests, { params: { id }, query: { batchId, limit: 20 } }, useWhileInView());
+
+export const useWork = (id: string, batchId?: string) =>
+  usePages(performance.work, { params: { id }, query: { batchId, limit: 10 } }, useWhileInView());

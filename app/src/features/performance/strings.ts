@@ -6,6 +6,12 @@ export const performanceStrings = catalogue({
     percent: (value: number | null) => (value === null ? '–' : `${Math.round(value)}%`),
     testAverage: 'Test average',
     attendance: 'Attendance',
+    assignments: 'Assignments',
+    assignmentAverage: 'Assignment average',
+    missingWork: 'Missing work',
+    missing: (amount: number) => `${amount} missing`,
+    isMissingWork: (amount: number) => `${count(amount, 'assignment is', 'assignments are')} overdue.`,
+    noAssignments: 'No assignment has been set.',
     attendanceIs: (percent: string) => `Attendance\u00a0${percent}`,
     testsAre: (percent: string) => `Tests\u00a0${percent}`,
     attended: (attended: number, held: number) =>

@@ -52,5 +52,41 @@ function attendanceFigures(ctx: Context, subject: Subject) {
   )`;
 }
 
+/** What the student has handed in, and what is wanted of them: nothing from before they joined, or after they left. */
+export function workOf(ctx: Context, subject: Subject) {
+  const wanted = enrolmentsOf(ctx, subject)
+    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
+    .innerJoin('assignments', 'assignments.batchId', 'batches.id')
+    .select('assignments.id')
+    .where('enrolments.endedAt', 'is', null)
+    .where('batches.archived', 'is', false)
+    .whereRef('assignments.dueAt', '>=', 'enrolments.startedAt');
+  const handedIn = ctx.db
+    .selectFrom('submissions')
+    .select('assignmentId as id')
+    .where('studentId', '=', subject.studentId)
+    .where('state', '<>', 'returned');
+  return ctx.db
+    .selectFrom('assignments')
+    .leftJoin('submissions', (join) =>
+      join
+        .onRef('submissions.assignmentId', '=', 'assignments.id')
+        .on('submissions.studentId', '=', subject.studentId),
+    )
+    .where('assignments.id', 'in', wanted.unionAll(handedIn))
+    .where(inBatch('assignments.batchId', subject));
+}
+
+export const isMissing = (now: string) =>
+  sql<SqlBool>`(assignments.due_at < ${now} and coalesce(submissions.state = 'returned', true))`;
+
+const workFigures = (ctx: Context, subject: Subject) =>
+  workOf(ctx, subject).select(
+    sql`jsonb_build_object(
+      'assignmentAverage', avg(100 * marks / max_marks),
+      'missingWork', count(*) filter (where ${isMissing(ctx.now)})
+    )`.as('figures'),
+  );
+
 export const figuresOf = (ctx: Context, subject: Subject) =>
-  sql<Figures>`(${testFigures(ctx, subject)} || ${attendanceFigures(ctx, subject)})`;
+  sql<Figures>`(${testFigures(ctx, subject)} || ${attendanceFigures(ctx, subject)} || ${workFigures(ctx, subject)})`;

@@ -1,4 +1,4 @@
-import { performance } from '@online-classes/contract';
+import { performance, type WorkStanding } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { visibleStudent } from '../../core/access';
@@ -9,7 +9,7 @@ import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { studentsIn, taughtBatch } from '../batches/queries';
 import { autoSubmitOverdue } from '../exams/scoring';
-import { enrolmentsOf, figuresOf } from './figures';
+import { enrolmentsOf, figuresOf, isMissing, workOf } from './figures';
 import { testsOf } from './tests';
 
 interface Asked {
@@ -47,6 +47,23 @@ export const performanceFeature: Feature = {
     route(performance.tests, {
       authorize: settledStudent,
       handle: (ctx, student, { query }) => testsOf(ctx, student, query),
+    }),
+
+    route(performance.work, {
+      authorize: settledStudent,
+      handle(ctx, student, { query }) {
+        const unsubmitted = sql`case when due_at < ${ctx.now} then 'overdue' else 'pending' end`;
+        const rows = workOf(ctx, student).select([
+          'assignments.id',
+          'title',
+          'dueAt',
+          'marks',
+          'maxMarks',
+          sql<WorkStanding['stage']>`coalesce(state, ${unsubmitted})`.as('stage'),
+          sql<boolean>`late is true`.as('late'),
+        ]);
+        return paginate(rows, query, [isMissing(ctx.now), 'dueAt', 'assignments.id'], 'desc');
+      },
     }),
 
     route(performance.batch, {
