@@ -86,11 +86,4 @@ export const notifications = feature('notifications', {
     body: PushToken,
     reply: Done,
   },
-  revokeDevice: {
-    summary: 'Stop Web Push for this session',
-    method: 'DELETE',
-    path: '/me/push-token',
-    roles: 'signedIn',
-    reply: Done,
-  },
 });

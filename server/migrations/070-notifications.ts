@@ -37,4 +37,5 @@ create table sent_reminders (
   minutes int not null,
   primary key (class_id, start_at, minutes)
 );
+create index notifications_reminders on notifications (created_at) where content ->> 'type' = 'reminder';
 `;

@@ -107,12 +107,10 @@ test('a refused message stays, with its reason', async () => {
 });
 
 test('joining two runs of messages never leaves a gap or a repeat', () => {
-  const run = fc
-    .tuple(fc.integer({ min: 1, max: 12 }), fc.nat(6))
-    .map(([oldest, more]) => ({
-      items: range(oldest + more, oldest - 1, -1).map((number) => ({ number })),
-      next: `before ${oldest}`,
-    }));
+  const run = fc.tuple(fc.integer({ min: 1, max: 12 }), fc.nat(6)).map(([oldest, more]) => ({
+    items: range(oldest + more, oldest - 1, -1).map((number) => ({ number })),
+    next: `before ${oldest}`,
+  }));
   fc.assert(
     fc.property(run, run, (newer, older) => {
       const { items, next } = joined(newer, older);

@@ -1,4 +1,5 @@
 import { isStaff } from '@online-classes/contract';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useUser } from '../../core/context';
@@ -23,7 +24,18 @@ export function ExamsScreen() {
   return (
     <Screen
       title={t.title}
-      actions={staff && <Button icon={Plus} label={t.newTest} onPress={() => go.to('NewExam')} />}
+      actions={
+        staff ? (
+          <Button icon={Plus} label={t.newTest} onPress={() => go.to('NewExam')} />
+        ) : (
+          <Button
+            kind="secondary"
+            icon={ChartLine}
+            label={t.performance}
+            onPress={() => go.to('Performance')}
+          />
+        )
+      }
     >
       <Chips label={t.show} choices={staff ? t.staffLists : t.studentLists} value={when} onChange={setWhen} />
       <Paged pages={useExams(when)} empty={<EmptyState {...t.empty[when]} />}>

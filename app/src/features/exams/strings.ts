@@ -5,6 +5,7 @@ export const examStrings = catalogue({
     figure: (number: number) => `Figure ${number}`,
     title: 'Tests',
     oneTest: 'Test',
+    performance: 'Your performance',
     newTest: 'New test',
     show: 'Show',
     studentLists: { current: 'Upcoming', past: 'Finished' },

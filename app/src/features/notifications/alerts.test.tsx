@@ -72,6 +72,19 @@ test('each reminder shows once, though both the phone’s alarm and the server b
   expect(alerts.bodies()).toEqual([IN_30, IN_5]);
 });
 
+test('a reminder that rang with the app closed does not repeat when the class has gone live by its opening', async () => {
+  const { phone, server, notify, alerts } = beforeClass();
+  await phone.signIn();
+  await pass(SECOND);
+  await phone.kill();
+  await pass(35 * MINUTE);
+  server.on(classes.list, () => page());
+  await phone.launch();
+  await pass(SECOND);
+  await notify({ type: 'reminder', minutes: 5 });
+  expect(alerts.bodies()).toEqual([IN_30, IN_5]);
+});
+
 test('when an inexact alarm is late, the server’s reminder takes its place', async () => {
   const { phone, notify, alerts } = beforeClass();
   const { set } = alerts.alarms;

@@ -1,4 +1,4 @@
-import { difference, intersection } from 'es-toolkit';
+import { difference, union } from 'es-toolkit';
 import type { Alarms, Alert } from '../../capabilities';
 import type { Account } from '../../core/account';
 import type { Store } from '../../core/store';
@@ -7,6 +7,8 @@ import type { Store } from '../../core/store';
 const MAX_ALARMS = 48;
 
 const ALARMS_KEY = 'alarms';
+/** A key outlasts its class, since the server's copy of the reminder may still be on its way. */
+const KEYS_KEPT = 3 * MAX_ALARMS;
 
 export interface Reminder {
   alert: Alert;
@@ -25,16 +27,16 @@ export async function setReminders(
 ) {
   const soonest = [...plan].sort((one, other) => one.dueAt - other.dueAt).slice(0, MAX_ALARMS);
   const wanted = soonest.map(({ alert }) => alert.key);
-  for (const key of difference(await alarms.pending(), wanted)) await alarms.cancel(key);
+  const unwanted = difference(await alarms.pending(), wanted);
+  for (const key of unwanted) await alarms.cancel(key);
+  store.set(ALARMS_KEY, difference(takenOn(store), unwanted).slice(-KEYS_KEPT));
 
-  const keys = new Set(intersection(takenOn(store), wanted));
   for (const { alert, dueAt } of soonest) {
     const wait = dueAt - clock.now();
     if (wait <= 0) continue;
     await alarms.set(alert, capabilities.clock.wall() + wait);
-    store.set(ALARMS_KEY, [...keys.add(alert.key)]);
+    store.set(ALARMS_KEY, union(takenOn(store), [alert.key]));
   }
-  store.set(ALARMS_KEY, [...keys]);
 }
 
 /** Whether an alarm has shown this already. If it is late, it is called off, so that the caller's is the only one. */

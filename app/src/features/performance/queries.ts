@@ -1,9 +1,9 @@
-import { MINUTE, performance } from '@online-classes/contract';
+import { performance } from '@online-classes/contract';
 import { usePages, useRead } from '../../core/queries';
 import { useInView } from '../../core/useInView';
 
 /** Every classmate's submit moves these figures, so no event announces them: they are read whenever they come into view. */
-export const useWhileInView = () => ({ enabled: useInView(), staleTime: 0, refetchInterval: 2 * MINUTE });
+export const useWhileInView = () => ({ enabled: useInView(), staleTime: 0 });
 
 export const useSummary = (id: string, batchId?: string) =>
   useRead(performance.summary, { params: { id }, query: { batchId } }, useWhileInView());

@@ -1,4 +1,4 @@
-import { batches, exams, Refusal } from '@online-classes/contract';
+import { batches, exams, performance, Refusal } from '@online-classes/contract';
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -10,7 +10,9 @@ import { publish, type Tx } from '../../core/transaction';
 import { requireActive, taughtBatch } from './queries';
 
 async function publishRegrouping(tx: Tx, batchId: string) {
-  publish(tx, await audience(tx, 'staff', [batchId]), batches);
+  const staff = await audience(tx, 'staff', [batchId]);
+  publish(tx, staff, batches);
+  publish(tx, staff, performance.batch);
   publish(tx, await audience(tx, 'students', [batchId]), exams.result);
 }
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aClass } from '../../../test/factories/classes';
 import { sharedInstitute } from '../../../test/harness';
-import { alertsFor, itemsOf } from '../../../test/reading';
+import { alertsFor, feedOf, itemsOf } from '../../../test/reading';
 
 const institute = sharedInstitute();
 
@@ -49,7 +49,7 @@ test('moving a class moves its reminders, and cancelling it cancels them', async
   expect(await remindersOf(batch.student)).toEqual([30, 30]);
 });
 
-test('a reminder that would be untrue by now is neither sent nor alerted to', async () => {
+test('a reminder that would be untrue by now is not sent or alerted to, and leaves the feed in a day', async () => {
   const batch = await aBatch(institute);
   await aClass(institute, batch, { startAt: institute.clock.in(15 * MINUTE) });
   const collect = await alertsFor(batch.student);
@@ -58,4 +58,9 @@ test('a reminder that would be untrue by now is neither sent nor alerted to', as
   expect(await remindersOf(batch.student)).toEqual([5]);
   await pass(5);
   expect(await collect()).toEqual([]);
+  await pass(24 * 60);
+  expect([await remindersOf(batch.student), await feedOf(batch.student, 'class')]).toEqual([
+    [],
+    ['scheduled'],
+  ]);
 });

@@ -1,4 +1,4 @@
-import { MINUTE, plus, REMINDER_MINUTES, SECOND } from '@online-classes/contract';
+import { DAY, HOUR, MINUTE, plus, REMINDER_MINUTES, SECOND } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { audience } from '../../core/access';
 import type { Sweep } from '../../core/jobs';
@@ -48,4 +48,16 @@ export const sendReminders: Sweep = {
     transact(ctx, async (tx) => {
       for (const minutes of REMINDER_MINUTES) await remind(tx, minutes);
     }),
+};
+
+/** At two a class, they would soon bury the rest of a feed. */
+export const forgetOldReminders: Sweep = {
+  name: 'classes.forgetOldReminders',
+  everyMs: HOUR,
+  run: ({ db, now }) =>
+    db
+      .deleteFrom('notifications')
+      .where(sql`content ->> 'type'`, '=', sql.lit('reminder'))
+      .where('createdAt', '<', plus(now, -DAY))
+      .execute(),
 };

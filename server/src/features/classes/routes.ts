@@ -10,7 +10,7 @@ import { participantRoutes } from './participantRoutes';
 import { isOver, requireStatus, roomsInUse, taughtClass, visibleClass, visibleClasses } from './queries';
 import { discardPieces, prepareRecording } from './recording';
 import { recordingRoutes } from './recordingRoutes';
-import { sendReminders } from './reminders';
+import { forgetOldReminders, sendReminders } from './reminders';
 import { requireNotRemoved } from './removals';
 import { createRooms } from './rooms';
 import { serveRoomSocket } from './roomSocket';
@@ -112,6 +112,7 @@ export function classesFeature(runtime: Runtime): Feature {
     fileHolders: { recording: visibleClasses },
     sweeps: [
       sendReminders,
+      forgetOldReminders,
       { name: 'classes.heartbeat', everyMs: SOCKET_HEARTBEAT_MS, run: rooms.heartbeat },
       endAbandonedClasses,
     ],

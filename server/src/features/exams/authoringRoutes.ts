@@ -1,4 +1,4 @@
-import { exams, examWindow, plus, Refusal } from '@online-classes/contract';
+import { exams, examWindow, performance, plus, Refusal } from '@online-classes/contract';
 import { audience } from '../../core/access';
 import type { Caller } from '../../core/context';
 import { found, route } from '../../core/route';
@@ -102,6 +102,14 @@ export const authoringRoutes = [
       if (stillWriting || examWindow(exam, tx.now) !== 'closed') throw new Refusal('exam_still_running');
       await tx.db.updateTable('exams').set({ released: true }).where('id', '=', exam.id).execute();
       await tellBatches(tx, exam, 'released');
+      publish(
+        tx,
+        [
+          ...(await audience(tx, 'everyone', exam.batchIds)),
+          ...(await audience(tx, 'parents', exam.batchIds)),
+        ],
+        performance,
+      );
       await notifyParents(tx, exam.batchIds, (person) => ({
         type: 'child_result',
         person,

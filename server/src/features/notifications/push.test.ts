@@ -107,14 +107,18 @@ test('a failing push is logged and tried again, holds up no other, and stays in 
   warn.mockRestore();
 });
 
-test('nothing is pushed after a toggle, a revoked token or a sign-out, even if it was already queued', async () => {
+test('nothing is pushed after a toggle, an expired session or a sign-out, even if it was already queued', async () => {
   const batch = await aBatch(institute, { students: 3 });
   const browsers = await Promise.all(batch.students.map((student) => aBrowser(student)));
   await aClass(institute, batch, { startAt: institute.clock.in(40 * MINUTE) });
 
   for (const toggle of ['classes', 'reminders'])
     await batch.students[0].call(notifications.setToggle, { params: { toggle }, body: { on: false } });
-  await batch.students[1].call(notifications.revokeDevice);
+  await institute.db
+    .updateTable('sessions')
+    .set({ expiresAt: institute.clock.in(0) })
+    .where('userId', '=', batch.students[1].id)
+    .execute();
   await batch.students[2].call(accounts.signOut);
   for (const ms of [10 * MINUTE, PUSH_DELAY_MS, 25 * MINUTE, PUSH_DELAY_MS]) await pass(ms);
   expect(browsers.map(({ requests }) => requests)).toEqual([0, 0, 0]);

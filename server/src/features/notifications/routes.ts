@@ -84,13 +84,6 @@ const alertRoutes = [
         .execute();
     },
   }),
-
-  route(notifications.revokeDevice, {
-    authorize: ownRows,
-    async handle({ db }, { sessionId }) {
-      await db.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
-    },
-  }),
 ];
 
 export const notificationsFeature: Feature = {
