@@ -72,3 +72,6 @@ export function useFormat() {
 
 /** Joins the facts of a caption, leaving out those that are absent. */
 export const facts = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+/** Like `facts`, with a line for each. */
+export const lines = (...parts: Parameters<typeof facts>) => parts.filter(Boolean).join('\n');

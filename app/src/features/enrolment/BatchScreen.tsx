@@ -35,7 +35,6 @@ function BatchPage({ batch }: { batch: Batch }) {
       {batch.archived && <Notice tone="warning" text={t.isArchived} />}
       <Columns>
         <Section title={about}>
-          {' '}
           <Card>
             {batch.course.description ? <Text muted>{batch.course.description}</Text> : null}
             <Fact icon={BookOpen} text={batch.course.subjects.join(', ')} />

@@ -10,7 +10,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
-import { facts } from '../../core/i18n/format';
+import { facts, lines } from '../../core/i18n/format';
 import { useSearch } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import {
@@ -49,6 +49,11 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
     editable && (
       <IconButton icon={UserMinus} label={removeNamed(student.name)} onPress={() => remove(student)} />
     );
+  const captionOf = ({ groupName, figures: { testAverage, attendance } }: StudentInBatch) =>
+    lines(
+      facts(record.testsAre(record.percent(testAverage)), record.attendanceIs(record.percent(attendance))),
+      groupName,
+    );
   const missingWork = ({ figures }: StudentInBatch) =>
     figures.missingWork > 0 && <Badge tone="warning" label={record.missing(figures.missingWork)} />;
 
@@ -63,11 +68,7 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
             row={(student) => ({
               leading: <Avatar name={student.name} />,
               title: student.name,
-              caption: facts(
-                student.groupName,
-                record.testsAre(record.percent(student.figures.testAverage)),
-                record.attendanceIs(record.percent(student.figures.attendance)),
-              ),
+              caption: captionOf(student),
               onPress: () => go.to('Student', { id: student.id }),
               badge: missingWork(student),
               trailing: removeButton(student),

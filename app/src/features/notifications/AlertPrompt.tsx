@@ -18,7 +18,7 @@ export function AlertPrompt() {
 
   const close = () => store.set(ANSWERED_KEY, permission);
   return (
-    <Notice icon={BellRing} text={t.permissions[permission]}>
+    <Notice tone="brand" icon={BellRing} text={t.permissions[permission]}>
       <Button kind="plain" label={t.notNow} onPress={close} />
       <Button kind="raised" label={t.allow} onPress={() => ask().then(close)} />
     </Notice>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
-import { facts, useFormat } from '../../core/i18n/format';
+import { facts, lines, useFormat } from '../../core/i18n/format';
 import { useSearch } from '../../core/queries';
 import {
   Button,
@@ -13,6 +13,7 @@ import {
   Row,
   Screen,
   SearchInput,
+  space,
   Stack,
   Table,
   Text,
@@ -46,9 +47,9 @@ function Decision({ link: { id, status, parent, child } }: { link: LinkRequest }
 }
 
 const contactCell = ({ name, phone, email }: LinkRequest['parent']) => (
-  <Stack grow gap="none" padding="xs">
+  <Stack grow gap="none" style={{ paddingVertical: space.xs }}>
     <Text variant="strong">{name}</Text>
-    <Text variant="caption">{[phone, email].filter(Boolean).join('\n')}</Text>
+    <Text variant="caption">{lines(phone, email)}</Text>
   </Stack>
 );
 

@@ -1,6 +1,6 @@
 import type { TestStanding } from '@online-classes/contract';
 import { useStrings } from '../../core/i18n/catalogue';
-import { facts, useFormat } from '../../core/i18n/format';
+import { facts, lines, useFormat } from '../../core/i18n/format';
 import { Badge, type ListRowProps, Table, Text } from '../../ui';
 import { performanceStrings } from './strings';
 
@@ -25,13 +25,11 @@ export function useTestRow() {
   const marksOf = useMarks();
   return (test: TestStanding): ListRowProps => ({
     title: test.title,
-    caption: [
+    caption: lines(
       facts(format.day(test.heldAt), marksOf(test)),
       test.result && t.rankOf(test.result.rank, test.result.outOf),
       test.batchAverage !== null && t.batchAverageIs(t.percent(test.batchAverage)),
-    ]
-      .filter(Boolean)
-      .join('\n'),
+    ),
     trailing: <Percent test={test} />,
   });
 }

@@ -13,7 +13,7 @@ const ownUnread = (ctx: Caller) => ownFeed(ctx).where('readAt', 'is', null);
 const feedRoutes = [
   route(notifications.list, {
     authorize: ownFeed,
-    handle: (_, feed, { query }) => paginate(feed.selectAll(), query, ['seq', 'id'], 'desc'),
+    handle: (_, feed, { query }) => paginate(feed.selectAll(), query, ['createdAt', 'seq', 'id'], 'desc'),
   }),
 
   route(notifications.unread, {
