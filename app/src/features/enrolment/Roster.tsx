@@ -38,7 +38,7 @@ export function Roster({ batch, editable }: { batch: Batch; editable: boolean })
   const go = useGo();
   const { call, refresh } = useAccount();
   const { confirm } = useFeedback();
-  const students = useSearch(performance.batch, { params: { id: batch.id }, query: {} });
+  const students = useSearch(performance.batch, { params: { id: batch.id }, query: { limit: 30 } });
 
   async function remove({ id: studentId, name }: BatchStudent) {
     if (!(await confirm({ ...t.removeQuestion(name, batch.name), destructive: true }))) return;

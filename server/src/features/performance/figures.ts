@@ -43,12 +43,14 @@ function attendanceFigures(ctx: Context, subject: Subject) {
     .select(sql`(${attendanceOf(subject.studentId, ctx.now)} ->> 'present')::boolean::int`.as('present'))
     .where(statusAt(ctx.now), 'in', ['ended', 'recorded'])
     .where((eb) => eb.exists(enrolmentsOf(ctx, subject).select('enrolments.id').where(heldDuringEnrolment)));
+  // Materialised, or PostgreSQL works each class out once for every use of `present`.
   return sql`(
+    with held as materialized ${held}
     select jsonb_build_object(
       'classesHeld', count(*),
       'classesAttended', coalesce(sum(present), 0),
       'attendance', 100.0 * sum(present) / count(*)
-    ) from ${held} as held
+    ) from held
   )`;
 }
 
