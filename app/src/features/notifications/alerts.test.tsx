@@ -20,6 +20,7 @@ const aClass = (startAt, title = 'Friction') => ({
   status: 'scheduled',
   batchName: 'Morning',
   teacherName: 'Vikram Rao',
+  recording: null,
   attendance: null,
 });
 
