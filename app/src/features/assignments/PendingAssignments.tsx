@@ -1,8 +1,8 @@
-import { assignments } from '@online-classes/contract';
+import { assignments, type AssignmentSummary } from '@online-classes/contract';
 import { sortBy } from 'es-toolkit';
 import { useAccount, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { usePages } from '../../core/queries';
+import { usePages, useRead } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import { Button, EmptyLine, List, ListRow, Section } from '../../ui';
 import { assignmentStrings } from './strings';
@@ -10,11 +10,16 @@ import { useAssignmentRow } from './useAssignmentRow';
 
 const ROWS_SHOWN = 4;
 
+function PendingRow({ assignment }: { assignment: AssignmentSummary }) {
+  // Read ahead, so that it can be opened and handed in with no network.
+  useRead(assignments.get, { params: { id: assignment.id } }, { staleTime: Infinity });
+  return <ListRow {...useAssignmentRow()(assignment)} />;
+}
+
 /** For a student's Home. */
 export function PendingAssignments() {
   const t = useStrings(assignmentStrings);
   const go = useGo();
-  const rowOf = useAssignmentRow();
   const { clock } = useAccount();
   const enabled = useUser().role === 'student';
   const pending = usePages(assignments.list, { query: { show: 'pending' } }, { enabled }).data;
@@ -42,7 +47,7 @@ export function PendingAssignments() {
       ) : (
         <List>
           {sortBy(nearest, ['dueAt']).map((assignment) => (
-            <ListRow key={assignment.id} {...rowOf(assignment)} />
+            <PendingRow key={assignment.id} assignment={assignment} />
           ))}
         </List>
       )}
