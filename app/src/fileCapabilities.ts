@@ -96,5 +96,7 @@ export interface PdfViewProps {
   /** 1 fits the page to the view. */
   zoom: number;
   onPage: (page: number, pages: number) => void;
+  /** The reader has come to a page that may have to be fetched. A view that downloads it all first never says so. */
+  onNeedsPage: (page: number) => void;
   onError: (cause: 'password' | 'other') => void;
 }

@@ -30,12 +30,13 @@ function setZoom(viewer: PDFViewer, zoom: number) {
 }
 
 /** pdf.js's own viewer, which draws only the pages in sight, and whose text can be selected and read aloud. */
-export function PdfView({ uri, label, turnTo, zoom, onPage, onError }: PdfViewProps) {
+export function PdfView({ uri, label, turnTo, zoom, onPage, onNeedsPage, onError }: PdfViewProps) {
   const element = useRef<HTMLDivElement>(null);
   const [ready, setReady] = useState<PDFViewer>();
   const reportPage = useEffectEvent((viewer: PDFViewer) =>
     onPage(viewer.currentPageNumber, viewer.pagesCount),
   );
+  const needPage = useEffectEvent(onNeedsPage);
   const fail = useEffectEvent((error: Error) =>
     onError(error.name === 'PasswordException' ? 'password' : 'other'),
   );
@@ -62,13 +63,17 @@ export function PdfView({ uri, label, turnTo, zoom, onPage, onError }: PdfViewPr
       useWorkerFetch: false,
       isEvalSupported: false,
     });
-    loading.promise.then(
-      (pdf) => {
-        viewer.setDocument(pdf);
-        linkService.setDocument(pdf);
-      },
-      (error: unknown) => !loading.destroyed && fail(error as Error),
-    );
+    const failUnlessClosed = (error: unknown) => !loading.destroyed && fail(error as Error);
+    loading.promise.then((pdf) => {
+      viewer.setDocument(pdf);
+      linkService.setDocument(pdf);
+      function fetchPage({ pageNumber }: { pageNumber: number }) {
+        needPage(pageNumber);
+        pdf.getPage(pageNumber).catch(failUnlessClosed);
+      }
+      eventBus.on('pagechanging', fetchPage);
+      pdf.getDownloadInfo().then(() => eventBus.off('pagechanging', fetchPage), failUnlessClosed);
+    }, failUnlessClosed);
     return () => {
       viewer.setDocument(null as never);
       void loading.destroy();

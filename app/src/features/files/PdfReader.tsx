@@ -28,6 +28,12 @@ export function PdfReader({ file, title }: { file: ShownFile; title: string }) {
     if (Number(typed)) setTurnTo({ page: clamp(Math.round(Number(typed)), 1, pages) });
     setTyped(undefined);
   }
+  /** A view may draw a page whose pictures it was refused, and raise no error. */
+  function renewIfExpired(wanted: number) {
+    if (!source.hasExpired()) return;
+    setTurnTo({ page: wanted });
+    void source.refetch();
+  }
   function recover(cause: 'password' | 'other') {
     if (cause === 'password') return setLocked(true);
     setTurnTo({ page });
@@ -55,6 +61,7 @@ export function PdfReader({ file, title }: { file: ShownFile; title: string }) {
             turnTo={turnTo}
             zoom={zoom}
             onPage={(shown, total) => setPlace({ page: shown, pages: total })}
+            onNeedsPage={renewIfExpired}
             onError={recover}
           />
         </Suspense>

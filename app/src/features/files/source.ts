@@ -51,6 +51,7 @@ export function useSource(file: KeptFile | SignedFile, thumbnail = false) {
   const reading: Reading<Source> = { data, error, refetch };
   return {
     ...reading,
+    hasExpired: () => data?.expiresAt !== undefined && expiresSoon(account, { expiresAt: data.expiresAt }),
     /** For the view's failure. A view cannot tell a 403 from the rest, so any failure earns one fresh URL. */
     recover: () => {
       const now = account.clock.now();

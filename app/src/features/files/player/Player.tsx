@@ -9,7 +9,6 @@ import { Chips, paper, radius, Stack } from '../../../ui';
 import { NoSource } from '../NoSource';
 import { type ShownFile, useSource } from '../source';
 import { fileStrings } from '../strings';
-import { expiresSoon } from '../transfer';
 import { lastPosition, rememberPosition } from './positions';
 import { createViewing, type PlayedRange } from './viewing';
 
@@ -65,8 +64,7 @@ function PlayerOfFile(props: Props) {
 
   /** Some players wait for ever on an expired URL, and raise no error. */
   function renewIfExpired() {
-    const expiresAt = source.data?.expiresAt;
-    if (expiresAt && expiresSoon(account, { expiresAt })) void source.refetch();
+    if (source.hasExpired()) void source.refetch();
   }
 
   if (source.error) return <NoSource source={source} failed={t.videoFailed} />;
