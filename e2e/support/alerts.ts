@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 /** Options for `open`: alerts are allowed, and the browser's push service is the test's own, or out of reach. */
 export const withAlerts = (token, before) => ({
   permissions: ['notifications'],
+  serviceWorkers: 'allow',
   async before(page) {
     await page.context().addInitScript((given) => {
       if (!isSecureContext) return;
