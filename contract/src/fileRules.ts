@@ -6,7 +6,7 @@ export const MEGABYTE = 1024 * 1024;
 
 export const FILE_URL_LIFETIME_MS = 15 * MINUTE;
 
-export const FileKind = z.enum(['image', 'pdf', 'video']);
+export const FileKind = z.enum(['image', 'pdf', 'video', 'document']);
 export type FileKind = z.infer<typeof FileKind>;
 
 export const FilePurpose = z.enum([
@@ -18,6 +18,8 @@ export const FilePurpose = z.enum([
   'doubt',
   'doubtReply',
   'chat',
+  'import',
+  'logo',
 ]);
 export type FilePurpose = z.infer<typeof FilePurpose>;
 
@@ -38,6 +40,8 @@ export const UPLOAD_RULES: Record<
   doubt: { roles: ['student'], limits: { image } },
   doubtReply: { roles: ['student', ...STAFF], limits: { image } },
   chat: { roles: ['parent', ...STAFF], limits: { image } },
+  import: { roles: STAFF, limits: { document: 30 * MEGABYTE } },
+  logo: { roles: ['admin'], limits: { image } },
 };
 
 /** Undefined for a kind that the purpose does not take. While the kind is unknown, the widest limit applies. */

@@ -6,6 +6,7 @@ create table users (
   email_vouched boolean not null default false,
   name text not null,
   phone text,
+  roll_number text,
   role text check (role in ('student', 'parent', 'teacher', 'admin')),
   enrolment_code text not null unique,
   created_at timestamptz not null

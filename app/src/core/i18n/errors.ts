@@ -42,6 +42,12 @@ export const errorStrings = catalogue({
     file_empty: 'This file is empty. Choose another.',
     file_too_large: 'This file is too large. Choose a smaller one.',
     file_wrong_type: 'This type of file cannot be used here, whatever its name says. Choose another.',
+    file_not_utf8:
+      'This file’s letters cannot be read safely. Save it as UTF-8 (in Excel: “CSV UTF-8”) or as .xlsx.',
+    file_not_a_table:
+      'This is not a CSV or .xlsx file. Open it in Excel and save it as .xlsx, with no password.',
+    file_quote_not_closed: 'A quotation mark in this file is opened and never closed.',
+    file_unpacks_too_large: 'This file unpacks to more than 150 MB, which is too large to read.',
     file_damaged: 'This file is cut off or damaged. Save or download it again.',
     image_too_many_pixels:
       'This picture has too many pixels: the limit is 120 megapixels. Use a smaller one.',

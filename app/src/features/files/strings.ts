@@ -11,7 +11,10 @@ function size(bytes: number) {
 export const fileStrings = catalogue({
   en: {
     size,
-    kinds: { image: 'Photo', pdf: 'PDF', video: 'Video' } satisfies Record<FileKind, string>,
+    kinds: { image: 'Photo', pdf: 'PDF', video: 'Video', document: 'Document' } satisfies Record<
+      FileKind,
+      string
+    >,
     file: 'File',
     attachments: 'Attachments',
     photoOf: (photo: number, photos: number) => `Photo ${photo} of ${photos}`,

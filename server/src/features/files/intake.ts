@@ -41,6 +41,11 @@ async function examine(store: FileStore, folder: string, { ownerId, purpose, nam
   const key = contentKey(folder);
   const size = await store.sizeOf(key);
   if (!size) throw new Refusal('file_empty');
+  if (purpose === 'import') {
+    // Its own reader judges it, and it is only ever served as opaque bytes.
+    if (uploadProblem(purpose, size, 'document')) throw new Refusal('file_too_large');
+    return { kind: 'document' as const, size, type: 'application/octet-stream', name };
+  }
   const readAt: ReadAt = async (start, length) =>
     buffer(await store.read(key, { start, end: Math.min(start + length, size) - 1 }));
 

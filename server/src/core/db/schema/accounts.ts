@@ -9,6 +9,7 @@ export interface AccountTables {
     emailVouched: Generated<boolean>;
     name: string;
     phone: string | null;
+    rollNumber: string | null;
     role: Role | null;
     enrolmentCode: string;
     createdAt: string;
