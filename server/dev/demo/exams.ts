@@ -13,16 +13,22 @@ interface DemoExam {
   status?: 'draft' | 'released';
 }
 
-export async function seedExams(stage: Stage, { teachers, jeeMorning }: DemoInstitute) {
+export async function seedExams(stage: Stage, { teachers, jeeMorning, student: demoStudent }: DemoInstitute) {
+  // The demo student gets one more right in each test, so that the charts show a steady rise.
+  let known = 1;
+
   async function sit(student: Actor, examId: string, questions: KeyedQuestion[], startAt: string) {
     const deviceId = randomUUID();
     stage.travelTo(startAt);
     const { attemptId } = await student.call(exams.start, { params: { id: examId }, body: { deviceId } });
 
     const stampedAt = plus(startAt, stage.roll(4, 9) * MINUTE);
-    const answers = questions.map(({ id: questionId, key }) => {
+    if (student === demoStudent) known += 1;
+    const answers = questions.map(({ id: questionId, key }, index) => {
       const guess = stage.roll(1, 3) === 1 ? null : { options: [stage.roll(0, 3)] };
-      return { questionId, response: stage.roll(1, 10) <= 6 ? key : guess, counter: 1, stampedAt };
+      const byChance = stage.roll(1, 10) <= 6 ? key : guess;
+      const byStudy = index < known ? key : null;
+      return { questionId, response: student === demoStudent ? byStudy : byChance, counter: 1, stampedAt };
     });
     stage.travelTo(stampedAt);
     await student.call(exams.submit, { params: { id: attemptId }, body: { deviceId, answers } });
