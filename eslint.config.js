@@ -16,9 +16,9 @@ const LAYERS = {
 
 /** Each feature may import only from those before it, so features form no cycles. */
 const FEATURES = [
-  ...['institute', 'accounts', 'files', 'notifications', 'batches', 'parents'],
+  ...['accounts', 'files', 'institute', 'notifications', 'batches', 'parents'],
   ...['study', 'classes', 'exams', 'assignments', 'doubts', 'announcements', 'chat', 'fees'],
-  ...['performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'profile', 'home'],
+  ...['timetable', 'performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'profile', 'home'],
 ].map((feature) => `src/features/${feature}`);
 
 const oneWay = (workspace, layers) =>

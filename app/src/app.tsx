@@ -63,7 +63,7 @@ function Root() {
   const { cache, session } = signedIn.account;
   if (!firstSession) setFirstSession(session.name);
   return (
-    <SignedInContext key={session.name} value={signedIn}>
+    <SignedInContext key={session.name + session.userId} value={signedIn}>
       <PersistQueryClientProvider {...cache.provider}>
         <SignedInApp startAtHome={firstSession !== session.name} />
       </PersistQueryClientProvider>

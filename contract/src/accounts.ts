@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { feature, Role } from './core/endpoint';
-import { ById, Done, Email, Id, Phone, Search, ShortName } from './core/fields';
+import { ById, Done, Email, EnrolmentCode, Id, Instant, Phone, Search, ShortName } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 
 export const User = z.object({
@@ -65,6 +65,22 @@ export const accounts = feature('accounts', {
     roles: ['admin'],
     query: PageQuery.extend({ search: Search, role: z.enum([...Role.options, 'staff']).optional() }),
     reply: pageOf(User),
+  },
+  issueClaimCode: {
+    summary: 'Make a one-time code that hands an account to the Google account that enters it',
+    method: 'POST',
+    path: '/users/:id/claim-code',
+    roles: ['admin'],
+    params: ById,
+    reply: z.object({ code: z.string(), expiresAt: Instant }),
+  },
+  claim: {
+    summary: 'Give up this unused account for the one that a one-time code names; the session goes along',
+    method: 'POST',
+    path: '/me/claim',
+    roles: 'signedIn',
+    body: z.object({ code: EnrolmentCode }),
+    reply: User,
   },
   setRole: {
     summary: 'Change a person’s role',

@@ -24,6 +24,8 @@ export const LiveClass = ClassDetails.extend({
   id: Id,
   status: ClassStatus,
   batchName: z.string(),
+  /** It is one of a weekly series. */
+  repeats: z.boolean().default(false),
   teacherName: z.string(),
   /** Why an ended class is not Recorded. Null if no recording of it is to come. */
   recording: z.enum(['preparing', 'failed']).nullable(),

@@ -4,7 +4,10 @@ import { feature } from './core/endpoint';
 import { ById, Done, EnrolmentCode, Id, Person, Search } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 
-export const EnrolledStudent = User.extend({ batches: z.array(z.object({ id: Id, name: z.string() })) });
+export const EnrolledStudent = User.extend({
+  rollNumber: z.string().nullable(),
+  batches: z.array(z.object({ id: Id, name: z.string() })),
+});
 export type EnrolledStudent = z.infer<typeof EnrolledStudent>;
 
 export const enrolment = feature('enrolment', {
@@ -13,7 +16,11 @@ export const enrolment = feature('enrolment', {
     method: 'GET',
     path: '/students',
     roles: ['admin'],
-    query: PageQuery.extend({ search: Search, show: z.enum(['all', 'not_enrolled']).default('all') }),
+    query: PageQuery.extend({
+      search: Search,
+      batchId: Id.optional(),
+      show: z.enum(['all', 'not_enrolled']).default('all'),
+    }),
     reply: pageOf(EnrolledStudent),
   },
   enrol: {
@@ -24,6 +31,15 @@ export const enrolment = feature('enrolment', {
     params: ById,
     body: z.object({ code: EnrolmentCode }),
     reply: Person,
+  },
+  enrolMany: {
+    summary: 'Enrol many students, or move them from another batch',
+    method: 'PUT',
+    path: '/batches/:id/students',
+    roles: ['admin'],
+    params: ById,
+    body: z.object({ studentIds: z.array(Id).min(1).max(2000), fromBatchId: Id.optional() }),
+    reply: Done,
   },
   end: {
     summary: 'Take a student out of a batch; their own results stay',

@@ -68,7 +68,8 @@ export type PaymentMethod = z.infer<typeof PaymentMethod>;
 
 export const LedgerEntry = z.object({
   id: Id,
-  kind: z.enum(['payment', 'concession', 'cancellation', 'refund', 'reversal']),
+  /** `opening` is what had been paid before the institute moved in. */
+  kind: z.enum(['payment', 'opening', 'concession', 'cancellation', 'refund', 'reversal']),
   /** By how much it lowers the balance. A refund's is below zero, and a reversal's is the opposite of what it reverses. */
   creditMinor: z.int(),
   /** Null where no money moved. */

@@ -33,4 +33,7 @@ export * from './onboarding';
 export * from './parents';
 export * from './study';
 export * from './performance';
+export * from './roster';
+export * from './rosterWording';
 export * from './system';
+export * from './timetable';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { feature } from './core/endpoint';
-import { Done, Title } from './core/fields';
+import { Done, Id, Title } from './core/fields';
+import { SignedFile } from './files';
 
 /** India's States and Union Territories, by their GST codes. */
 export const STATES: Record<string, string> = {
@@ -76,7 +77,15 @@ export const institute = feature('institute', {
     method: 'GET',
     path: '/institute',
     roles: 'signedIn',
-    reply: z.object({ details: InstituteDetails.nullable() }),
+    reply: z.object({ details: InstituteDetails.nullable(), logo: SignedFile.nullable() }),
+  },
+  setLogo: {
+    summary: 'Set or remove the logo',
+    method: 'PUT',
+    path: '/institute/logo',
+    roles: ['admin'],
+    body: z.object({ fileId: Id.nullable() }),
+    reply: Done,
   },
   save: {
     summary: 'Set the details that new receipts carry',

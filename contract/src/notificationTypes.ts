@@ -18,6 +18,14 @@ export const NotificationContent = z.discriminatedUnion('type', [
   // It names nobody, since this parent may know nothing of the child.
   z.object({ type: z.literal('link_ended'), event: z.enum(['rejected', 'revoked']) }),
   z.object({ type: z.literal('child_result'), person: Person, title: z.string() }),
+  z.object({ type: z.literal('weekly'), person: Person, ending: z.iso.date() }),
+  z.object({
+    type: z.literal('holiday'),
+    event: z.enum(['declared', 'withdrawn']),
+    title: z.string(),
+    firstDay: z.iso.date(),
+    lastDay: z.iso.date(),
+  }),
   z.object({ type: z.literal('chat'), threadId: Id, person: Person }),
   z.object({
     type: z.literal('announcement'),
@@ -88,6 +96,8 @@ export type AlertToggle = z.infer<typeof AlertToggle>;
 export const TOGGLE_OF: Record<NotificationType, AlertToggle> = {
   course: 'account',
   fee: 'fees',
+  weekly: 'announcements',
+  holiday: 'classes',
   batch: 'account',
   link: 'account',
   link_ended: 'account',

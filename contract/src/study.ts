@@ -123,6 +123,15 @@ export const study = feature('study', {
     query: PageQuery.extend({ search: Search }),
     reply: pageOf(Material),
   },
+  copyCourse: {
+    summary: 'Copy another course’s chapters and material into this one',
+    method: 'POST',
+    path: '/courses/:id/copy',
+    roles: ['admin'],
+    params: ById,
+    body: z.object({ fromCourseId: Id }),
+    reply: z.object({ copied: z.int() }),
+  },
   saveMaterial: {
     summary: 'Add, rename or replace an item of material, or move it to another chapter',
     method: 'PUT',

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import * as z from 'zod';
 import { transact } from '../src/core/transaction';
 import { grantRole } from '../src/features/accounts/roles';
+import { checkRoster } from './checkRoster';
 import { DatabaseUrl, readSettings } from './settings';
 import { openMigratedDatabase, stop } from './startup';
 
@@ -26,5 +27,11 @@ program
         : `${email} becomes an admin at their next sign-in. It must be a Gmail or Google Workspace address.`,
     );
   });
+
+program
+  .command('check-roster')
+  .description('read a CSV or Excel roster, with no database, and print it as JSON')
+  .argument('<file>')
+  .action(checkRoster);
 
 await program.parseAsync();

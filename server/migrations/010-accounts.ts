@@ -39,6 +39,12 @@ create table parent_links (
 );
 create index on parent_links (student_id);
 
+create table claim_codes (
+  user_id uuid primary key references users,
+  code text not null unique,
+  expires_at timestamptz not null
+);
+
 create table guess_counts (
   user_id uuid primary key references users,
   guesses int not null,

@@ -7,6 +7,10 @@ create table classes (
   title text not null,
   start_at timestamptz not null,
   duration_min int not null,
+  series_id uuid,
+  -- The teacher is not one of the batch's, and has this class only.
+  substitute boolean not null default false,
+  off_for_holiday boolean not null default false,
   status text not null default 'scheduled'
     check (status in ('scheduled', 'live', 'ended', 'recorded', 'cancelled')),
   room_id text,
@@ -21,6 +25,9 @@ create table classes (
 );
 create index on classes (batch_id, start_at, id);
 create index on classes (start_at, id);
+create index on classes (started_at);
+create index on classes (series_id) where series_id is not null;
+create index on classes (teacher_id) where substitute;
 create index classes_live on classes (host_seen_at) where status = 'live';
 
 -- One device's place in a live class. Its id is the join token, and joined_at marks the token as used.

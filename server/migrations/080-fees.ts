@@ -82,7 +82,7 @@ create table ledger_entries (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
   invoice_id uuid not null references invoices,
-  kind text not null check (kind in ('payment', 'concession', 'cancellation', 'refund', 'reversal')),
+  kind text not null check (kind in ('payment', 'opening', 'concession', 'cancellation', 'refund', 'reversal')),
   credit_minor int not null,
   method text check (method in ('online', 'cash', 'cheque', 'upi')),
   capture_id text unique references captures,

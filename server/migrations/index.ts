@@ -11,6 +11,7 @@ import { notifications } from './070-notifications';
 import { announcements } from './071-announcements';
 import { chat } from './072-chat';
 import { fees } from './080-fees';
+import { movingIn } from './090-moving-in';
 
 /** SQL scripts, applied once each in the order of their names. */
 export const migrations = {
@@ -27,4 +28,5 @@ export const migrations = {
   '071-announcements': announcements,
   '072-chat': chat,
   '080-fees': fees,
+  '090-moving-in': movingIn,
 };

@@ -27,7 +27,9 @@ import { instituteFeature } from './features/institute/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { onboardingFeature } from './features/onboarding/routes';
 import { parentsFeature } from './features/parents/routes';
+import { rosterFeature } from './features/roster/routes';
 import { studyFeature } from './features/study/routes';
+import { timetableFeature } from './features/timetable/routes';
 import { performanceFeature } from './features/performance/routes';
 
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
@@ -56,6 +58,8 @@ const featuresOf = (runtime: Runtime): Feature[] => [
   chatFeature,
   performanceFeature,
   feesFeature,
+  timetableFeature,
+  rosterFeature,
   enrolmentFeature,
   onboardingFeature,
   homeFeature,

@@ -33,7 +33,8 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
 
   function followSession() {
     const session = sessions.current();
-    const changed = open !== undefined && open.account.session.name !== session?.name;
+    const { name, userId } = open?.account.session ?? {};
+    const changed = open !== undefined && (name !== session?.name || userId !== session?.userId);
     if (changed) closeAccount();
     // Also on starting signed out, since the app may have been killed half-way through a sign-out.
     if (changed || !session) alerts.clear();

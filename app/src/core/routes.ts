@@ -39,6 +39,9 @@ export interface ScreenParams {
   Invoice: { id: string };
   PayInvoice: { id: string };
   Class: { id: string };
+  Timetable: undefined;
+  ImportRoster: undefined;
+  Weekly: { id: string; ending: string };
   NewClass: undefined;
   EditClass: { id: string };
   LiveRoom: { id: string };

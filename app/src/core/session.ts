@@ -70,6 +70,14 @@ export function createSessions(capabilities: Capabilities, connection: Connectio
       ]);
     },
 
+    /** The session has passed to another account, by a one-time code. */
+    become(user: User) {
+      const session = current();
+      if (!session) return;
+      store.set(SESSION_KEY, { ...session, userId: user.id, user });
+      void storeOf(capabilities, session.userId).wipe();
+    },
+
     updateUser(user: User) {
       const session = current();
       if (session?.userId === user.id) store.set(SESSION_KEY, { ...session, user });

@@ -5,10 +5,10 @@ import { ScrollView } from 'react-native';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { useGo } from '../core/routes';
+import { Brand } from '../features/institute/Brand';
 import { useUnreadCount } from '../features/notifications/queries';
 import {
   Badge,
-  Logo,
   radius,
   Row,
   space,
@@ -64,10 +64,9 @@ export function Sidebar({ current }: { current: string }) {
       style={{ flexGrow: 0, width: 248, backgroundColor: useColors().surface }}
       contentContainerStyle={{ flexGrow: 1, padding: space.md }}
     >
-      <Row gap="sm" padding="sm" style={{ marginBottom: space.lg }}>
-        <Logo size={44} />
-        <Text variant="heading">{common.appName}</Text>
-      </Row>
+      <Stack padding="sm" style={{ marginBottom: space.sm }}>
+        <Brand />
+      </Stack>
       <Stack role="tablist" aria-label={t.mainMenu} gap="none" style={{ flexGrow: 1 }}>
         {useMenu().all.map((name) => (
           <Item

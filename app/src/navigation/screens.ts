@@ -244,15 +244,30 @@ export const SCREENS: {
     roles: MEMBERS,
     View: lazyScreen(async () => (await import('../features/classes/ClassScreen')).ClassScreen),
   },
+  Timetable: {
+    path: 'timetable',
+    roles: EVERYONE,
+    View: lazyScreen(async () => (await import('../features/timetable/WeekScreen')).WeekScreen),
+  },
+  ImportRoster: {
+    path: 'enrolment/import',
+    roles: ['admin'],
+    View: lazyScreen(async () => (await import('../features/roster/ImportScreen')).ImportScreen),
+  },
+  Weekly: {
+    path: 'students/:id/week/:ending',
+    roles: ['parent'],
+    View: lazyScreen(async () => (await import('../features/home/WeeklyScreen')).WeeklyScreen),
+  },
   NewClass: {
     path: 'classes/new',
     roles: STAFF,
-    View: lazyScreen(async () => (await import('../features/classes/ScheduleScreen')).NewClassScreen),
+    View: lazyScreen(async () => (await import('../features/timetable/ScheduleScreen')).NewClassScreen),
   },
   EditClass: {
     path: 'classes/:id/edit',
     roles: STAFF,
-    View: lazyScreen(async () => (await import('../features/classes/ScheduleScreen')).EditClassScreen),
+    View: lazyScreen(async () => (await import('../features/timetable/ScheduleScreen')).EditClassScreen),
   },
   LiveRoom: {
     path: 'classes/:id/live',

@@ -15,6 +15,7 @@ export * from './PickerButton';
 export * from './Progress';
 export * from './RefusedNotice';
 export * from './Screen';
+export * from './Selection';
 export * from './Table';
 export * from './Text';
 export * from './theme';

@@ -28,6 +28,12 @@ export const errorStatus = {
 
   last_admin: 409,
   unknown_code: 422,
+  unknown_claim_code: 422,
+  account_in_use: 403,
+  roster_has_no_names: 422,
+  roster_too_long: 413,
+  no_slips_needed: 409,
+  no_such_days: 422,
   link_roles_changed: 409,
   thread_read_only: 409,
   unknown_push_service: 422,

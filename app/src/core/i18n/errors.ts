@@ -34,6 +34,12 @@ export const errorStrings = catalogue({
     bad_signature: 'The payment service’s message could not be confirmed.',
 
     last_admin: 'The institute needs an admin. Make someone else an admin first.',
+    unknown_claim_code: 'This code is wrong, used or too old. Ask the institute for a new one.',
+    account_in_use: 'This Google account is already in use here. Sign in with another one to use the code.',
+    roster_has_no_names: 'No column in this file is headed “Name”, “Student name” or “First name”.',
+    roster_too_long: 'A roster can have 25,000 rows at most. Split the file.',
+    no_slips_needed: 'Nobody needs a slip: everyone has signed in, or will be recognised by e-mail.',
+    no_such_days: 'None of the chosen weekdays falls between these dates.',
     unknown_code: 'No student has this code. It is shown in the student’s Profile.',
     link_roles_changed: 'These two are no longer a parent and a student.',
     thread_read_only: 'This chat is closed to new messages.',
@@ -60,7 +66,7 @@ export const errorStrings = catalogue({
     batch_archived: 'This batch is archived. Restore it first.',
     course_archived: 'This course is archived. Restore it first.',
     course_has_batches: 'Archive this course’s batches first.',
-    not_a_teacher: 'This person does not teach the batch.',
+    not_a_teacher: 'This person is not a teacher.',
     not_in_batch: 'One of these students is no longer in the batch.',
 
     assignment_has_submissions: 'Students have handed in work, so this assignment cannot be deleted.',

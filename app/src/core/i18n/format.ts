@@ -7,8 +7,10 @@ import { catalogue, count, useStrings } from './catalogue';
 
 export const formatStrings = catalogue({
   en: {
-    // Luxon has this locale's names built in, which spares a cheap phone the cost of Intl.
-    locale: 'en-US',
+    // Spelled out here, which spares a cheap phone the cost of Intl.
+    weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
+    months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
+    timeOfDay: (clock: string, hour: number) => `${clock} ${hour < 12 ? 'am' : 'pm'}`,
     nearbyDays: ['Yesterday', 'Today', 'Tomorrow'],
     days: (days: number) => count(days, 'day'),
     hours: (hours: number) => `${hours} hr`,
@@ -24,14 +26,17 @@ export const inIst = (iso: string) =>
 const dayNumber = (epochMs: number) => Math.floor((epochMs + IST_OFFSET_MINUTES * MINUTE) / DAY);
 
 export function createFormat(t: typeof formatStrings.en, now: () => number) {
-  const spell = (instant: string, pattern: string) => inIst(instant).toFormat(pattern, { locale: t.locale });
-  const time = (instant: string) => spell(instant, 'h:mm a').toLowerCase();
+  const time = (instant: string) => t.timeOfDay(inIst(instant).toFormat('h:mm'), inIst(instant).hour);
+
+  function spell(instant: string, withPart: 'weekday' | 'year') {
+    const { weekday, day: dayOfMonth, month, year } = inIst(instant);
+    const date = [dayOfMonth, t.months[month - 1]];
+    return (withPart === 'year' ? [...date, year] : [t.weekdays[weekday - 1], ...date]).join(' ');
+  }
 
   function day(instant: string) {
     const daysAhead = dayNumber(Date.parse(instant)) - dayNumber(now());
-    return (
-      t.nearbyDays[daysAhead + 1] ?? spell(instant, Math.abs(daysAhead) < 180 ? 'ccc d LLL' : 'd LLL yyyy')
-    );
+    return t.nearbyDays[daysAhead + 1] ?? spell(instant, Math.abs(daysAhead) < 180 ? 'weekday' : 'year');
   }
 
   function minutes(total: number) {
@@ -46,7 +51,9 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
     time,
     minutes,
     /** "31 Jan 2027" */
-    date: (instantOrDay: string) => spell(instantOrDay, 'd LLL yyyy'),
+    date: (instantOrDay: string) => spell(instantOrDay, 'year'),
+    days: (first: string, last: string) =>
+      [...new Set([first, last])].map((each) => spell(each, 'year')).join(' – '),
     money: rupees,
     /** "Today, 5:00 pm" */
     when: (instant: string) => `${day(instant)}, ${time(instant)}`,

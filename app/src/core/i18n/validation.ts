@@ -6,6 +6,8 @@ const validationStrings = catalogue({
     // The contract names its own rules by these keys.
     rules: {
       required: 'This is required.',
+      until_out_of_range: 'Choose a day from the first class up to 400 days after it.',
+      ends_before_start: 'This must not be before the first day.',
       day_missing: 'Choose a date.',
       amount_invalid: 'Enter an amount in rupees, like 12,500.',
       amount_too_large: 'Enter ₹1,00,00,000 or less.',

@@ -23,6 +23,10 @@ export const accountStrings = catalogue({
       detail: 'The old code stops working. Your batches and linked parents stay as they are.',
       action: 'Replace',
     },
+    haveCode: 'I have a one-time code',
+    oneTimeCode: 'One-time code',
+    oneTimeCodeHint: 'It is on the slip that the institute gave you.',
+    useCode: 'Use code',
     signOut: 'Sign out',
     unsentQuestion: (amount: number) => ({
       title: 'Sign out and lose unsent work?',

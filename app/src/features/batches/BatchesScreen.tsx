@@ -1,4 +1,5 @@
 import { batches, type Course } from '@online-classes/contract';
+import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -24,6 +25,7 @@ import {
 } from '../../ui';
 import { BatchDialog } from './BatchDialog';
 import { BatchList } from './BatchList';
+import { CopyMaterialDialog } from './CopyMaterialDialog';
 import { CourseDialog } from './CourseDialog';
 import { useMyBatches } from './queries';
 import { batchStrings } from './strings';
@@ -31,6 +33,7 @@ import { batchStrings } from './strings';
 function CourseCard({ course, onEdit }: { course: Course; onEdit: () => void }) {
   const t = useStrings(batchStrings);
   const [adding, setAdding] = useState(false);
+  const [copying, setCopying] = useState(false);
   return (
     <Card padding="none" gap="none">
       <Row padding="lg" gap="xs">
@@ -46,7 +49,7 @@ function CourseCard({ course, onEdit }: { course: Course; onEdit: () => void }) 
       >
         {(items) => <BatchList items={items} />}
       </Paged>
-      <Row padding="sm">
+      <Row wrap padding="sm" gap="none">
         <Button
           kind="quiet"
           icon={Plus}
@@ -54,7 +57,15 @@ function CourseCard({ course, onEdit }: { course: Course; onEdit: () => void }) 
           spokenLabel={t.newBatchIn(course.title)}
           onPress={() => setAdding(true)}
         />
+        <Button
+          kind="quiet"
+          icon={Copy}
+          label={t.copyMaterial}
+          spokenLabel={t.copyInto(course.title)}
+          onPress={() => setCopying(true)}
+        />
       </Row>
+      {copying && <CopyMaterialDialog course={course} onClose={() => setCopying(false)} />}
       {adding && <BatchDialog courseId={course.id} onClose={() => setAdding(false)} />}
     </Card>
   );

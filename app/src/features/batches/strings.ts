@@ -29,6 +29,12 @@ export const batchStrings = catalogue({
     archive: 'Archived',
     archiveCourseHint: 'It leaves the lists, and can be restored.',
 
+    copyMaterial: 'Copy material',
+    copyInto: (course: string) => `Copy material into ${course}`,
+    copyFrom: 'Copy from',
+    copyHint: 'Its chapters and material are added to this course. What is here already stays.',
+    copied: (amount: number) => `${count(amount, 'item')} copied.`,
+
     newBatch: 'New batch',
     newBatchIn: (course: string) => `New batch in ${course}`,
     editBatch: 'Edit batch',

@@ -1,4 +1,4 @@
-import { classes, isStaff, type LiveClass } from '@online-classes/contract';
+import { classes, isStaff, type LiveClass, timetable } from '@online-classes/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -70,11 +70,17 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
   const format = useFormat();
   const go = useGo();
   const staff = isStaff(useUser());
-  const { write } = useAccount();
+  const { write, refresh } = useAccount();
   const { confirm } = useFeedback();
   const badge = useClassBadge()(liveClass);
   const { id, status, attendance } = liveClass;
   const changeable = staff && status === 'scheduled';
+
+  async function cancelFollowing() {
+    if (!(await confirm({ ...t.cancelQuestion, title: t.cancelFollowingTitle, destructive: true }))) return;
+    await write(timetable.cancelFollowing, { params: { id } });
+    await refresh(classes);
+  }
 
   async function cancel() {
     if (await confirm({ ...t.cancelQuestion, destructive: true }))
@@ -101,6 +107,7 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
         <Row wrap gap="sm">
           <Button kind="secondary" label={t.edit} onPress={() => go.to('EditClass', { id })} />
           <Button kind="danger" label={t.cancel} onPress={cancel} />
+          {liveClass.repeats && <Button kind="danger" label={t.cancelFollowing} onPress={cancelFollowing} />}
         </Row>
       )}
       {staff && status !== 'scheduled' && status !== 'cancelled' && <Register id={id} />}

@@ -50,7 +50,15 @@ export function ClassesScreen() {
   );
 
   return (
-    <Screen title={t.title} actions={schedule}>
+    <Screen
+      title={t.title}
+      actions={
+        <>
+          <Button kind="secondary" label={t.week} onPress={() => go.to('Timetable')} />
+          {schedule}
+        </>
+      }
+    >
       <Paged pages={useClasses('live', batchId)} empty={null}>
         {(items) => (
           <Section title={t.groups.live}>

@@ -45,6 +45,9 @@ export const classStrings = catalogue({
     edit: 'Move or edit',
     editTitle: 'Move or edit class',
     cancel: 'Cancel class',
+    week: 'Timetable',
+    cancelFollowing: 'Cancel this and following',
+    cancelFollowingTitle: 'Cancel this class and the later ones of its series?',
     cancelQuestion: {
       title: 'Cancel this class?',
       detail: 'The batch will be told. This cannot be undone.',

@@ -1,14 +1,30 @@
 import { type EnrolledStudent, enrolment } from '@online-classes/contract';
+import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { facts } from '../../core/i18n/format';
 import { useSearch } from '../../core/queries';
-import { Avatar, Badge, Button, Chips, EmptyLine, Paged, Row, Screen, SearchInput, Table } from '../../ui';
+import { useGo } from '../../core/routes';
+import {
+  Badge,
+  Button,
+  Chips,
+  EmptyLine,
+  Paged,
+  Row,
+  Screen,
+  SearchInput,
+  Table,
+  Text,
+  useSelection,
+} from '../../ui';
 import { accountStrings } from '../accounts/strings';
+import { BatchFilter } from '../batches/BatchFilter';
 import { batchStrings } from '../batches/strings';
 import { EnrolDialog } from './EnrolDialog';
+import { EnrolManyDialog } from './EnrolManyDialog';
 import { enrolmentStrings } from './strings';
 
 export function EnrolmentScreen() {
@@ -18,7 +34,11 @@ export function EnrolmentScreen() {
   const { noMatches } = useStrings(commonStrings);
   const [show, setShow] = useState<keyof typeof t.shown>('all');
   const [enrolling, setEnrolling] = useState<{ student?: EnrolledStudent }>();
-  const students = useSearch(enrolment.students, { query: { show } });
+  const go = useGo();
+  const [batchId, setBatchId] = useState<string>();
+  const [many, setMany] = useState<{ fromBatchId?: string }>();
+  const students = useSearch(enrolment.students, { query: { show, batchId } });
+  const selection = useSelection(students.pages.data);
 
   const batchesOf = (student: EnrolledStudent) => (
     <Row wrap grow gap="xs">
@@ -40,10 +60,31 @@ export function EnrolmentScreen() {
   return (
     <Screen
       title={t.title}
-      actions={<Button icon={UserPlus} label={t.enrolByCode} onPress={() => setEnrolling({})} />}
+      actions={
+        <>
+          <Button kind="secondary" icon={FileUp} label={t.import} onPress={() => go.to('ImportRoster')} />
+          <Button icon={UserPlus} label={t.enrolByCode} onPress={() => setEnrolling({})} />
+        </>
+      }
     >
-      <SearchInput label={people.searchPeople} onSearch={students.setSearch} />
-      <Chips label={people.show} choices={t.shown} value={show} onChange={setShow} />
+      <SearchInput label={t.searchEveryone} onSearch={students.setSearch} />
+      <Row wrap justify="between">
+        <Chips label={people.show} choices={t.shown} value={show} onChange={setShow} />
+        <BatchFilter onChange={setBatchId} />
+      </Row>
+      {Boolean(students.pages.data?.length) &&
+        selection.bar(
+          <>
+            <Button kind="secondary" label={t.enrolMany(selection.ids.length)} onPress={() => setMany({})} />
+            {batchId && (
+              <Button
+                kind="secondary"
+                label={t.moveMany(selection.ids.length)}
+                onPress={() => setMany({ fromBatchId: batchId })}
+              />
+            )}
+          </>,
+        )}
       <Paged
         pages={students.pages}
         empty={<EmptyLine text={students.search ? noMatches : t.noStudents[show]} />}
@@ -53,14 +94,24 @@ export function EnrolmentScreen() {
             label={t.shown[show]}
             items={items}
             row={(student) => ({
-              leading: <Avatar name={student.name} />,
+              leading: selection.tick(student.id, student.name),
               title: student.name,
-              caption: facts(student.enrolmentCode, student.phone),
+              caption: facts(student.rollNumber, student.enrolmentCode, student.phone),
               badge: batchesOf(student),
               trailing: enrolButton(student),
             })}
             columns={[
-              { title: people.name, cell: ({ name }) => name, weight: 3 },
+              {
+                title: people.name,
+                cell: ({ id, name }) => (
+                  <>
+                    {selection.tick(id, name)}
+                    <Text variant="strong">{name}</Text>
+                  </>
+                ),
+                weight: 4,
+              },
+              { title: t.rollNumber, cell: ({ rollNumber }) => rollNumber, weight: 1.6 },
               { title: people.phone, cell: ({ phone }) => phone, weight: 2 },
               { title: t.code, cell: ({ enrolmentCode }) => enrolmentCode, weight: 2 },
               { title: batches, cell: batchesOf, weight: 3 },
@@ -70,6 +121,14 @@ export function EnrolmentScreen() {
         )}
       </Paged>
       {enrolling && <EnrolDialog student={enrolling.student} onClose={() => setEnrolling(undefined)} />}
+      {many && (
+        <EnrolManyDialog
+          {...many}
+          studentIds={selection.ids}
+          onDone={selection.clear}
+          onClose={() => setMany(undefined)}
+        />
+      )}{' '}
     </Screen>
   );
 }

@@ -47,6 +47,7 @@ export const feeStrings = catalogue({
     history: 'History',
     kinds: {
       payment: 'Payment',
+      opening: 'Paid earlier',
       concession: 'Concession',
       cancellation: 'Cancellation',
       refund: 'Refund',

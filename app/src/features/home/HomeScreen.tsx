@@ -2,13 +2,14 @@ import { isStaff } from '@online-classes/contract';
 import { View } from 'react-native';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { useGo } from '../../core/routes';
-import { Button, EmptyState, Loaded, Screen } from '../../ui';
+import { EmptyState, Loaded, Screen, useWide } from '../../ui';
 import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
 import { useMyBatches } from '../batches/queries';
 import { batchStrings } from '../batches/strings';
 import { FeeStatus } from '../fees/FeeStatus';
+import { Brand } from '../institute/Brand';
 import { AlertPrompt } from '../notifications/AlertPrompt';
+import { Overview } from './Owner';
 import { ParentHome } from './ParentHome';
 import { StaffHome } from './StaffHome';
 import { homeStrings } from './strings';
@@ -17,14 +18,9 @@ import { StudentHome } from './StudentHome';
 function NoBatchYet() {
   const t = useStrings(homeStrings);
   const batches = useStrings(batchStrings);
-  const go = useGo();
   switch (useUser().role) {
     case 'admin':
-      return (
-        <EmptyState title={batches.noCourses} detail={batches.noCoursesDetail}>
-          <Button label={t.setUp} onPress={() => go.section('Batches')} />
-        </EmptyState>
-      );
+      return null;
     case 'teacher':
       return <EmptyState title={batches.noOwnBatches} detail={batches.noOwnBatchesDetail} />;
     default:
@@ -58,7 +54,9 @@ export function HomeScreen() {
   const { id, name, role } = useUser();
   return (
     <Screen title={t.greeting(name)}>
+      {!useWide() && <Brand />}
       <AlertPrompt />
+      {role === 'admin' && <Overview />}
       {role === 'parent' ? <ParentHome /> : <MemberHome />}
       {role === 'student' && <FeeStatus studentId={id} />}
     </Screen>

@@ -1,11 +1,26 @@
-import { home, type Person } from '@online-classes/contract';
+import { dayInIndia, home, HOUR, type Person } from '@online-classes/contract';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Video from 'lucide-react-native/icons/video';
+import { useNow } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
-import { Badge, Card, Columns, Divider, EmptyLine, ListRow, Loaded, Notice, Stack, Tile } from '../../ui';
+import {
+  Badge,
+  Card,
+  Columns,
+  Divider,
+  EmptyLine,
+  List,
+  ListRow,
+  Loaded,
+  Notice,
+  Stack,
+  Tile,
+} from '../../ui';
 import { classStrings } from '../classes/strings';
+import { FeeStatus } from '../fees/FeeStatus';
 import { ForChosenChild } from '../parents/ForChosenChild';
 import { ScoreChart, Trend } from '../performance/Charts';
 import { FigureStats } from '../performance/FigureStats';
@@ -13,6 +28,7 @@ import { useSummary, useTests, useWhileInView, useWork } from '../performance/qu
 import { performanceStrings } from '../performance/strings';
 import { useTestRow } from '../performance/TestTable';
 import { WorkRow } from '../performance/WorkRow';
+import { ownerStrings } from './ownerStrings';
 import { LatestAnnouncements } from './parts';
 import { HomeSection, Preview, ROWS_SHOWN } from './Preview';
 import { homeStrings } from './strings';
@@ -47,13 +63,14 @@ function ComingClasses({ child: { id } }: { child: Person }) {
   const t = useStrings(homeStrings);
   const { statuses } = useStrings(classStrings);
   const format = useFormat();
+  const go = useGo();
   const coming = usePages(
     home.childClasses,
     { params: { id }, query: { limit: ROWS_SHOWN } },
     useWhileInView(),
   );
   return (
-    <Preview title={t.laterClasses} reading={coming} empty={t.noClasses}>
+    <Preview title={t.laterClasses} onSeeAll={() => go.to('Timetable')} reading={coming} empty={t.noClasses}>
       {({ id: key, title, subject, teacherName, startAt, status }) => (
         <ListRow
           key={key}
@@ -68,6 +85,20 @@ function ComingClasses({ child: { id } }: { child: Person }) {
         />
       )}
     </Preview>
+  );
+}
+
+function ThisWeek({ child: { id } }: { child: Person }) {
+  const go = useGo();
+  const ending = dayInIndia(useNow(HOUR));
+  return (
+    <List>
+      <ListRow
+        leading={<Tile icon={CalendarCheck} />}
+        title={useStrings(ownerStrings).weekly}
+        onPress={() => go.to('Weekly', { id, ending })}
+      />
+    </List>
   );
 }
 
@@ -87,6 +118,8 @@ function ChildOverview({ child }: { child: Person }) {
       <Columns gap="lg">
         <Stack gap="lg">
           <Tests child={child} />
+          <FeeStatus studentId={child.id} />
+          <ThisWeek child={child} />
           <Preview
             title={t.assignments}
             onSeeAll={() => go.to('Student', { id: child.id })}

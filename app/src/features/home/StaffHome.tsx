@@ -13,6 +13,7 @@ import { NextClassCard } from '../classes/NextClassCard';
 import { useClasses } from '../classes/queries';
 import { DoubtRow } from '../doubts/DoubtRow';
 import { parentStrings } from '../parents/strings';
+import { Slipping } from './Owner';
 import { CurrentTests, useComingClasses } from './parts';
 import { Preview, ROWS_SHOWN } from './Preview';
 import { homeStrings } from './strings';
@@ -135,6 +136,7 @@ export function StaffHome() {
           <OpenDoubts />
         </Stack>
         <Stack gap="lg">
+          {user.role === 'admin' && <Slipping />}
           {user.role === 'admin' && <WaitingParents />}
           <UnreadChats />
           <CurrentTests title={t.currentTests} />

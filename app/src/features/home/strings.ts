@@ -6,7 +6,6 @@ export const homeStrings = catalogue({
     notEnrolled: 'You are not enrolled yet',
     notEnrolledDetail:
       'Share this code with your institute. Your classes appear here as soon as they enrol you.',
-    setUp: 'Set up a course',
     laterClasses: 'Coming classes',
     noClasses: 'No class is scheduled.',
     upcomingTests: 'Upcoming tests',

@@ -4,6 +4,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { Button, Card, Loaded, Row, Screen, Text, useFeedback } from '../../ui';
 import { FormFailure, TextField, useForm } from '../../ui/form';
+import { LogoCard } from './LogoCard';
 import { useInstitute } from './queries';
 import { StateField } from './StateField';
 import { instituteStrings } from './strings';
@@ -46,5 +47,6 @@ export const SettingsScreen = () => (
     <Loaded reading={useInstitute()}>
       {({ details }) => <DetailsForm key={JSON.stringify(details)} details={details} />}
     </Loaded>
+    <LogoCard />
   </Screen>
 );

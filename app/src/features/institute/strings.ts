@@ -8,6 +8,8 @@ export const instituteStrings = catalogue({
     address: 'Address',
     contact: 'Phone or e-mail (optional)',
     state: 'State',
+    chooseLogo: 'Choose a logo',
+    removeLogo: 'Remove logo',
     gstin: 'GSTIN (optional)',
     gstinHint: 'With a GSTIN, every fee is taken to include 18% GST, and each receipt is also a tax invoice.',
   },

@@ -34,6 +34,10 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
         t.reminder.text(about.title, about.minutes, format.time(about.at)),
         ['Class', { id: about.classId }],
       ];
+    case 'weekly':
+      return [t.weekly.ready(about.person.name), ['Weekly', { id: about.person.id, ending: about.ending }]];
+    case 'holiday':
+      return [t.holiday[about.event](about.title, format.days(about.firstDay, about.lastDay)), ['Timetable']];
     case 'fee':
       return [
         t.fee[about.event](about.title, format.money(about.amountMinor), format.date(about.dueOn)),

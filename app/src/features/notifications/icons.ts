@@ -2,6 +2,7 @@ import type { NotificationType } from '@online-classes/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -16,6 +17,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
   course: BookOpen,
   fee: Wallet,
+  weekly: CalendarCheck,
+  holiday: CalendarCheck,
   batch: Users,
   link: Link,
   link_ended: Unlink,

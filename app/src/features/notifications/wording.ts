@@ -46,6 +46,12 @@ export const notificationWording = catalogue({
       tag: 'Class reminder',
       text: (title: string, minutes: number, time: string) => `${title} starts in ${minutes} min, at ${time}`,
     },
+    weekly: { tag: 'Summary', ready: (name: string) => `See how ${name}’s week went` },
+    holiday: {
+      tag: 'Holiday',
+      declared: (title: string, days: string) => `No classes for ${title} (${days})`,
+      withdrawn: (title: string, days: string) => `Classes will be held after all during ${title} (${days})`,
+    },
     fee: {
       tag: 'Fees',
       issued: (title: string, amount: string, day: string) => `${title}: ${amount} is due by ${day}`,

@@ -4,6 +4,7 @@ import { useAccount, useDevice, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { Button, Card, Screen, Text } from '../../ui';
 import { ChipsField, FormFailure, TextField, useForm } from '../../ui/form';
+import { ClaimButton } from '../accounts/ClaimButton';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
 import { parentStrings } from '../parents/strings';
@@ -28,6 +29,7 @@ export function RoleSetupScreen() {
 
   return (
     <Screen title={t.title} subtitle={t.lead} width="form">
+      <ClaimButton />
       <Card gap="lg">
         <ChipsField
           form={form}

@@ -18,6 +18,7 @@ import {
   Table,
   Text,
   useFeedback,
+  useSelection,
 } from '../../ui';
 import { accountStrings } from '../accounts/strings';
 import { parentStrings } from './strings';
@@ -59,23 +60,45 @@ export function ApprovalsScreen() {
   const format = useFormat();
   const [show, setShow] = useState<keyof typeof t.shown>('pending');
   const links = useSearch(parents.links, { query: { show } });
+  const { call, refresh } = useAccount();
+  const waiting = links.pages.data?.filter(({ status }) => status === 'pending') ?? [];
+  const selection = useSelection(waiting);
+  const tickOf = (link: LinkRequest) =>
+    link.status === 'pending' && selection.tick(link.id, link.parent.name);
+
+  async function approveTicked() {
+    for (const id of selection.ids) await call(parents.approveLink, { params: { id } });
+    await refresh(parents);
+  }
 
   return (
     <Screen title={t.approvals}>
       <SearchInput label={t.search} onSearch={links.setSearch} />
       <Chips label={useStrings(accountStrings).show} choices={t.shown} value={show} onChange={setShow} />
+      {waiting.length > 1 &&
+        selection.bar(<Button label={t.approveMany(selection.ids.length)} onPress={approveTicked} />)}
       <Paged pages={links.pages} empty={<EmptyLine text={links.search ? noMatches : t.none[show]} />}>
         {(items) => (
           <Table
             label={t.shown[show]}
             items={items}
             row={(link) => ({
+              leading: tickOf(link),
               title: link.parent.name,
               caption: `${facts(link.parent.phone, link.parent.email)}\n${t.childIs(facts(link.child.name, link.child.phone))}`,
               badge: <Decision link={link} />,
             })}
             columns={[
-              { title: t.parent, cell: ({ parent }) => contactCell(parent), weight: 3 },
+              {
+                title: t.parent,
+                cell: (link) => (
+                  <>
+                    {tickOf(link)}
+                    {contactCell(link.parent)}
+                  </>
+                ),
+                weight: 3.6,
+              },
               { title: t.child, cell: ({ child }) => contactCell(child), weight: 3 },
               { title: t.asked, cell: ({ createdAt }) => format.day(createdAt), weight: 1.5 },
               { title: t.decision, cell: (link) => <Decision link={link} />, weight: 3, end: true },

@@ -43,6 +43,7 @@ export const parentStrings = catalogue({
     decision: 'Decision',
     childIs: (child: string) => `Child: ${child}`,
     approve: 'Approve',
+    approveMany: (amount: number) => `Approve ${amount}`,
     reject: 'Reject',
     revoke: 'Revoke',
     decide: (verb: string, parent: string, child: string) => `${verb} ${parent} for ${child}`,

@@ -1,4 +1,4 @@
-import { accounts } from '@online-classes/contract';
+import { accounts, isStaff } from '@online-classes/contract';
 import Users from 'lucide-react-native/icons/users';
 import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../core/context';
@@ -21,6 +21,7 @@ import {
   useFeedback,
 } from '../../ui';
 import { FormFailure, TextField, useForm } from '../../ui/form';
+import { ClaimButton } from '../accounts/ClaimButton';
 import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
@@ -94,6 +95,7 @@ export function ProfileScreen() {
         </Card>
       )}
       <AlertSettings />
+      {!isStaff(user) && <ClaimButton />}
       <SignOutButton />
     </Screen>
   );

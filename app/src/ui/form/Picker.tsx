@@ -9,7 +9,7 @@ import { Dialog } from '../Dialog';
 import { Stack } from '../Layout';
 import { Paged } from '../List';
 import { Text } from '../Text';
-import { Tick } from './ChoiceFields';
+import { Tick } from '../Tick';
 import { Field, type FieldProps, useField } from './Field';
 import { SearchInput } from '../Input';
 import { PickerButton } from '../PickerButton';

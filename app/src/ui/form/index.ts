@@ -1,4 +1,5 @@
 // Apart from the rest of the design system, so that screens without a form do not load the form library.
+export * from '../Tick';
 export * from './ChoiceFields';
 export * from './DateTimeField';
 export * from './DayField';

@@ -11,7 +11,12 @@ export const roleRoutes = [
   route(accounts.list, {
     authorize: adminOnly,
     handle({ db }, _, { query }) {
-      let people = db.selectFrom('users').select(userColumns).where(personMatches(query.search));
+      let people = db
+        .selectFrom('users')
+        .select(userColumns)
+        .where(personMatches(query.search))
+        // With neither, it is the husk of an account that was given up.
+        .where((eb) => eb('role', 'is not', null).or('googleSub', 'is not', null));
       if (query.role) people = people.where('role', 'in', query.role === 'staff' ? STAFF : [query.role]);
       return paginate(people, query, [alphabetical('name'), 'id']);
     },

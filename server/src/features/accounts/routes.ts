@@ -6,6 +6,7 @@ import type { Feature } from '../../core/feature';
 import { ownRows, publicRoute, route } from '../../core/route';
 import { createSession, renewSession } from '../../core/sessions';
 import { publish, transact, type Tx } from '../../core/transaction';
+import { claimRoutes } from './claims';
 import { roleRoutes } from './roleRoutes';
 import { accountFor } from './signIn';
 import { newEnrolmentCode, userColumns } from './users';
@@ -63,5 +64,6 @@ export const accountsFeature: Feature = {
     }),
 
     ...roleRoutes,
+    ...claimRoutes,
   ],
 };

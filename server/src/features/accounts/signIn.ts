@@ -8,13 +8,22 @@ import { newEnrolmentCode, userColumns } from './users';
 export async function accountFor(tx: Tx, { sub, name, email, emailVouched }: Identity): Promise<User> {
   const { db, now } = tx;
   if (emailVouched) {
+    // Someone who was imported has an account already, which waits for the holder of its address.
+    await db
+      .updateTable('users')
+      .set({ googleSub: sub })
+      .where('email', '=', email)
+      .where('emailVouched', 'is', true)
+      .where('googleSub', 'is', null)
+      .where((eb) => eb.not(eb.exists(db.selectFrom('users').select('id').where('googleSub', '=', sub))))
+      .execute();
     // An organisation can hand an address to someone new, and it must then stop matching its old holder.
     await db
       .updateTable('users')
       .set({ emailVouched: false })
       .where('email', '=', email)
       .where('emailVouched', 'is', true)
-      .where('googleSub', '<>', sub)
+      .where('googleSub', 'is distinct from', sub)
       .execute();
   }
   const user = await db

@@ -2,6 +2,7 @@ import {
   ENROLMENT_CODE_ALPHABET,
   ENROLMENT_CODE_LENGTH,
   HOUR,
+  Phone,
   plus,
   Refusal,
 } from '@online-classes/contract';
@@ -21,7 +22,13 @@ export const userColumns = [
 ] as const;
 
 export const personMatches = (search: string | undefined) =>
-  matches(search, ['users.name', 'users.email', 'users.phone', 'users.enrolmentCode']);
+  matches(Phone.safeParse(search).data ?? search, [
+    'users.name',
+    'users.rollNumber',
+    'users.email',
+    'users.phone',
+    'users.enrolmentCode',
+  ]);
 
 /** One of 55 billion. A clash fails on the unique index, and trying again draws another. */
 export const newEnrolmentCode = customAlphabet(ENROLMENT_CODE_ALPHABET, ENROLMENT_CODE_LENGTH);

@@ -2,6 +2,7 @@ import { classes } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { audience } from '../../core/access';
 import { publish, signal, type Tx } from '../../core/transaction';
+import { withSubstitute } from './queries';
 
 interface ClassKey {
   id: string;
@@ -9,7 +10,8 @@ interface ClassKey {
 }
 
 export async function publishQueue(tx: Tx, liveClass: ClassKey, studentIds: string[]) {
-  publish(tx, [...studentIds, ...(await audience(tx, 'staff', [liveClass.batchId]))], classes.hands);
+  const staff = await withSubstitute(tx.db, liveClass.id, await audience(tx, 'staff', [liveClass.batchId]));
+  publish(tx, [...studentIds, ...staff], classes.hands);
   signal(tx, 'rooms', [liveClass.id]);
 }
 

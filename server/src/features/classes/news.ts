@@ -1,6 +1,7 @@
-import { classes, type NotificationContent } from '@online-classes/contract';
+import { classes, timetable, type NotificationContent } from '@online-classes/contract';
 import { audience } from '../../core/access';
 import { notify, publish, type Tx } from '../../core/transaction';
+import { withSubstitute } from './queries';
 
 type ClassEvent = Extract<NotificationContent, { type: 'class' }>['event'];
 
@@ -9,7 +10,8 @@ export async function tellBatch(
   { id, batchId, title, startAt }: { id: string; batchId: string; title: string; startAt: string },
   event?: ClassEvent,
 ) {
-  publish(tx, await audience(tx, 'everyone', [batchId]), classes);
+  const everyone = await withSubstitute(tx.db, id, await audience(tx, 'everyone', [batchId]));
+  for (const topic of [classes, timetable]) publish(tx, everyone, topic);
   if (event)
     notify(tx, await audience(tx, event === 'recording_failed' ? 'staff' : 'students', [batchId]), {
       type: 'class',

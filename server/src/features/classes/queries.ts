@@ -2,13 +2,20 @@ import { type ClassStatus, DAY, plus, Refusal } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
 import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/access';
 import type { Caller, Context } from '../../core/context';
+import type { Db } from '../../core/db/database';
 import { ownAttendance } from './attendance';
 import { isAbandoned, statusAt } from './status';
 
-const classesIn = ({ db, now }: Caller, batches: ReturnType<typeof visibleBatches>) =>
+/** The classes of some batches, and those in which the caller is the substitute. */
+export const classesIn = ({ db, now, user }: Caller, batches: ReturnType<typeof visibleBatches>) =>
   db
     .selectFrom('classes')
-    .where('classes.batchId', 'in', batches.select('batches.id'))
+    .where((eb) => {
+      const ofBatches = eb('classes.batchId', 'in', batches.select('batches.id'));
+      if (user.role !== 'teacher') return ofBatches;
+      // As an array, so that PostgreSQL can use an index for each half.
+      return sql<SqlBool>`(classes.batch_id = any(array${batches.select('batches.id')}) or classes.substitute and classes.teacher_id = ${user.id})`;
+    })
     .select([
       'classes.id',
       'classes.batchId',
@@ -42,6 +49,7 @@ export const describedClasses = (ctx: Caller) =>
     .innerJoin('users as teacher', 'teacher.id', 'classes.teacherId')
     .select([
       'batches.name as batchName',
+      sql<boolean>`classes.series_id is not null`.as('repeats'),
       'teacher.name as teacherName',
       ownAttendance(ctx).as('attendance'),
     ]);
@@ -68,3 +76,16 @@ export const roomsInUse = ({ db }: Context) =>
     .groupBy('classes.id')
     .$narrowType<{ roomId: string }>()
     .execute();
+
+/** Selects the class's teacher, if they are a substitute and so in none of the batch's audiences. */
+export const substituteIn = (db: Db, classId: string) =>
+  db
+    .selectFrom('classes')
+    .select('teacherId as id')
+    .where('id', '=', classId)
+    .where('substitute', 'is', true);
+
+export const withSubstitute = async (db: Db, classId: string, userIds: string[]) => [
+  ...userIds,
+  ...(await substituteIn(db, classId).execute()).map(({ id }) => id),
+];

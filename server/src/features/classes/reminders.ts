@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { audience } from '../../core/access';
 import type { Sweep } from '../../core/jobs';
 import { notify, transact, type Tx } from '../../core/transaction';
+import { withSubstitute } from './queries';
 
 /** Any later, as after an outage or for a class set at short notice, "in 30 min" would mislead. */
 const MAX_LATENESS_MS = 5 * MINUTE;
@@ -36,7 +37,9 @@ const claimDue = ({ db, now }: Tx, minutes: number) =>
 async function remind(tx: Tx, minutes: number) {
   for (const { classId, batchId, teacherId, title, startAt } of await claimDue(tx, minutes)) {
     const students = await audience(tx, 'students', [batchId]);
-    const teacher = (await audience(tx, 'staff', [batchId])).filter((id) => id === teacherId);
+    const teacher = (await withSubstitute(tx.db, classId, await audience(tx, 'staff', [batchId]))).filter(
+      (id) => id === teacherId,
+    );
     notify(tx, [...students, ...teacher], { type: 'reminder', classId, title, at: startAt, minutes });
   }
 }

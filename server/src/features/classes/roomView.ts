@@ -7,6 +7,7 @@ import type { MediaPlan } from '../../core/services';
 import { removedFrom } from './removals';
 import { presentSince } from './seats';
 import { statusAt } from './status';
+import { substituteIn } from './queries';
 
 export interface SeatView {
   state: RoomState;
@@ -21,7 +22,7 @@ const readSeats = ({ db }: Context, classId: string, batchId: string) =>
     .select(['id', 'userId', 'sessionId', 'isHost', 'seenAt', 'feeds'])
     .select((eb) => [
       eb('sessionId', 'is not', null)
-        .and('userId', 'in', everyoneIn(db, [batchId]))
+        .and('userId', 'in', everyoneIn(db, [batchId]).unionAll(substituteIn(db, classId)))
         .as('allowed'),
       eb('userId', 'in', removedFrom(db, classId)).as('removed'),
     ])

@@ -36,10 +36,10 @@ test('a student’s lists hold their own batch’s classes, each in one list', a
   ]);
 });
 
-test('a class cannot be set in the past, given to an outsider, or taken over from another batch', async () => {
+test('a class cannot be set in the past, given to someone who is no teacher, or taken over from another batch', async () => {
   const [batch, other] = [await aBatch(institute), await aBatch(institute)];
   await expect(aClass(institute, batch, { startAt: institute.clock.in(-HOUR) })).toBeRefused('class_in_past');
-  await expect(aClass(institute, batch, { teacherId: other.teacher.id })).toBeRefused('not_a_teacher');
+  await expect(aClass(institute, batch, { teacherId: other.student.id })).toBeRefused('not_a_teacher');
   const theirs = byId(await aClass(institute, batch));
   await expect(
     other.teacher.call(classes.save, { ...theirs, body: classDetails(institute, other) }),

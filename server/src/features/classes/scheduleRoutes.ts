@@ -1,15 +1,12 @@
-import { classes, MINUTE, plus, Refusal } from '@online-classes/contract';
-import { audience } from '../../core/access';
+import { classes } from '@online-classes/contract';
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
-import { found, route } from '../../core/route';
-import { requireActive, taughtBatch } from '../batches/queries';
+import { route } from '../../core/route';
+import { taughtBatch } from '../batches/queries';
 import { register } from './attendance';
 import { tellBatch } from './news';
 import { belongsUnder, describedClasses, requireStatus, taughtClass } from './queries';
-
-/** A teacher who schedules "now" takes a while to fill in the form. */
-const PAST_GRACE_MS = 15 * MINUTE;
+import { saveClass } from './saving';
 
 export const scheduleRoutes = [
   route(classes.list, {
@@ -31,30 +28,7 @@ export const scheduleRoutes = [
 
   route(classes.save, {
     authorize: (ctx, { body }) => taughtBatch(ctx, body.batchId),
-    async handle(tx, batch, { params: { id }, body }) {
-      requireActive(batch);
-      const staff = await audience(tx, 'staff', [batch.id]);
-      if (!staff.includes(body.teacherId)) throw new Refusal('not_a_teacher');
-
-      const before = await taughtClass(tx, id).forNoKeyUpdate().executeTakeFirst();
-      if (before) requireStatus(before, 'scheduled');
-      const timeIsNew = before?.startAt !== body.startAt;
-      if (timeIsNew && body.startAt < plus(tx.now, -PAST_GRACE_MS)) throw new Refusal('class_in_past');
-
-      // A class stays with its batch, so an id from another batch matches nothing here.
-      const saved = await found(
-        tx.db
-          .insertInto('classes')
-          .values({ id, ...body })
-          .onConflict((conflict) =>
-            conflict.column('id').doUpdateSet(body).where('classes.batchId', '=', batch.id),
-          )
-          .returningAll()
-          .executeTakeFirst(),
-      );
-      const event = before ? 'moved' : 'scheduled';
-      await tellBatch(tx, saved, timeIsNew ? event : undefined);
-    },
+    handle: (tx, _, { params, body }) => saveClass(tx, params.id, body),
   }),
 
   route(classes.cancel, {

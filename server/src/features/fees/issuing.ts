@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { dayInIndia, type Instalment } from '@online-classes/contract';
-import { chunk, sum, uniqBy } from 'es-toolkit';
+import { chunk, sum } from 'es-toolkit';
 import { sql } from 'kysely';
+import { isAnyOf } from '../../core/db/expressions';
 import type { Tx } from '../../core/transaction';
+import { applyOpeningBalances } from './openingBalances';
 import { nextReminder, shareOut } from './rules';
 import { tellFamilies } from './telling';
 
@@ -70,11 +72,25 @@ export async function issuePlan(
     if (concessions.length > 0) await db.insertInto('ledgerEntries').values(concessions).execute();
   }
 
-  // A plan is one event, so a family hears only of its first invoice.
-  const news = uniqBy(issued, ({ invoice }) => invoice.studentId).map(({ invoice, waivedMinor }) => {
-    const amountMinor = invoice.amountMinor - waivedMinor;
-    return { invoice, alert: amountMinor > 0 ? { event: 'issued' as const, amountMinor } : undefined };
-  });
+  const invoiced = students.map(({ studentId }) => studentId);
+  await applyOpeningBalances(tx, invoiced);
+
+  // A plan is one event, so a family hears only of the first invoice that it has to pay.
+  const firsts = await db
+    .selectFrom('invoices')
+    .selectAll()
+    .distinctOn('studentId')
+    .where('planId', '=', planId)
+    .where(isAnyOf('studentId', invoiced))
+    .orderBy('studentId')
+    .orderBy(sql`balance_minor = 0`)
+    .orderBy('dueOn')
+    .execute();
+  const news = firsts.map((invoice) => ({
+    invoice,
+    alert:
+      invoice.balanceMinor > 0 ? { event: 'issued' as const, amountMinor: invoice.balanceMinor } : undefined,
+  }));
   await tellFamilies(tx, news);
   return students.length;
 }

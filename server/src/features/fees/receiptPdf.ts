@@ -32,17 +32,10 @@ const MUTED = { size: 10, color: '#585B72' };
 const dayOf = new Intl.DateTimeFormat('en-IN', { dateStyle: 'long', timeZone: 'Asia/Kolkata' });
 const stateOf = (code: string) => `${STATES[code] ?? ''} (${code})`;
 
-export function drawReceipt({
-  number,
-  issuer,
-  recipient,
-  title,
-  creditMinor,
-  method,
-  reference,
-  recordedAt,
-  reversed,
-}: Receipt) {
+export function drawReceipt(
+  { number, issuer, recipient, title, creditMinor, method, reference, recordedAt, reversed }: Receipt,
+  logo?: Buffer,
+) {
   const pdf = new PDFDocument({
     size: 'A4',
     info: { Title: `Receipt ${number}`, CreationDate: new Date(recordedAt) },
@@ -64,6 +57,10 @@ export function drawReceipt({
   }
 
   pdf.rect(0, 0, pdf.page.width, 10).fill('#C0126B');
+  if (logo) {
+    pdf.image(logo, LEFT, y, { fit: [160, 48] });
+    y += 56;
+  }
   row(
     [
       [issuer.name, TITLE],

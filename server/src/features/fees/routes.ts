@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { dayInIndia, fees } from '@online-classes/contract';
 import { sum } from 'es-toolkit';
 import { type NotNull, sql, type SqlBool } from 'kysely';
@@ -8,6 +9,8 @@ import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { publish } from '../../core/transaction';
 import { personMatches } from '../accounts/users';
+import { thumbnailKey } from '../files/keys';
+import { instituteLogo } from '../institute/details';
 import { recordOfficeEntry } from './ledger';
 import { pruneLinks } from './links';
 import { reconcileOrders } from './orders';
@@ -121,11 +124,13 @@ const invoiceRoutes = [
     async handle(ctx, receipt) {
       // The PDF library is large, and most of a server's life passes without a receipt being asked for.
       const { drawReceipt } = await import('./receiptPdf');
+      const stored = await instituteLogo(ctx.db);
+      const logo = stored && (await buffer(await ctx.services.files.read(thumbnailKey(stored.folder))));
       return offerDownload(
         ctx,
         `Receipt ${receipt.number}.pdf`,
         'application/pdf',
-        await drawReceipt(receipt),
+        await drawReceipt(receipt, logo),
       );
     },
   }),

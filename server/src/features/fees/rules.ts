@@ -37,7 +37,8 @@ export function standingOf(
   if (clearedBy)
     return {
       status: 'settled',
-      settledBy: clearedBy.method === 'online' ? 'gateway' : clearedBy.method ? 'office' : 'concession',
+      settledBy:
+        clearedBy.method === 'online' ? 'gateway' : clearedBy.kind === 'concession' ? 'concession' : 'office',
     };
 
   const isAhead = (instant: string | null) => instant !== null && Date.parse(instant) > Date.parse(now);

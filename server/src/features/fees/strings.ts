@@ -26,6 +26,7 @@ export const METHOD_NAMES = { online: 'Online', cash: 'Cash', cheque: 'Cheque', 
 
 export const KIND_NAMES = {
   payment: 'Payment',
+  opening: 'Paid earlier',
   concession: 'Concession',
   cancellation: 'Cancellation',
   refund: 'Refund',

@@ -4,6 +4,8 @@ import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { belongsUnder } from '../classes/queries';
+import { ownerRoutes } from './ownerRoutes';
+import { sendWeeklySummaries, weekRoute } from './weekly';
 
 export const homeFeature: Feature = {
   routes: [
@@ -20,5 +22,8 @@ export const homeFeature: Feature = {
         return paginate(coming, query, ['startAt', 'classes.id']);
       },
     }),
+    weekRoute,
+    ...ownerRoutes,
   ],
+  sweeps: [sendWeeklySummaries],
 };

@@ -11,7 +11,14 @@ import { disclosed } from '../exams/scopes';
 export interface Subject {
   studentId: Expression<string>;
   batchId: string | undefined;
+  /** Narrows tests and classes to those from the first instant up to the second. */
+  during?: [string, string];
 }
+
+const inPeriod = (column: string, { during }: Subject) =>
+  during
+    ? sql<SqlBool>`${sql.ref(column)} >= ${during[0]} and ${sql.ref(column)} < ${during[1]}`
+    : sql<SqlBool>`true`;
 
 const inBatch = (column: string, { batchId }: Subject) =>
   batchId ? sql<SqlBool>`${sql.ref(column)} = ${batchId}` : sql<SqlBool>`true`;
@@ -28,6 +35,7 @@ export const scoredAttempts = ({ db }: Context, subject: Subject) =>
     .innerJoin('exams', 'exams.id', 'attempts.examId')
     .where('attempts.studentId', '=', subject.studentId)
     .where(inBatch('attempts.batchId', subject))
+    .where(inPeriod('attempts.submittedAt', subject))
     .where('attempts.score', 'is not', null)
     .where(disclosed.score);
 
@@ -42,6 +50,7 @@ function attendanceFigures(ctx: Context, subject: Subject) {
     .selectFrom('classes')
     .select(sql`(${attendanceOf(subject.studentId, ctx.now)} ->> 'present')::boolean::int`.as('present'))
     .where(statusAt(ctx.now), 'in', ['ended', 'recorded'])
+    .where(inPeriod('classes.startedAt', subject))
     .where((eb) => eb.exists(enrolmentsOf(ctx, subject).select('enrolments.id').where(heldDuringEnrolment)));
   // Materialised, or PostgreSQL works each class out once for every use of `present`.
   return sql`(

@@ -4,6 +4,7 @@ import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { publish } from '../../core/transaction';
+import { copyCourseRoute } from './copying';
 import { editingRoutes } from './editingRoutes';
 import {
   describedChapters,
@@ -73,6 +74,6 @@ const readingRoutes = [
 ];
 
 export const studyFeature: Feature = {
-  routes: [...readingRoutes, ...editingRoutes],
+  routes: [...readingRoutes, ...editingRoutes, copyCourseRoute],
   fileHolders: { material: (ctx) => visibleMaterials(ctx).select('materials.id') },
 };

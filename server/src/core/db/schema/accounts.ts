@@ -29,5 +29,6 @@ export interface AccountTables {
     status: ParentLink['status'];
     createdAt: string;
   };
+  claimCodes: { userId: string; code: string; expiresAt: string };
   guessCounts: { userId: string; guesses: number; since: string };
 }

@@ -10,6 +10,9 @@ export interface ClassTables {
     title: string;
     startAt: string;
     durationMin: number;
+    seriesId: string | null;
+    substitute: Generated<boolean>;
+    offForHoliday: Generated<boolean>;
     status: Generated<ClassStatus>;
     roomId: string | null;
     hostId: string | null;

@@ -9,6 +9,7 @@ import type { EventTables } from './events';
 import type { ExamTables } from './exams';
 import type { FeeTables } from './fees';
 import type { FileTables } from './files';
+import type { MovingInTables } from './movingIn';
 import type { StudyTables } from './study';
 import type { NotificationTables } from './notifications';
 
@@ -22,6 +23,7 @@ export interface Schema
     ClassTables,
     ExamTables,
     FeeTables,
+    MovingInTables,
     StudyTables,
     AssignmentTables,
     DoubtTables,

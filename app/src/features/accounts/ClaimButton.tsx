@@ -1,0 +1,48 @@
+import { accounts } from '@online-classes/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { useAccount, useDevice } from '../../core/context';
+import { useStrings } from '../../core/i18n/catalogue';
+import { Button } from '../../ui';
+import { FormDialog, TextField, useForm } from '../../ui/form';
+import { accountStrings } from './strings';
+
+function ClaimDialog({ onClose }: { onClose: () => void }) {
+  const t = useStrings(accountStrings);
+  const { call } = useAccount();
+  const { sessions } = useDevice();
+  const form = useForm({
+    schema: accounts.claim.body,
+    initial: { code: '' },
+    refusals: { unknown_claim_code: 'code', too_many_guesses: 'code' },
+    onSubmit: async (body) => sessions.become(await call(accounts.claim, { body })),
+  });
+  return (
+    <FormDialog title={t.haveCode} action={t.useCode} form={form} onClose={onClose}>
+      <TextField
+        form={form}
+        name="code"
+        label={t.oneTimeCode}
+        hint={t.oneTimeCodeHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus
+      />
+    </FormDialog>
+  );
+}
+
+export function ClaimButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon={KeyRound}
+        label={useStrings(accountStrings).haveCode}
+        onPress={() => setOpen(true)}
+      />
+      {open && <ClaimDialog onClose={() => setOpen(false)} />}
+    </>
+  );
+}

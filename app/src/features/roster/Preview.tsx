@@ -1,0 +1,61 @@
+import { type RosterPreview, RosterRefusal } from '@online-classes/contract';
+import { useStrings } from '../../core/i18n/catalogue';
+import { facts } from '../../core/i18n/format';
+import { Badge, Card, Columns, InParts, ListRow, Notice, Row, Section, Stat, Text } from '../../ui';
+import { rosterStrings } from './strings';
+
+const TONES = { created: 'success', changed: 'accent', unchanged: 'neutral', refused: 'danger' } as const;
+
+export function Preview({ preview }: { preview: RosterPreview }) {
+  const t = useStrings(rosterStrings);
+  const { rows, problems, newBatches, ignoredColumns } = preview;
+  return (
+    <>
+      <Row wrap gap="sm">
+        {(Object.keys(TONES) as (keyof typeof TONES)[]).map((kind) => (
+          <Stat key={kind} roomy tone={TONES[kind]} label={t.counts[kind]} value={String(preview[kind])} />
+        ))}
+      </Row>
+      <Text>{rows.length > 0 ? t.alsoCreated(preview.newParents, preview.slips) : t.nothingToDo}</Text>
+      {newBatches.length > 0 && <Notice text={t.newBatches(newBatches.join(', '))} />}
+      {ignoredColumns.length > 0 && <Notice tone="warning" text={t.ignored(ignoredColumns.join(', '))} />}
+      <Columns>
+        {problems.length > 0 && (
+          <Section title={t.problems}>
+            <Card padding="none" gap="none">
+              <InParts items={problems}>
+                {({ sheet, row, code, value }) => (
+                  <ListRow
+                    key={facts(sheet, String(row), code, value)}
+                    title={facts(sheet, t.row(row))}
+                    caption={t.problem[code](value)}
+                    badge={
+                      RosterRefusal.safeParse(code).success && (
+                        <Badge tone="danger" label={t.counts.refused} />
+                      )
+                    }
+                  />
+                )}
+              </InParts>
+            </Card>
+          </Section>
+        )}
+        {rows.length > 0 && (
+          <Section title={t.changes}>
+            <Card padding="none" gap="none">
+              <InParts items={rows}>
+                {({ sheet, row, name, changes }) => (
+                  <ListRow
+                    key={sheet + String(row)}
+                    title={name}
+                    caption={facts(sheet, t.row(row), ...changes.map((change) => t.change[change]))}
+                  />
+                )}
+              </InParts>
+            </Card>
+          </Section>
+        )}
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { isAnyOf } from '../../core/db/expressions';
+import type { Tx } from '../../core/transaction';
+
+/**
+ * Sets what students were waived or had paid elsewhere against their invoices: a payment against the earliest,
+ * and a concession against the latest. What no invoice takes up waits for their next ones.
+ */
+export async function applyOpeningBalances({ db, now }: Tx, studentIds: string[]) {
+  const balances = await db
+    .selectFrom('openingBalances')
+    .selectAll()
+    .where(isAnyOf('studentId', studentIds))
+    .whereRef('usedMinor', '<', 'amountMinor')
+    .orderBy('studentId')
+    .orderBy('kind')
+    .forUpdate()
+    .execute();
+  if (balances.length === 0) return;
+  const unpaid = await db
+    .selectFrom('invoices')
+    .select(['id', 'studentId', 'balanceMinor'])
+    .where(isAnyOf('studentId', studentIds))
+    .where('balanceMinor', '>', 0)
+    .orderBy('dueOn')
+    .orderBy('title')
+    .forNoKeyUpdate()
+    .execute();
+  const invoicesOf = groupBy(unpaid, ({ studentId }) => studentId);
+
+  const entries = [];
+  for (const { studentId, kind, amountMinor, usedMinor, givenBy } of balances) {
+    const invoices = invoicesOf[studentId] ?? [];
+    let left = amountMinor - usedMinor;
+    for (const invoice of kind === 'concession' ? invoices.toReversed() : invoices) {
+      const credit = Math.min(left, invoice.balanceMinor);
+      if (credit > 0)
+        entries.push({ invoice: invoice.id, student: studentId, kind, credit, recorder: givenBy });
+      invoice.balanceMinor -= credit;
+      left -= credit;
+    }
+  }
+
+  await sql`
+    with entry as (
+      select * from jsonb_to_recordset(${JSON.stringify(entries)}) as entry(invoice uuid, student uuid, kind text, credit int, recorder uuid)
+    ), outdated as (
+      update payment_orders set state = 'replaced' where invoice_id in (select invoice from entry) and state in ('open', 'failed')
+    ), used as (
+      update opening_balances set used_minor = used_minor + taken.credit
+      from (select student, kind, sum(credit) as credit from entry group by 1, 2) as taken
+      where student_id = taken.student and opening_balances.kind = taken.kind
+    )
+    insert into ledger_entries (invoice_id, kind, credit_minor, recorded_by, recorded_at)
+    select invoice, kind, credit, recorder, ${now} from entry
+  `.execute(db);
+}
