@@ -28,7 +28,7 @@ test.each([
   ],
   [
     'first and last names',
-    'firstName;lastName;Contact;Admission No;Batch;Guardian;Guardian WhatsApp;Paid\nAsha;Rao;9876543210.0;007;Morning;Mohan Rao;9123456780;12500.00',
+    'firstName;lastName;Contact;Admission No;Batch;Guardian;Guardian WhatsApp;Paid\nAsha;Rao;9876543210.0;007;Morning;Mohan Rao;9123456780;12.500,00',
   ],
   ['Hindi headings', `नाम,मोबाइल,रोल नंबर,बैच,पिता का नाम,पिता का मोबाइल,जमा फीस\n${GRID[1].join()}`],
   ['UTF-16 with tabs', Buffer.from(`\ufeff${GRID.map((row) => row.join('\t')).join('\r\n')}`, 'utf16le')],

@@ -37,6 +37,12 @@ export const isRefused = ({ code }: RosterProblem) => RosterRefusal.safeParse(co
 
 const STANDS_FOR_NOTHING = /^([-–—.]*|n\/?a|n\.a\.?|nil|none|null|#n\/a)$/i;
 
+/** "2500,50" and "12.500,00" can only have a decimal comma. "12,50" could as well be a slip for 12,500. */
+const withDecimalPoint = (amount: string) =>
+  /^(0|\d{3,}|\d{1,3}([. ]\d{3})+),\d{1,2}$/.test(amount)
+    ? amount.replaceAll('.', '').replace(',', '.')
+    : amount;
+
 function readRow(
   sheet: string,
   columns: (Column | undefined)[],
@@ -54,6 +60,7 @@ function readRow(
       .flatMap((column) => cells.filter((_, index) => columns[index] === column))
       .map((text) =>
         text
+          .normalize('NFKC')
           .replace(/^'|^="(.*)"$/s, '$1')
           .replace(/[\s\u200b]+/g, ' ')
           .trim(),
@@ -81,7 +88,9 @@ function readRow(
 
   function paise(column: Column) {
     const typed = cell(column);
-    return typed === null ? null : (Paise.safeParse(paiseIn(typed)).data ?? report('amount_invalid', typed));
+    return typed === null
+      ? null
+      : (Paise.safeParse(paiseIn(withDecimalPoint(typed))).data ?? report('amount_invalid', typed));
   }
 
   function parent(): Contact | null {
@@ -98,7 +107,7 @@ function readRow(
   const name =
     (cell('firstName') && cell('name')) ??
     [cell('firstName', 'name'), cell('middleName'), cell('lastName')].filter(Boolean).join(' ');
-  if (!name) report('name_missing');
+  if (!/[\p{L}\d]/u.test(name)) report('name_missing');
   else if (/^((grand|sub) ?)?total\b/i.test(name)) report('total_row', name);
   else if (cells.slice(columns.length).some(Boolean)) report('extra_cells', name);
   if (problems.length > 0) return { problems };
@@ -109,7 +118,7 @@ function readRow(
     name: short(name) ?? '',
     phone: phone('phone'),
     email: email('email'),
-    rollNumber: short(cell('rollNumber', 'admissionNumber')),
+    rollNumber: short(cell('rollNumber', 'admissionNumber')?.replace(/^(\d+)\.0$/, '$1') ?? null),
     batch: short(cell(columns.includes('batch') ? 'batch' : 'class')),
     group: short(cell('group')),
     parent: parent(),
