@@ -1,8 +1,7 @@
 import { EVERYTHING } from '@online-classes/contract';
-import { useNavigationState } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bell from 'lucide-react-native/icons/bell';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { View } from 'react-native';
 import { useAccount, useUser } from '../core/context';
 import { useStrings } from '../core/i18n/catalogue';
@@ -41,11 +40,13 @@ const Forbidden = () => (
   </Screen>
 );
 
+export const OpenSection = createContext<string | undefined>(undefined);
+
 export function SectionFrame({ route }: { route: { name: string } }) {
   const name = route.name as SectionName;
   const { View: Section } = SECTIONS[name];
   const { all, tabs } = useMenu();
-  const isOpen = useNavigationState(({ routeNames, index }) => routeNames[index] === name);
+  const isOpen = use(OpenSection) === name;
   const { refresh, capabilities } = useAccount();
   const frame = useMemo(
     () => ({ trailing: <BellAndAvatar />, aboveTabBar: true, onRefresh: () => refresh(EVERYTHING) }),

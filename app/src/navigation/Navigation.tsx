@@ -19,7 +19,7 @@ import { facts } from '../core/i18n/format';
 import type { ScreenName, SectionName } from '../core/routes';
 import { palettes, useColors, useWide } from '../ui';
 import { Alerting } from './Alerting';
-import { ScreenFrame, SectionFrame } from './Frames';
+import { OpenSection, ScreenFrame, SectionFrame } from './Frames';
 import { useMenu } from './menus';
 import { SCREENS, SECTIONS } from './screens';
 import { Sidebar } from './Sidebar';
@@ -46,6 +46,9 @@ function Sections() {
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
+      layout={({ state, children }) => (
+        <OpenSection value={state.routeNames[state.index]}>{children}</OpenSection>
+      )}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index] as SectionName} />}
     >
