@@ -29,6 +29,8 @@ export interface Capabilities extends FileCapabilities {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createLiveClassClient: () => LiveClassClient;
   FeedView: ComponentType<FeedViewProps>;
+  /** Hides the device's own bars, and returns the way back. `onLeft` hears the user bring them back. */
+  enterFullScreen: (onLeft: () => void) => Unsubscribe;
 }
 
 export type Unsubscribe = () => void;

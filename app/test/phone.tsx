@@ -3,6 +3,7 @@ import { accounts } from '@online-classes/contract';
 import { render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { deviceClock } from '../adapters/clock';
+import { enterFullScreen } from '../adapters/native/fullScreen';
 import { createApp } from '../src/app';
 import { Button } from '../src/ui';
 import { pass, press } from './acting';
@@ -37,7 +38,8 @@ export function aPhone(user = aUser(), overrides = {}) {
       <Button label="Sign in" onPress={() => onOutcome({ type: 'token', idToken: 'token' })} />
     ),
     DateTimeInput: View,
-    FeedView: ({ label }) => <View accessible aria-label={label} />,
+    enterFullScreen,
+    FeedView: ({ label, ...props }) => <View accessible aria-label={label} {...props} />,
     ...scriptedFiles(server),
     ...overrides,
   };

@@ -3,6 +3,7 @@ import { deviceClock } from '../clock';
 import { createAlerts } from './alerts';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
+import { enterFullScreen } from './fullScreen';
 import { fileCapabilities } from './files';
 import { createNetwork } from './network';
 import { payments } from './payments';
@@ -22,5 +23,6 @@ export const phoneCapabilities = (serverUrl: string) => ({
   alerts: createAlerts(),
   DateTimeInput,
   FeedView,
+  enterFullScreen,
   ...fileCapabilities,
 });

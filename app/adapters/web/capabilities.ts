@@ -2,6 +2,7 @@ import { deviceClock } from '../clock';
 import { alerts } from './alerts';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
+import { enterFullScreen } from './fullScreen';
 import { fileCapabilities } from './files';
 import { network } from './network';
 import { payments } from './payments';
@@ -21,5 +22,6 @@ export const browserCapabilities = () => ({
   alerts,
   DateTimeInput,
   FeedView,
+  enterFullScreen,
   ...fileCapabilities,
 });

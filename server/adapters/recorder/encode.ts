@@ -11,6 +11,8 @@ const TOLERANCE_SECONDS = 0.25;
 
 const OUTPUT = [
   ['-map', '[picture]', '-r', String(FRAMES_PER_SECOND), '-pix_fmt', 'yuv420p'],
+  // WebRTC's colours. Left unsaid, a player assumes others at this size.
+  ['-colorspace', 'smpte170m', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '28', '-threads', '1'],
   ['-g', String(FRAMES_PER_SECOND * KEY_FRAME_EVERY_SECONDS), '-maxrate', '700k', '-bufsize', '2800k'],
   ['-map', '[sound]', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '56k'],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { classes, MINUTE, plus } from '@online-classes/contract';
 import type { DemoBatch, DemoInstitute } from './people';
 import type { Stage } from './stage';
@@ -32,6 +33,8 @@ export async function seedClasses(
   stage: Stage,
   { teachers, jeeMorning, jeeEvening, neetAchievers }: DemoInstitute,
 ) {
+  const lecture = await readFile(new URL('lecture.webm', import.meta.url));
+
   async function teach(batch: DemoBatch, hour: number, [day, subject, title]: Lesson) {
     const teacher = teachers[subject];
     const params = { id: randomUUID() };
@@ -61,6 +64,10 @@ export async function seedClasses(
       };
     });
     await stage.db.insertInto('attendance').values(attendance).execute();
+
+    stage.travelTo(endAt);
+    const fileId = await stage.upload(teacher, 'recording', title, lecture);
+    await teacher.call(classes.setRecording, { params, body: { fileId } });
   }
 
   for (const lesson of JEE) await teach(jeeMorning, 10, lesson);

@@ -220,7 +220,8 @@ test('a student swaps the pictures, goes full screen, and has the choice to save
   const { client, enter, show } = await aLiveClass();
   await enter();
   await show();
-  const largest = () => screen.getAllByLabelText(/Teacher’s/)[0].props['aria-label'];
+  const largest = () =>
+    screen.getAllByLabelText(/Teacher’s/).find(({ props }) => !props.onTop).props['aria-label'];
   expect(largest()).toBe('Teacher’s screen');
   await press('Swap screen and camera');
   await press('Full screen');

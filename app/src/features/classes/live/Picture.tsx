@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { FeedViewProps } from '../../../capabilities';
 import { useCapabilities } from '../../../core/context';
@@ -6,21 +5,16 @@ import { paper, radius, space, Text } from '../../../ui';
 
 export type Shot = Omit<FeedViewProps, 'kind'>;
 
+export const FRAME: ViewStyle = { aspectRatio: 16 / 9, borderRadius: radius.tile, overflow: 'hidden' };
+
 interface Props {
-  shot: Shot | undefined;
+  shot?: Shot;
   /** What is said when there is no picture. */
   instead?: string;
   style?: ViewStyle;
-  /** Drawn over the picture. */
-  children?: ReactNode;
 }
 
-export function Picture({
-  shot,
-  instead,
-  style = { aspectRatio: 16 / 9, borderRadius: radius.tile },
-  children,
-}: Props) {
+export function Picture({ shot, instead, style = FRAME }: Props) {
   const { FeedView } = useCapabilities();
   return (
     <View style={[{ overflow: 'hidden', justifyContent: 'center', backgroundColor: paper.night }, style]}>
@@ -31,7 +25,6 @@ export function Picture({
           {instead}
         </Text>
       )}
-      {children}
     </View>
   );
 }

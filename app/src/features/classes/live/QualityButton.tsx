@@ -34,7 +34,7 @@ export function QualityButton({ limit, onChange }: { limit: Quality; onChange: (
                 key={quality}
                 {...t.qualities[quality]}
                 selected={quality === limit}
-                badge={quality === limit && <Badge tone="brand" icon={Check} label={t.chosen} />}
+                trailing={<>{quality === limit && <Badge tone="brand" icon={Check} label={t.chosen} />}</>}
                 onPress={() => choose(quality)}
               />
             ))}

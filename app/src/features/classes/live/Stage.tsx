@@ -3,14 +3,14 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Mic from 'lucide-react-native/icons/mic';
 import Minimize from 'lucide-react-native/icons/minimize';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useState } from 'react';
-import { Modal, StatusBar, type ViewStyle } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useCapabilities } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { Badge, IconButton, Row, space, Stack } from '../../../ui';
-import { Picture, type Shot } from './Picture';
+import { FRAME, Picture, type Shot } from './Picture';
 import { QualityButton } from './QualityButton';
 import type { RoomVisit, VisitState } from './roomVisit';
 import { liveStrings } from './strings';
@@ -19,6 +19,7 @@ const INSET: ViewStyle = {
   position: 'absolute',
   right: space.sm,
   bottom: space.sm,
+  zIndex: 1,
   width: '22%',
   aspectRatio: 16 / 9,
   borderRadius: space.sm,
@@ -45,16 +46,28 @@ function teacherShots({ phase, isHost, media }: VisitState, t: Strings): Shot[] 
 /** The teacher's screen and camera, one in the corner of the other, and everyone's sound. */
 export function Stage({ visit }: { visit: RoomVisit }) {
   const t = useStrings(liveStrings);
-  const { FeedView } = useCapabilities();
+  const { FeedView, enterFullScreen } = useCapabilities();
   const { top, right } = useSafeAreaInsets();
   const state = useStore(visit.state);
   const [swapped, setSwapped] = useState(false);
   const [full, setFull] = useState(false);
+  useEffect(() => (full ? enterFullScreen(() => setFull(false)) : undefined), [enterFullScreen, full]);
 
+  // A swap only moves the views. A new one would stay black until a still slide's next frame.
   const shots = teacherShots(state, t);
-  const [large, small] = swapped ? shots.reverse() : shots;
-  const picture = { shot: large, instead: whyNoPicture(state, t) };
-  const inset = small && <Picture shot={{ ...small, onTop: true }} style={INSET} />;
+  const small = shots.length > 1 && shots[swapped ? 0 : 1];
+  const pictures =
+    shots.length === 0 ? (
+      <Picture instead={whyNoPicture(state, t)} style={StyleSheet.absoluteFill} />
+    ) : (
+      shots.map((shot) => (
+        <Picture
+          key={shot.label}
+          shot={{ ...shot, onTop: shot === small }}
+          style={shot === small ? INSET : StyleSheet.absoluteFill}
+        />
+      ))
+    );
   const buttons = (
     <>
       {small && (
@@ -79,20 +92,19 @@ export function Stage({ visit }: { visit: RoomVisit }) {
           aria-label={t.fullScreen}
           onRequestClose={() => setFull(false)}
         >
-          <StatusBar hidden />
-          <Picture {...picture} style={{ flex: 1 }}>
-            {inset}
+          <View style={{ flex: 1 }}>
+            {pictures}
             <Row gap="sm" padding="sm" style={{ position: 'absolute', top, right }}>
               {!state.isHost && state.media.own.microphone && (
                 <Badge tone="success" icon={Mic} label={t.onAir} />
               )}
               {buttons}
             </Row>
-          </Picture>
+          </View>
         </Modal>
       ) : (
         <>
-          <Picture {...picture}>{inset}</Picture>
+          <View style={FRAME}>{pictures}</View>
           <Row justify={state.isHost ? 'end' : 'between'} wrap gap="sm">
             {!state.isHost && <QualityButton limit={state.qualityLimit} onChange={visit.limitQuality} />}
             <Row gap="sm">{buttons}</Row>

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { classes, files, MEGABYTE, MINUTE } from '@online-classes/contract';
+import { act, screen } from '@testing-library/react-native';
+import { pass, press, sees, tap } from '../../../../test/acting';
+import { aLocalPhoto, aSignedFile } from '../../../../test/files';
+import { aPhone, aUser } from '../../../../test/phone';
+import { page } from '../../../../test/scriptedServer';
+
+async function aHeldClass(role, state) {
+  const { server, capabilities, signIn } = aPhone(aUser(role));
+  const held = {
+    ...{ id: randomUUID(), title: 'Friction', subject: 'Physics', startAt: server.in(0), durationMin: 60 },
+    ...{ batchId: randomUUID(), batchName: 'Morning', teacherId: randomUUID(), teacherName: 'Vikram Rao' },
+    ...{ status: 'ended', recording: null, attendance: null, ...state },
+  };
+  const file = aSignedFile(server, { kind: 'video', type: 'video/mp4', size: 96 * MEGABYTE });
+  server.on(classes.list, ({ query }) => (query.when === 'past' ? page(held) : page()));
+  server.on(classes.get, () => held);
+  server.on(classes.attendance, () => page());
+  server.on(classes.recording, () => ({ file, seconds: 3600, watchedMinutes: 0 }));
+  server.on(files.savePosition);
+  await signIn();
+  await tap('tab', 'Classes');
+  await tap('radio', 'Recorded');
+  await press(/Friction/);
+  return { server, capabilities, held };
+}
+
+test('minutes that are watched offline are counted once the network is back, and skipped ones never', async () => {
+  const { server } = await aHeldClass('student', { status: 'recorded' });
+  const watched = server.on(classes.watched);
+  await press('Save for offline (96 MB)');
+  await sees('Saved offline');
+
+  server.online = false;
+  const { onProgress, onEnd } = (await screen.findByLabelText('Showing Recording of Friction')).props;
+  await act(async () => {
+    for (const [from, to] of [
+      [0, 80],
+      [600, 602],
+      [1200, 1230],
+    ])
+      for (let at = from; at <= to; at++) onProgress(at);
+    onEnd();
+  });
+  server.online = true;
+  await pass(MINUTE);
+  expect(watched.mock.calls.flatMap(([{ body }]) => body.minutes)).toEqual([0, 1, 20]);
+});
+
+test('a student is told that a recording failed, and is offered nothing to do about it', async () => {
+  await aHeldClass('student', { recording: 'failed' });
+  await sees(/Your teacher has been told/);
+  expect(screen.queryByRole('button', { name: /Prepare again|Upload/ })).toBeNull();
+});
+
+test('a teacher has a failed recording prepared again, or uploads one', async () => {
+  const { server, capabilities, held } = await aHeldClass('teacher', { recording: 'failed' });
+  const retries = server.on(classes.retryRecording);
+  await press('Prepare again');
+  expect(retries).toHaveBeenCalledTimes(1);
+
+  server.on(classes.setRecording, () => void Object.assign(held, { status: 'recorded', recording: null }));
+  capabilities.pickers.documents.mockResolvedValue([aLocalPhoto({ name: 'class.mp4', type: 'video/mp4' })]);
+  await press('Upload a recording');
+  expect(await screen.findByLabelText('Showing Recording of Friction')).toBeOnTheScreen();
+});
