@@ -14,6 +14,8 @@ const OUTPUT = [
   // WebRTC's colours. Left unsaid, a player assumes others at this size.
   ['-colorspace', 'smpte170m', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '28', '-threads', '1'],
+  // These save over a quarter of the time, for 7% more bytes.
+  ['-bf', '0', '-subq', '1', '-partitions', 'none', '-weightp', '0'],
   ['-g', String(FRAMES_PER_SECOND * KEY_FRAME_EVERY_SECONDS), '-maxrate', '700k', '-bufsize', '2800k'],
   ['-map', '[sound]', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '56k'],
   // The index goes first, so that playing can start before the download ends.

@@ -3,11 +3,10 @@ import {
   type Dismissal,
   type RoomEvent,
   RoomRequest,
-  type RoomState,
   SECOND,
   SOCKET_REFUSED,
 } from '@online-classes/contract';
-import { attempt, isEqual, once } from 'es-toolkit';
+import { attempt, once } from 'es-toolkit';
 import { throttle } from 'es-toolkit/compat';
 import type { WebSocket } from '@fastify/websocket';
 import { newContext, type Runtime } from '../../core/context';
@@ -25,30 +24,19 @@ export interface Admission {
   liveClass: { id: string; batchId: string };
   roomId: string;
   sessionId: string;
+  isHost: boolean;
   mediaServer: MediaServer;
-}
-
-/** A change in the count alone goes out once a second, or 300 students who join together would cause 45,000 messages. */
-function stateSender(send: (event: RoomEvent) => void) {
-  const sendSoon = throttle((state: RoomState) => send({ type: 'state', state }), SECOND);
-  let last: RoomState | undefined;
-  return (state: RoomState) => {
-    sendSoon(state);
-    if (!isEqual(state, { ...last, participants: state.participants })) sendSoon.flush();
-    last = state;
-  };
 }
 
 /** One participant's socket, from `hello` to leaving. Resolves once all that it held is given back. */
 export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocket, admission: Admission) {
-  const { liveClass, roomId, sessionId, mediaServer } = admission;
+  const { liveClass, roomId, sessionId, isHost, mediaServer } = admission;
   const toGiveBack: (() => unknown)[] = [];
   let media: MediaConnection | undefined;
   let unseen: SeatView | undefined;
 
   const isOpen = () => socket.readyState === socket.OPEN;
   const send = (event: RoomEvent) => socket.send(JSON.stringify(event));
-  const sendState = stateSender(send);
   const write = <Result>(work: (tx: Tx) => Promise<Result>) => transact(newContext(runtime), work);
   const tellHost = throttle((message: ClassDataMessage) => rooms.tellHost(liveClass.id, message), SECOND);
 
@@ -72,9 +60,10 @@ export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocke
     hangUp(SOCKET_REFUSED);
   }
 
+  /** In order, and each step whether or not the one before it failed. */
   async function giveBack() {
-    const outcomes = await Promise.allSettled(toGiveBack.splice(0).map(async (undo) => await undo()));
-    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+    const undo = toGiveBack.shift();
+    if (undo) await Promise.resolve().then(undo).finally(giveBack);
   }
 
   async function catchUp() {
@@ -83,14 +72,14 @@ export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocke
     unseen = undefined;
     // A grant is in force before the client hears of it.
     await media?.follow(plan);
-    sendState(state);
+    send({ type: 'state', state });
   }
 
-  async function greet(token: string) {
-    const seat = await write((tx) => takeSeat(tx, { id: token, classId: liveClass.id, sessionId }));
+  async function greet(seatId: string) {
+    const claim = { id: seatId, classId: liveClass.id, sessionId, isHost };
+    const seat = await write((tx) => takeSeat(tx, claim));
     if (!seat) return dismiss('no_access');
-    const { id: seatId, userId, isHost } = seat;
-    toGiveBack.push(() => write((tx) => leaveSeat(tx, liveClass.id, seatId)));
+    toGiveBack.push(() => write((tx) => leaveSeat(tx, claim)));
 
     const connection = await mediaServer.connect({
       roomId,
@@ -104,7 +93,7 @@ export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocke
     media = connection;
     const leaveRoom = await rooms.enter(liveClass, {
       seatId,
-      userId,
+      userId: seat.userId,
       isHost,
       dismiss,
       hear: (message) => send({ type: 'data', message }),
@@ -113,7 +102,9 @@ export function serveRoomSocket(runtime: Runtime, rooms: Rooms, socket: WebSocke
         inTurn(catchUp);
       },
     });
-    toGiveBack.push(leaveRoom, () => connection.close());
+    // The media stops first, and the others hear of it last, when the seat is gone.
+    toGiveBack.unshift(() => connection.close());
+    toGiveBack.push(leaveRoom);
     // Before the next message, which may be the offer of a microphone that was already on.
     await catchUp();
   }

@@ -1,5 +1,7 @@
-import { type ClassDataMessage, coalesced, type Dismissal } from '@online-classes/contract';
+import { type ClassDataMessage, coalesced, type Dismissal, SECOND } from '@online-classes/contract';
+import { throttle } from 'es-toolkit/compat';
 import { type Context, newContext, type Runtime } from '../../core/context';
+import { sendSignal } from '../../core/signals';
 import { transact } from '../../core/transaction';
 import { readRoom, type SeatView } from './roomView';
 import { markSeen } from './seats';
@@ -14,36 +16,43 @@ export interface Occupant {
   dismiss: (reason: Dismissal) => void;
 }
 
-interface Room {
-  occupants: Set<Occupant>;
-  reconcile: () => Promise<void>;
+function openRoom(runtime: Runtime, liveClass: { id: string; batchId: string }) {
+  const occupants = new Set<Occupant>();
+  const outdated = new Set<Occupant>();
+  const warn = (error: unknown) => runtime.log.warn(error, 'Could not bring a live class up to date');
+
+  const update = coalesced(async () => {
+    // Taken before reading: whoever enters meanwhile is not in what is read, and gets the next run.
+    const seated = [...outdated];
+    outdated.clear();
+    if (seated.length === 0) return;
+    const viewFrom = await readRoom(newContext(runtime), liveClass);
+    for (const occupant of seated) {
+      const view = viewFrom(occupant.seatId);
+      if (typeof view === 'string') occupant.dismiss(view);
+      else occupant.show(view);
+    }
+  });
+
+  return {
+    occupants,
+    reconcile(which: Iterable<Occupant> = occupants) {
+      for (const occupant of which) outdated.add(occupant);
+      return update().catch(warn);
+    },
+    /** Once a second at most, or 300 students who join together would cause 45,000 updates. */
+    announceTraffic: throttle(
+      () => void sendSignal(runtime.services.database.db, 'rooms', [liveClass.id]).catch(warn),
+      SECOND,
+    ),
+  };
 }
 
 export type Rooms = ReturnType<typeof createRooms>;
 
 /** Keeps this server's share of each live class in line with the database. */
 export function createRooms(runtime: Runtime) {
-  const rooms = new Map<string, Room>();
-
-  function openRoom(liveClass: { id: string; batchId: string }): Room {
-    const occupants = new Set<Occupant>();
-    const reconcile = coalesced(async () => {
-      // Taken before reading: whoever enters meanwhile is not in what is read, and gets the next run.
-      const seated = [...occupants];
-      if (seated.length === 0) return;
-      const viewFrom = await readRoom(newContext(runtime), liveClass);
-      for (const occupant of seated) {
-        const view = viewFrom(occupant.seatId);
-        if (typeof view === 'string') occupant.dismiss(view);
-        else occupant.show(view);
-      }
-    });
-    return {
-      occupants,
-      reconcile: () =>
-        reconcile().catch((error: unknown) => runtime.log.warn(error, 'Could not read a live class')),
-    };
-  }
+  const rooms = new Map<string, ReturnType<typeof openRoom>>();
 
   runtime.signals.on('rooms', (classIds) => {
     for (const id of classIds === 'all' ? rooms.keys() : classIds) void rooms.get(id)?.reconcile();
@@ -61,13 +70,17 @@ export function createRooms(runtime: Runtime) {
   return {
     /** Resolves once the occupant has been shown the room, and gives the way out. */
     async enter(liveClass: { id: string; batchId: string }, occupant: Occupant) {
-      const room = rooms.get(liveClass.id) ?? openRoom(liveClass);
+      const room = rooms.get(liveClass.id) ?? openRoom(runtime, liveClass);
       rooms.set(liveClass.id, room);
       room.occupants.add(occupant);
-      await room.reconcile();
+      room.announceTraffic();
+      await room.reconcile([occupant]);
       return () => {
         room.occupants.delete(occupant);
-        if (room.occupants.size === 0) rooms.delete(liveClass.id);
+        room.announceTraffic();
+        if (room.occupants.size > 0) return;
+        room.announceTraffic.flush();
+        rooms.delete(liveClass.id);
       };
     },
 

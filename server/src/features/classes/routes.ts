@@ -87,6 +87,7 @@ export function classesFeature(runtime: Runtime): Feature {
           liveClass,
           roomId: roomOf(liveClass),
           sessionId: ctx.user.sessionId,
+          isHost: liveClass.hostId === ctx.user.id,
           mediaServer: mediaServerOf(ctx),
         }
       );

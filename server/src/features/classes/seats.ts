@@ -9,17 +9,28 @@ const DEVICES_PER_VIEWER = 3;
 /** A seat last seen before this belongs to a server that died. */
 export const presentSince = (now: string) => plus(now, -MINUTE);
 
-/** Seats and attendance change only under the class's lock, as ending the class does. */
-const lockClass = ({ db }: Tx, classId: string) =>
-  db.selectFrom('classes').select('id').where('id', '=', classId).forNoKeyUpdate().execute();
+/**
+ * Seats and attendance change only under the class's lock, as ending the class does. Viewers who come or go share
+ * it, so that a whole batch need not queue. The host's seat writes to the class's row, and so cannot.
+ */
+function lockClass({ db }: Tx, classId: string, alone: boolean) {
+  const row = db.selectFrom('classes').select('id').where('id', '=', classId);
+  return (alone ? row.forNoKeyUpdate() : row.forShare()).execute();
+}
+
+interface Seat {
+  id: string;
+  classId: string;
+  isHost: boolean;
+}
 
 const markHostSeen = ({ db, now }: Tx, classId: string) =>
   db.updateTable('classes').set({ hostSeenAt: now }).where('id', '=', classId).execute();
 
 /** Uses up a join token. It works once, and only for the session that it was issued to. */
-export async function takeSeat(tx: Tx, claim: { id: string; classId: string; sessionId: string }) {
+export async function takeSeat(tx: Tx, claim: Seat & { sessionId: string }) {
   const { db, now } = tx;
-  await lockClass(tx, claim.classId);
+  await lockClass(tx, claim.classId, claim.isHost);
   const seat = await db
     .updateTable('classSeats')
     .set({ joinedAt: now, seenAt: now })
@@ -40,12 +51,10 @@ export async function takeSeat(tx: Tx, claim: { id: string; classId: string; ses
     .offset(seat.isHost ? 0 : DEVICES_PER_VIEWER - 1);
   await db.deleteFrom('classSeats').where('id', 'in', displaced).execute();
   if (seat.isHost) await markHostSeen(tx, claim.classId);
-  signal(tx, 'rooms', [claim.classId]);
   return seat;
 }
 
-export async function markSeen(tx: Tx, classId: string, seatIds: string[]) {
-  await lockClass(tx, classId);
+async function storeSeen(tx: Tx, classId: string, seatIds: string[]) {
   const seats = await tx.db
     .updateTable('classSeats')
     .set({ seenAt: tx.now })
@@ -56,10 +65,15 @@ export async function markSeen(tx: Tx, classId: string, seatIds: string[]) {
   await recordPresence(tx, seatIds);
 }
 
-export async function leaveSeat(tx: Tx, classId: string, seatId: string) {
-  await markSeen(tx, classId, [seatId]);
-  await tx.db.deleteFrom('classSeats').where('id', '=', seatId).execute();
-  signal(tx, 'rooms', [classId]);
+export async function markSeen(tx: Tx, classId: string, seatIds: string[]) {
+  await lockClass(tx, classId, true);
+  await storeSeen(tx, classId, seatIds);
+}
+
+export async function leaveSeat(tx: Tx, { id, classId, isHost }: Seat) {
+  await lockClass(tx, classId, isHost);
+  await storeSeen(tx, classId, [id]);
+  await tx.db.deleteFrom('classSeats').where('id', '=', id).execute();
 }
 
 export async function storeFeeds(tx: Tx, classId: string, seatId: string, feeds: Feeds) {
