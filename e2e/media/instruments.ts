@@ -7,7 +7,7 @@ export const instrument = (page, hertz) =>
     window.connections = [];
     window.RTCPeerConnection = class extends RTCPeerConnection {
       constructor(settings) {
-        super({ ...settings, ...window.connectionSettings });
+        super(settings);
         window.connections.push(this);
       }
       async setRemoteDescription({ type, sdp }) {

@@ -9,7 +9,11 @@ export default defineConfig({
   ...journeys,
   globalSetup: ['../../server/test/templateDatabase.ts', '../support/buildWebApps.ts'],
   outputDir: '../../test-results/media',
-  testIgnore: [],
+  // The longest test starts first, and the rest run beside it.
+  projects: [
+    { name: 'long', testMatch: 'quality.spec.ts', testIgnore: [] },
+    { name: 'short', testIgnore: 'quality.spec.ts' },
+  ],
   timeout: 240_000,
   expect: { timeout: 40_000 },
 });

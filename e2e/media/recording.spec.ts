@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { classes } from '@online-classes/contract';
+import { chunk } from 'es-toolkit';
 import { execa } from 'execa';
 import { byId } from '../../server/test/factories/batches';
 import { expect } from '../support/fixtures';
@@ -36,10 +37,12 @@ async function stretchesOf(hertz, url) {
 async function scenesOf(url) {
   const { stdout } = await execa(
     'ffmpeg',
-    ['-i', url, '-vf', 'fps=2,format=gray,crop=1:1:iw*0.9:ih*0.1', '-pix_fmt', 'gray', '-f', 'rawvideo', '-'],
+    ['-i', url, '-vf', 'fps=2,format=rgb24,crop=1:1:iw*0.9:ih*0.1', '-f', 'rawvideo', '-'],
     { encoding: 'buffer' },
   );
-  const names = [...stdout].map((light) => (light > 200 ? 'screen' : light > 30 ? 'camera' : 'black'));
+  const names = chunk([...stdout], 3).map(([red, green]) =>
+    red > 200 ? 'screen' : green > 50 ? 'camera' : 'black',
+  );
   return names.filter((name, at) => name !== names[at - 1]).join();
 }
 

@@ -11,6 +11,9 @@ import { expect } from '../support/fixtures';
 import { TEACHER_HZ, test as onJanus, withJanus } from './fixtures';
 import { expectToHear, growthOver } from './instruments';
 
+/** Nothing listens there, so the class also shows that a relay which is down holds nobody up. */
+const turn = { urls: ['turn:127.0.0.1:3478'], secret: 'secret' };
+
 const test = onJanus.extend({
   /** A second Janus with the recorder's entry point beside it, which is given no database and no file store. */
   remote: ({ janus: { secret } }, use) =>
@@ -31,7 +34,7 @@ const test = onJanus.extend({
       remote: { url: remote.url, recorder: remoteRecorder(remote.recorderUrl, remote.secret) },
       local: { url: janus.url, recorder: localRecorder(janus.folder) },
     };
-    return use({ media: janusMediaServer({ servers, secret: janus.secret, clock: Date }) });
+    return use({ media: janusMediaServer({ servers, secret: janus.secret, turn, clock: Date }) });
   },
 });
 
@@ -61,6 +64,9 @@ test('a class on a remote Janus is recorded beside it, and fetched into the file
 }) => {
   const [, student] = await Promise.all([room.enter(room.teacher), room.enter(room.student)]);
   await expectToHear(student, TEACHER_HZ);
+  expect(
+    await student.page.evaluate(() => window.connections[0].getConfiguration().iceServers),
+  ).toMatchObject([{ urls: turn.urls, username: expect.stringMatching(/^\d+:/) }]);
   await growthOver(3, student, () => 0);
   await room.teacher.call(classes.end, byId(room.liveClass));
 

@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { retry } from 'es-toolkit';
 import { execa } from 'execa';
 import getPort from 'get-port';
-import { janusMediaServer, type JanusSettings } from '../adapters/janus/mediaServer';
+import { janusMediaServer } from '../adapters/janus/mediaServer';
 import { localRecorder } from '../adapters/recorder/local';
 import { RECORDER_PROGRAMS } from '../adapters/recorder/run';
 import { requirePrograms } from '../entry/media';
@@ -68,13 +68,5 @@ export async function startLocalJanus(folder: string, secret: string = randomUUI
   };
 }
 
-export const mediaServerOn = (
-  { url, secret, folder }: Awaited<ReturnType<typeof startLocalJanus>>,
-  turn?: JanusSettings['turn'],
-) =>
-  janusMediaServer({
-    servers: { local: { url, recorder: localRecorder(folder) } },
-    secret,
-    turn,
-    clock: Date,
-  });
+export const mediaServerOn = ({ url, secret, folder }: Awaited<ReturnType<typeof startLocalJanus>>) =>
+  janusMediaServer({ servers: { local: { url, recorder: localRecorder(folder) } }, secret, clock: Date });

@@ -1,4 +1,5 @@
 import { type ClientSignal, SECOND, type Source } from '@online-classes/contract';
+import { noop } from 'es-toolkit';
 import type { Connection } from './connection';
 
 /** With packet headers, sound takes 50 kbit/s. The screen brings that to 210, and the camera to 300 or 690. */
@@ -30,10 +31,18 @@ export function startSending(
     const [publication, connection] = [++serial, connect()];
     connections.set(publication, connection);
     current.set(source, { publication, stream });
-    connection.peer.addTransceiver(track, { direction: 'sendonly', sendEncodings: ENCODINGS[source] });
+    const { sender } = connection.peer.addTransceiver(track, {
+      direction: 'sendonly',
+      sendEncodings: ENCODINGS[source],
+    });
     const offer = await connection.peer.createOffer();
     tell({ kind: 'publish', publication, source, sdp: offer.sdp ?? '' });
     await connection.peer.setLocalDescription(offer);
+    // A busy device drops frames and not pixels, since the camera may be showing a board. Not every browser can.
+    if (track.kind === 'video')
+      await sender
+        .setParameters({ ...sender.getParameters(), degradationPreference: 'maintain-resolution' })
+        .catch(noop);
   }
 
   return {

@@ -61,7 +61,8 @@ export function createPublications(
         if (publication.state !== 'connecting') return;
         setState(publication, 'live');
         // Part of the first picture is often missed, and a recording cannot ask for another as a viewer does.
-        if (source !== 'microphone') handle.ask({ request: 'configure', keyframe: true }).catch(noop);
+        const askForKeyFrame = () => void handle.ask({ request: 'configure', keyframe: true }).catch(noop);
+        if (source !== 'microphone') setTimeout(askForKeyFrame, SECOND).unref();
       },
       onDown: endQuietly,
     });

@@ -43,7 +43,12 @@ interface Incoming {
   data?: { id: number };
   error?: { code: number; reason: string };
   plugindata?: {
-    data: { error_code?: number; error?: string; participants?: { id: string; dummy?: boolean }[] };
+    data: {
+      error_code?: number;
+      error?: string;
+      substream?: number;
+      participants?: { id: string; dummy?: boolean }[];
+    };
   };
   jsep?: Jsep;
 }
@@ -52,6 +57,8 @@ interface Incoming {
 interface HandleListeners {
   onUp?: () => void;
   onDown?: () => void;
+  /** A viewer has started to get another of a camera's sizes. The smallest is 0. */
+  onSubstream?: (substream: number) => void;
 }
 
 export type JanusSession = Awaited<ReturnType<typeof openSession>>;
@@ -68,9 +75,11 @@ export async function openSession(url: string, secret: string, onClose: () => vo
   socket.on('error', noop);
   socket.on('message', (text: Buffer) => {
     const message = JSON.parse(text.toString()) as Incoming;
+    const substream = message.plugindata?.data.substream;
     if (message.transaction) awaited.get(message.transaction)?.(message);
     else if (message.janus === 'webrtcup') handles.get(message.sender)?.onUp?.();
     else if (message.janus === 'hangup') handles.get(message.sender)?.onDown?.();
+    else if (substream !== undefined) handles.get(message.sender)?.onSubstream?.(substream);
   });
   socket.on('close', () => {
     onClose();

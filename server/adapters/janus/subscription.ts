@@ -6,7 +6,7 @@ import {
   SLOTS_AT,
   VOICES,
 } from '@online-classes/contract';
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type { MediaPlan } from '../../src/core/services';
 import type { JanusRoom } from './gateway';
 import { checkedAnswer, withAudioResending } from './sdp';
@@ -15,6 +15,10 @@ import { ignoring, VIDEO_ROOM_ERRORS } from './session';
 /** How long the large camera picture may pause before the small one takes over. Janus's quarter second flaps. */
 const FALLBACK_MICROSECONDS = 1_000_000;
 
+/** A browser ignores a request for a key frame within 300 ms of the last one. */
+const ASK_AGAIN_AFTER_MS = [400, 1500];
+
+const substreamAt = (quality: Quality) => (quality === 'high' ? 1 : 0);
 const midOf = (slot: Slot) => String(SLOTS.indexOf(slot));
 
 /**
@@ -22,13 +26,23 @@ const midOf = (slot: Slot) => String(SLOTS.indexOf(slot));
  * new feed is switched in with no word to the device. For 200 viewers that is ten times faster than a new offer.
  */
 export async function subscribe(room: JanusRoom, send: (signal: ServerSignal) => void, onLost: () => void) {
-  const handle = await room.session.attach({ onDown: onLost });
+  const handle = await room.session.attach({ onDown: onLost, onSubstream: checkSize });
   const connected: MediaPlan['watching'] = {};
   let wanted: MediaPlan['watching'] = {};
   let quality: Quality = 'high';
   let configured: Quality | undefined;
   let showing: Slot[] = [];
   let awaitingAnswer = false;
+  let reminders: NodeJS.Timeout[] = [];
+
+  /** A size changes only at a key frame, and Janus asks for one just once. */
+  function checkSize(substream: number) {
+    const askAgain = () =>
+      void handle.ask({ request: 'configure', substream: substreamAt(quality) }).catch(noop);
+    reminders.forEach(clearTimeout);
+    if (substream !== substreamAt(quality))
+      reminders = ASK_AGAIN_AFTER_MS.map((ms) => setTimeout(askAgain, ms));
+  }
 
   function streamFor(slot: Slot, feed?: string) {
     return feed ? { feed, mid: '0' } : { feed: room.placeholder, mid: VOICES.includes(slot) ? '0' : '1' };
@@ -62,7 +76,7 @@ export async function subscribe(room: JanusRoom, send: (signal: ServerSignal) =>
     await switchSlots(SLOTS.filter((slot) => connected[slot] !== wanted[slot]));
 
     if (configured !== quality) {
-      const size = { substream: quality === 'high' ? 1 : 0, fallback: FALLBACK_MICROSECONDS };
+      const size = { substream: substreamAt(quality), fallback: FALLBACK_MICROSECONDS };
       const streams = SLOTS.map((slot) => ({
         mid: midOf(slot),
         send: SLOTS_AT[quality].includes(slot),
@@ -108,6 +122,9 @@ export async function subscribe(room: JanusRoom, send: (signal: ServerSignal) =>
       if (shrinking) await switchSlots(['camera'], {});
       await settle();
     },
-    close: () => handle.detach(),
+    close() {
+      reminders.forEach(clearTimeout);
+      return handle.detach();
+    },
   };
 }
