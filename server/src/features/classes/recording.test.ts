@@ -29,8 +29,10 @@ beforeEach(() => {
 /** Runs the jobs until none is left, without the waits between a job's tries. */
 async function finishJobs() {
   const hurry = sql`select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs`;
-  do await institute.background.catchUp();
-  while ((await hurry.execute(institute.db)).rows.length > 0);
+  do {
+    await hurry.execute(institute.db);
+    await institute.background.catchUp();
+  } while ((await sql`select from graphile_worker.jobs`.execute(institute.db)).rows.length > 0);
 }
 
 const eventsOf = async (person) =>
