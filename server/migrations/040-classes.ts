@@ -51,7 +51,7 @@ create table class_removals (
   primary key (class_id, student_id)
 );
 
-create function seconds_in(spans tstzmultirange) returns int language sql immutable
+create function seconds_in(spans tstzmultirange) returns int language sql immutable strict
 return (select coalesce(extract(epoch from sum(upper(span) - lower(span))), 0)::int from unnest(spans) as span);
 
 -- A multirange merges overlaps by itself, so two devices or a rejoin never count a minute twice.
@@ -60,6 +60,7 @@ create table attendance (
   student_id uuid not null references users,
   mode text not null check (mode in ('live', 'recorded')),
   spans tstzmultirange not null,
+  seconds int not null generated always as (seconds_in(spans)) stored,
   primary key (class_id, student_id, mode)
 );
 create index on attendance (student_id);

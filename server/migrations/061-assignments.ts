@@ -9,6 +9,7 @@ create table assignments (
   created_at timestamptz not null
 );
 create index on assignments (batch_id, due_at);
+create index on assignments (due_at, id);
 
 create table submissions (
   id uuid primary key default gen_random_uuid(),
@@ -27,5 +28,6 @@ create table submissions (
   check ((state = 'graded') = (marks is not null))
 );
 create index on submissions (student_id);
+create index on submissions (assignment_id, state);
 create index on submissions (state, submitted_at);
 `;

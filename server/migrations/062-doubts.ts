@@ -15,6 +15,7 @@ create table doubts (
 );
 create index on doubts (student_id, active_at);
 create index on doubts (batch_id, active_at);
+create index on doubts (active_at, id);
 create index on doubts (waiting_since) where waiting_since is not null;
 
 create table doubt_replies (

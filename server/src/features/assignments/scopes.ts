@@ -61,7 +61,11 @@ export function describedAssignments(ctx: Caller) {
     .leftJoin('submissions as own', (join) =>
       join.onRef('own.assignmentId', '=', 'assignments.id').on('own.studentId', '=', ctx.user.id),
     )
-    .where('assignments.id', 'in', visibleAssignments(ctx).select('assignments.id').unionAll(graded))
+    .where((eb) =>
+      isStaff(ctx.user)
+        ? eb('batches.id', 'in', visibleBatches(ctx).select('batches.id'))
+        : eb('assignments.id', 'in', visibleAssignments(ctx).select('assignments.id').unionAll(graded)),
+    )
     .select([
       'assignments.id',
       'assignments.batchId',
@@ -76,5 +80,5 @@ export function describedAssignments(ctx: Caller) {
 
 export const isPending = ({ user, now }: Caller) =>
   isStaff(user)
-    ? sql<SqlBool>`(not batches.archived and (assignments.due_at >= ${now} or ${countOf('submitted')} > 0))`
-    : sql<SqlBool>`(own.id is null or own.state = 'returned')`;
+    ? sql<SqlBool>`(not batches.archived and (assignments.due_at >= ${now} or assignments.id in (select assignment_id from submissions where state = 'submitted')))`
+    : sql<SqlBool>`(assignments.id not in (select assignment_id from submissions where student_id = ${user.id} and state <> 'returned'))`;

@@ -2,7 +2,7 @@ import type { Attendance } from '@online-classes/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Caller, Context } from '../../core/context';
 import type { Tx } from '../../core/transaction';
-import { runningTime, statusAt } from './status';
+import { ranUntil, statusAt } from './status';
 
 /** Adds to each student's attendance the time from their seat's joining until it was last seen. */
 export async function recordPresence({ db }: Tx, seatIds: string[]) {
@@ -36,13 +36,23 @@ export const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.ba
   and classes.started_at < coalesce(enrolments.ended_at, 'infinity')
   and enrolments.started_at <= coalesce(classes.ended_at, 'infinity')`;
 
+/** The condition on which to left-join `attendance`, for `wasPresent`. */
+export const isLiveAttendanceOf = (studentId: Expression<string> = sql.ref('enrolments.student_id')) =>
+  sql<SqlBool>`attendance.class_id = classes.id and attendance.student_id = ${studentId} and attendance.mode = 'live'`;
+
+/** Nearly every stay lies within its class, and then its stored length saves adding the spans up. */
+const attendedSeconds = (now: string) => sql`coalesce(
+  case when lower(attendance.spans) >= classes.started_at and upper(attendance.spans) <= ${ranUntil(now)} then attendance.seconds
+  else seconds_in(attendance.spans * multirange(tstzrange(classes.started_at, ${ranUntil(now)}))) end,
+0)`;
+
 /** Present means there for at least half of the time that the class ran. */
-export const attendanceOf = (studentId: Expression<string>, now: string) => sql<Attendance>`(
-  select json_build_object('minutes', round(attended / 60.0), 'present', attended > 0 and attended * 2 >= seconds_in(ran))
-  from ${runningTime(now)} as ran
-  left join attendance
-    on attendance.class_id = classes.id and attendance.student_id = ${studentId} and attendance.mode = 'live',
-  seconds_in(attendance.spans * ran) as attended
+export const wasPresent = (now: string) =>
+  sql<boolean>`(${attendedSeconds(now)} * 2 >= greatest(1, date_part('epoch', ${ranUntil(now)} - classes.started_at)::int))`;
+
+const attendanceOf = (studentId: Expression<string>, now: string) => sql<Attendance>`(
+  select json_build_object('minutes', round(${attendedSeconds(now)} / 60.0), 'present', ${wasPresent(now)})
+  from (select) as student left join attendance on ${isLiveAttendanceOf(studentId)}
 )`;
 
 export const watchedMinutesOf = (studentId: Expression<string> | string) => sql<number>`coalesce((
@@ -67,4 +77,12 @@ export const register = ({ db, now }: Context, classId: string) =>
       watchedMinutesOf(sql.ref('users.id')).as('watchedMinutes'),
     ])
     .where('classes.id', '=', classId)
-    .where('users.id', 'in', db.selectFrom('enrolments').select('studentId').where(heldDuringEnrolment));
+    .where(
+      'users.id',
+      'in',
+      db
+        .selectFrom(['classes', 'enrolments'])
+        .select('studentId')
+        .where('classes.id', '=', classId)
+        .where(heldDuringEnrolment),
+    );

@@ -11,8 +11,6 @@ export const isAbandoned = (now: string) =>
 export const statusAt = (now: string) =>
   sql<ClassStatus>`(case when ${isAbandoned(now)} then 'ended' else classes.status end)`;
 
-/** The time for which a class ran, or has run so far. An abandoned class ended when its teacher left. */
-export const runningTime = (now: string) => sql`tstzmultirange(tstzrange(
-  classes.started_at,
-  greatest(classes.started_at, coalesce(classes.ended_at, case when ${isAbandoned(now)} then classes.host_seen_at end, ${now}))
-))`;
+/** Up to when a class ran, or has run so far. An abandoned class ended when its teacher left. */
+export const ranUntil = (now: string) =>
+  sql`greatest(classes.started_at, coalesce(classes.ended_at, case when ${isAbandoned(now)} then classes.host_seen_at end, ${now}))`;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { visibleStudents } from '../../core/access';
 import { isAnyOf } from '../../core/db/expressions';
 import { adminOnly, found, route } from '../../core/route';
-import { attendanceOf, heldDuringEnrolment } from '../classes/attendance';
+import { heldDuringEnrolment, isLiveAttendanceOf, wasPresent } from '../classes/attendance';
 import { slippingStudents } from './slipping';
 
 export const ownerRoutes = [
@@ -27,9 +27,10 @@ export const ownerRoutes = [
           (
             select json_build_object(
               'expected', count(*),
-              'present', count(*) filter (where (${attendanceOf(sql.ref('enrolments.student_id'), now)} ->> 'present')::boolean)
+              'present', count(*) filter (where ${wasPresent(now)})
             )
-            from classes join enrolments on ${heldDuringEnrolment} where classes.started_at >= ${startOfDayInIndia(today)}
+            from classes join enrolments on ${heldDuringEnrolment} left join attendance on ${isLiveAttendanceOf()}
+            where classes.started_at >= ${startOfDayInIndia(today)}
           ) as attendance_today,
           ${collectedSince(today)} as collected_today_minor,
           ${collectedSince(`${today.slice(0, 8)}01`)} as collected_this_month_minor,

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, plus, type SlippingStudent } from '@online-classes/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
-import { attendanceOf, heldDuringEnrolment } from '../classes/attendance';
+import { heldDuringEnrolment, isLiveAttendanceOf, wasPresent } from '../classes/attendance';
 import { disclosed } from '../exams/scopes';
 import { isMissing } from '../performance/figures';
 
@@ -18,8 +18,8 @@ async function findSlipping({ db, now }: Context) {
     with studying as (
       select enrolments.* from enrolments join batches on batches.id = batch_id where ended_at is null and not archived
     ), register as materialized (
-      select student_id, (${attendanceOf(sql.ref('enrolments.student_id'), now)} ->> 'present')::boolean as present
-      from classes join studying as enrolments on ${heldDuringEnrolment}
+      select enrolments.student_id, ${wasPresent(now)} as present
+      from classes join studying as enrolments on ${heldDuringEnrolment} left join attendance on ${isLiveAttendanceOf()}
       where classes.status in ('ended', 'recorded') and classes.start_at > ${since(ABSENCES.days)}
     ), absent as (
       select student_id, json_build_object('missed', count(*) filter (where not present), 'held', count(*)) as absences

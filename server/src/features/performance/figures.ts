@@ -1,7 +1,7 @@
 import type { Figures } from '@online-classes/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../core/context';
-import { attendanceOf, heldDuringEnrolment } from '../classes/attendance';
+import { heldDuringEnrolment, isLiveAttendanceOf, wasPresent } from '../classes/attendance';
 import { statusAt } from '../classes/status';
 import { disclosed } from '../exams/scopes';
 
@@ -48,7 +48,8 @@ const testFigures = (ctx: Context, subject: Subject) =>
 function attendanceFigures(ctx: Context, subject: Subject) {
   const held = ctx.db
     .selectFrom('classes')
-    .select(sql`(${attendanceOf(subject.studentId, ctx.now)} ->> 'present')::boolean::int`.as('present'))
+    .leftJoin('attendance', (join) => join.on(isLiveAttendanceOf(subject.studentId)))
+    .select(sql`${wasPresent(ctx.now)}::int`.as('present'))
     .where(statusAt(ctx.now), 'in', ['ended', 'recorded'])
     .where(inPeriod('classes.startedAt', subject))
     .where((eb) => eb.exists(enrolmentsOf(ctx, subject).select('enrolments.id').where(heldDuringEnrolment)));
