@@ -18,6 +18,7 @@ const LAYERS = {
 const FEATURES = [
   ...['accounts', 'files', 'institute', 'notifications', 'batches', 'parents'],
   ...['study', 'classes', 'exams', 'assignments', 'doubts', 'announcements', 'chat', 'fees'],
+  ...['papers', 'markSheets'],
   ...['timetable', 'performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'profile', 'home'],
 ].map((feature) => `src/features/${feature}`);
 

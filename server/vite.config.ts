@@ -3,7 +3,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   build: {
     ssr: true,
-    rolldownOptions: { input: ['entry/server.ts', 'entry/recorder.ts'] },
+    rolldownOptions: { input: ['entry/server.ts', 'entry/recorder.ts', 'entry/paperWorker.ts'] },
     target: 'node20',
     sourcemap: true,
   },

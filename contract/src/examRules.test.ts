@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toInstant } from './core/time';
-import { latestAnswers, percentileIn, rankIn, scorePaper, summarise } from './examRules';
+import { latestAnswers, markQuestion, percentileIn, rankIn, scorePaper, summarise } from './examRules';
 
 /** Scores a paper given as [marks, what the student did] pairs. */
 function score(questions, negativeMarks) {
@@ -31,7 +31,13 @@ test('marks are exact, and the floor applies only to the total', () => {
   ];
   expect(score([right, wrong, wrong], 0.33).score).toBe(0.34);
   expect(score([wrong, wrong, right], 0.33).score).toBe(0.34);
-  expect(score([wrong, [4, 'skipped']], 1)).toEqual({ score: 0, correct: 0, wrong: 1, unanswered: 1 });
+  expect(score([wrong, [4, 'skipped']], 1)).toEqual({
+    score: 0,
+    correct: 0,
+    partial: 0,
+    wrong: 1,
+    unanswered: 1,
+  });
 });
 
 test('a score is the sum worked out in whole hundredths, in any order of questions', () => {
@@ -88,4 +94,54 @@ test('a percentile counts those at or below the score', () => {
     { score: 90, students: 4082 },
   ];
   expect(percentileIn(tally, 50).toFixed(7)).toBe('90.1224411');
+});
+
+const someOptions = fc.uniqueArray(fc.nat(3), { minLength: 1 });
+
+test('JEE Advanced gives +4 for all, +1 for each right option when none is wrong, and −2 otherwise', () => {
+  const bits = (options) => options.reduce((all, option) => all | (1 << option), 0);
+  fc.assert(
+    fc.property(someOptions, someOptions, (key, chosen) => {
+      const mark = (partialMarks, options) =>
+        markQuestion({ marks: 4, key: { options: key } }, { negativeMarks: 2, partialMarks }, { options })
+          .earned;
+      const [all, anyWrong] = [bits(chosen) === bits(key), (bits(chosen) & ~bits(key)) !== 0];
+      expect(mark(1, chosen)).toBe(all ? 4 : anyWrong ? -2 : chosen.length);
+      expect(mark(1, [...chosen, ...chosen])).toBe(mark(1, chosen));
+      expect(mark(0, chosen)).toBe(all ? 4 : -2);
+    }),
+  );
+});
+
+test('a number is right from one end of its range to the other, and an option never is', () => {
+  const hundredths = fc.integer({ min: -20, max: 20 });
+  fc.assert(
+    fc.property(hundredths, fc.nat(10), hundredths, (from, width, given) => {
+      const question = {
+        marks: 4,
+        key: { options: [], range: { from: from / 100, to: (from + width) / 100 } },
+      };
+      const mark = (response) =>
+        markQuestion(question, { negativeMarks: 1, partialMarks: 1 }, response).earned;
+      expect(mark({ value: given / 100 })).toBe(given >= from && given <= from + width ? 4 : -1);
+      expect(mark({ options: [0] })).toBe(-1);
+    }),
+  );
+});
+
+test('a second answer costs nobody, a bonus pays everybody, and a dropped question counts for nobody', () => {
+  fc.assert(
+    fc.property(someOptions, someOptions, fc.option(someOptions), (key, second, chosen) => {
+      const mark = (changes) =>
+        markQuestion(
+          { marks: 4, key: { options: key }, ...changes },
+          { negativeMarks: 2, partialMarks: 1 },
+          chosen && { options: chosen },
+        ).earned;
+      expect(mark({ otherKeys: [{ options: second }] })).toBe(
+        Math.max(mark(), mark({ key: { options: second } })),
+      );
+      expect([mark({ ruling: 'bonus' }), mark({ ruling: 'dropped' })]).toEqual([4, 0]);
+    }),
+  );
 });

@@ -1,62 +1,15 @@
 import * as z from 'zod';
 import { Id, Instant, Person, Title } from './core/fields';
-
-export const MAX_QUESTIONS = 500;
-export const OPTIONS_PER_QUESTION = 4;
-
-const Marks = z.number().min(0).max(1000).multipleOf(0.01, 'two_decimals');
-
-/** The chosen options, by position. A key has the same shape as a student's response. */
-export const Choice = z.object({
-  options: z
-    .array(
-      z
-        .int()
-        .min(0)
-        .max(OPTIONS_PER_QUESTION - 1),
-    )
-    .length(1, 'key_missing'),
-});
-export type Choice = z.infer<typeof Choice>;
-
-export const MAX_PICTURES = 4;
-
-/** Uploaded images, with the size to leave room for. */
-export const Pictures = z
-  .array(z.object({ id: Id, width: z.int32().min(1), height: z.int32().min(1) }))
-  .max(MAX_PICTURES);
-export type Pictures = z.infer<typeof Pictures>;
-
-/** A question as a student gets it during the test. It has no place for the key. */
-export const Question = z.object({
-  id: Id,
-  kind: z.enum(['single']),
-  text: z.string().trim().min(1).max(10_000),
-  pictures: Pictures.optional(),
-  options: z.array(z.object({ text: z.string().trim().min(1).max(2000) })).length(OPTIONS_PER_QUESTION),
-  marks: Marks.min(0.01),
-});
-export type Question = z.infer<typeof Question>;
-
-export const KeyedQuestion = Question.extend({ key: Choice, solution: z.string().trim().max(10_000) });
-export type KeyedQuestion = z.infer<typeof KeyedQuestion>;
-
-export const Marking = z.object({ negativeMarks: Marks });
-export type Marking = z.infer<typeof Marking>;
-
-const SectionHead = z.object({ id: Id, title: z.string().trim().max(80), marking: Marking });
-
-export const Section = SectionHead.extend({ questions: z.array(Question) });
-export type Section = z.infer<typeof Section>;
-
-/** Every picture that a student sees during the test. */
-export const picturesOf = (sections: Section[]) =>
-  sections.flatMap(({ questions }) => questions.flatMap(({ pictures = [] }) => pictures));
-
-export const KeyedSection = SectionHead.extend({
-  questions: z.array(KeyedQuestion).min(1).max(MAX_QUESTIONS),
-});
-export type KeyedSection = z.infer<typeof KeyedSection>;
+import {
+  KeyedPaper,
+  KeyedQuestion,
+  Marking,
+  MAX_QUESTIONS,
+  Ruling,
+  Section,
+  StudentResponse,
+} from './questionShapes';
+import { Formulas } from './richText';
 
 const ExamSettings = z.object({
   title: Title,
@@ -70,15 +23,18 @@ const ExamSettings = z.object({
   holdsScores: z.boolean(),
 });
 
-const allDifferent = (items: { id: string }[]) => new Set(items.map(({ id }) => id)).size === items.length;
+export const BatchIds = z
+  .array(Id)
+  .min(1, 'required')
+  .max(50)
+  .overwrite((ids) => [...new Set(ids)]);
 
 export const ExamDetails = ExamSettings.extend({
-  batchIds: z.array(Id).length(1, 'required'),
+  batchIds: BatchIds,
   published: z.boolean(),
-  sections: z
-    .array(KeyedSection)
-    .length(1)
-    .refine((sections) => allDifferent(sections.flatMap(({ questions }) => questions)), 'repeated_id'),
+  sections: KeyedPaper,
+  /** An uploaded PDF that holds the questions. The sections are then its answer grid. */
+  pdfId: Id.nullish(),
 }).refine(({ opensAt, closesAt }) => opensAt <= closesAt, {
   path: ['closesAt'],
   error: 'closes_before_opening',
@@ -87,6 +43,16 @@ export type ExamDetails = z.infer<typeof ExamDetails>;
 
 export const AttemptState = z.enum(['in_progress', 'submitted', 'auto_submitted']);
 export type AttemptState = z.infer<typeof AttemptState>;
+
+/** One change to the marking of a test that students had sat. `number` is null for a section's scheme. */
+export const Correction = z.object({
+  number: z.int().nullable(),
+  change: z.enum(['key', 'second_answer', ...Ruling.options, 'restored', 'marks']),
+});
+export type Correction = z.infer<typeof Correction>;
+
+export const Rescoring = z.object({ corrections: z.array(Correction), reason: z.string() });
+export type Rescoring = z.infer<typeof Rescoring>;
 
 export const Exam = ExamSettings.extend({
   id: Id,
@@ -97,7 +63,14 @@ export const Exam = ExamSettings.extend({
   batchNames: z.array(z.string()),
   questionCount: z.int(),
   maxScore: z.number(),
-  markings: z.array(Marking),
+  markings: z.array(Marking.extend({ title: z.string().default('') })),
+  durationMin: z.int(),
+  /** Written on paper: it has marks, and no questions or length. */
+  onPaper: z.boolean().default(false),
+  /** A student's own extra time. */
+  extraMin: z.int().default(0),
+  /** Empty until release, since a change in one's score would then tell how one did on that question. */
+  rescorings: z.array(Rescoring).default([]),
   /** A student's own attempt. Its score is null while scores are held. */
   attempt: z
     .object({ id: Id, state: AttemptState, deadlineAt: Instant, score: z.number().nullable() })
@@ -108,7 +81,7 @@ export type Exam = z.infer<typeof Exam>;
 export const Answer = z.object({
   questionId: Id,
   /** Null clears the answer. */
-  response: Choice.nullable(),
+  response: StudentResponse.nullable(),
   /** Grows with each tap on one device. */
   counter: z.int32().min(1),
   /** The server's time at the tap, as the device reckons it. */
@@ -124,6 +97,11 @@ export const MAX_ANSWERS_PER_DELIVERY = 5000;
 export const AnswerDelivery = z.object({
   deviceId: Id,
   answers: z.array(Answer).max(MAX_ANSWERS_PER_DELIVERY),
+  /** How long this device has shown each question so far. */
+  times: z
+    .array(z.object({ questionId: Id, seconds: z.int().min(0).max(86_400) }))
+    .max(MAX_QUESTIONS)
+    .optional(),
 });
 export type AnswerDelivery = z.infer<typeof AnswerDelivery>;
 
@@ -134,6 +112,9 @@ export const Sitting = z.object({
   title: z.string(),
   deadlineAt: Instant,
   sections: z.array(Section),
+  formulas: Formulas.optional(),
+  pdfId: Id.nullish(),
+  /** Of the pictures and the PDF. */
   pictureUrls: z.array(z.object({ id: Id, url: z.string() })).default([]),
   answers: z.array(DeviceAnswer),
 });
@@ -142,7 +123,13 @@ export type Sitting = z.infer<typeof Sitting>;
 export const LateStatus = z.enum(['counted', 'waiting', 'refused']);
 export type LateStatus = z.infer<typeof LateStatus>;
 
-export const Outcome = z.object({ score: z.number(), correct: z.int(), wrong: z.int(), unanswered: z.int() });
+export const Outcome = z.object({
+  score: z.number(),
+  correct: z.int(),
+  partial: z.int(),
+  wrong: z.int(),
+  unanswered: z.int(),
+});
 export type Outcome = z.infer<typeof Outcome>;
 
 export const Result = z.object({
@@ -152,6 +139,8 @@ export const Result = z.object({
   figures: Outcome.extend({
     rank: z.int(),
     outOf: z.int(),
+    /** Among all the test's batches. Null while only the student's own has sat it. */
+    overall: z.object({ rank: z.int(), outOf: z.int() }).nullable(),
     comparison: z.object({
       /** Null when the student has no group, and the comparison is with the batch. */
       groupName: z.string().nullable(),
@@ -165,13 +154,16 @@ export const Result = z.object({
 });
 export type Result = z.infer<typeof Result>;
 
-export const Verdict = z.enum(['correct', 'wrong', 'unanswered']);
+export const Verdict = z.enum(['correct', 'partial', 'wrong', 'unanswered', ...Ruling.options]);
 export type Verdict = z.infer<typeof Verdict>;
 
 export const ReviewedQuestion = KeyedQuestion.extend({
-  response: Choice.nullable(),
+  response: StudentResponse.nullable(),
   verdict: Verdict,
   earned: z.number(),
+  seconds: z.int(),
+  /** Since answered rightly in the notebook. */
+  mastered: z.boolean(),
 });
 export type ReviewedQuestion = z.infer<typeof ReviewedQuestion>;
 
@@ -180,14 +172,18 @@ export const RankedStudent = Person.extend({
   state: AttemptState.nullable(),
   submittedAt: Instant.nullable(),
   score: z.number().nullable(),
+  batchName: z.string(),
+  /** In the student's batch. */
   rank: z.int().nullable(),
+  overallRank: z.int().nullable(),
+  extraMin: z.int(),
 });
 export type RankedStudent = z.infer<typeof RankedStudent>;
 
 export const LateChange = z.object({
   number: z.int(),
-  before: Choice.nullable(),
-  after: Choice.nullable(),
+  before: StudentResponse.nullable(),
+  after: StudentResponse.nullable(),
   inTime: z.boolean(),
 });
 export type LateChange = z.infer<typeof LateChange>;
@@ -203,3 +199,34 @@ export const LateDelivery = z.object({
   scoreWith: z.number(),
 });
 export type LateDelivery = z.infer<typeof LateDelivery>;
+
+export const AnalysedQuestion = z.object({
+  id: Id,
+  /** How many chose each option. */
+  optionCounts: z.array(z.int()),
+  answered: z.int(),
+  /** How many gave an accepted answer in full. */
+  correct: z.int(),
+  /** Set when most of the strongest students who answered gave this one answer, which is against the key. */
+  doubt: z.object({ answer: z.string(), gaveIt: z.int(), of: z.int() }).nullable(),
+});
+export type AnalysedQuestion = z.infer<typeof AnalysedQuestion>;
+
+export const Analysis = z.object({
+  sat: z.int(),
+  /** Equal bands of score, lowest first. A band holds its lower end, and the last one both. */
+  spread: z.array(z.object({ from: z.number(), to: z.number(), students: z.int() })),
+  questions: z.array(AnalysedQuestion),
+});
+export type Analysis = z.infer<typeof Analysis>;
+
+const Place = z.object({ score: z.number(), rank: z.int(), overallRank: z.int() });
+
+export const RescorePreview = z.object({
+  sat: z.int(),
+  scoresChanged: z.int(),
+  ranksChanged: z.int(),
+  /** The first of those whose score or rank changes, in their new order. */
+  moves: z.array(Person.extend({ before: Place, after: Place })),
+});
+export type RescorePreview = z.infer<typeof RescorePreview>;

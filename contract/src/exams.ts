@@ -1,17 +1,21 @@
 import * as z from 'zod';
 import { feature, STAFF } from './core/endpoint';
-import { ById, Done, Id } from './core/fields';
+import { ById, Done, Download, Id, Instant } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import {
+  Analysis,
   AnswerDelivery,
   Exam,
   ExamDetails,
   LateDelivery,
   RankedStudent,
+  RescorePreview,
   Result,
   ReviewedQuestion,
   Sitting,
 } from './examShapes';
+import { KeyedPaper, StudentResponse } from './questionShapes';
+import { Formulas } from './richText';
 
 export const exams = feature('exams', {
   list: {
@@ -51,7 +55,27 @@ export const exams = feature('exams', {
       basedOn: z.int().min(0),
       /** Names one open editor, so that its own repeat is not taken for someone else's change. */
       editorId: Id,
+      /** What students are told, if the change scores them again. */
+      reason: z.string().trim().max(300).optional(),
     }),
+    reply: Done,
+  },
+  previewRescore: {
+    summary: 'Whose scores and ranks would move under a corrected paper. It changes nothing.',
+    method: 'POST',
+    path: '/exams/:id/rescore-preview',
+    roles: STAFF,
+    params: ById,
+    body: z.object({ sections: KeyedPaper }),
+    reply: RescorePreview,
+  },
+  giveExtraTime: {
+    summary: 'Set one student’s extra time, before or during their attempt',
+    method: 'PUT',
+    path: '/exams/:id/extra-time/:studentId',
+    roles: STAFF,
+    params: ById.extend({ studentId: Id }),
+    body: z.object({ minutes: z.int().min(0).max(600) }),
     reply: Done,
   },
   remove: {
@@ -121,7 +145,31 @@ export const exams = feature('exams', {
     path: '/attempts/:id/review',
     roles: ['student', 'parent'],
     params: ById,
-    reply: z.object({ questions: z.array(ReviewedQuestion) }),
+    reply: z.object({
+      title: z.string(),
+      questions: z.array(ReviewedQuestion),
+      formulas: Formulas,
+      pdfId: Id.nullable(),
+    }),
+  },
+  notebook: {
+    summary: 'One’s released tests, each with how many wrong and skipped questions are left to practise',
+    method: 'GET',
+    path: '/notebook',
+    roles: ['student'],
+    query: PageQuery,
+    reply: pageOf(
+      z.object({ id: Id, title: z.string(), startedAt: Instant, left: z.int(), mastered: z.int() }),
+    ),
+  },
+  practise: {
+    summary: 'Try a question again. It changes no score or rank.',
+    method: 'POST',
+    path: '/attempts/:id/practice',
+    roles: ['student'],
+    params: ById,
+    body: z.object({ questionId: Id, response: StudentResponse }),
+    reply: z.object({ right: z.boolean() }),
   },
 
   progress: {
@@ -130,7 +178,30 @@ export const exams = feature('exams', {
     path: '/exams/:id/progress',
     roles: STAFF,
     params: ById,
-    reply: z.object({ writing: z.int(), sat: z.int(), average: z.number(), top: z.number() }),
+    reply: z.object({
+      writing: z.int(),
+      sat: z.int(),
+      average: z.number(),
+      top: z.number(),
+      /** Whether the caller teaches all of the test's batches, and so may change it. */
+      manages: z.boolean(),
+    }),
+  },
+  analysis: {
+    summary: 'The spread of scores, and how each question was answered',
+    method: 'GET',
+    path: '/exams/:id/analysis',
+    roles: STAFF,
+    params: ById,
+    reply: Analysis,
+  },
+  exportRanks: {
+    summary: 'The rank list as a spreadsheet',
+    method: 'POST',
+    path: '/exams/:id/ranks/export',
+    roles: STAFF,
+    params: ById,
+    reply: Download,
   },
   ranks: {
     summary: 'The rank list, with absent students last',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { AnnouncementType } from './announcements';
 import { Id, Instant, Person } from './core/fields';
+import { Rescoring } from './examShapes';
 
 /**
  * Facts, not sentences: each device words a notification in its own language.
@@ -55,6 +56,8 @@ export const NotificationContent = z.discriminatedUnion('type', [
     event: z.enum(['published', 'released', 'rescored', 'late_answers', 'late_counted', 'late_refused']),
     examId: Id,
     title: z.string(),
+    /** Why it was scored again, once the results are out. */
+    rescoring: Rescoring.optional(),
   }),
   z.object({
     type: z.literal('study'),

@@ -8,6 +8,7 @@ import { launch, openMigratedDatabase, stopForDatabase } from '../entry/startup'
 import { createServer } from '../src/server';
 import { ensureDatabase, LOCAL_DATABASE_URL } from './databases';
 import { seedDemoOnce } from './demo/seed';
+import { sourcePaperWorker } from './paperWorker';
 import { mediaServerOn, startLocalJanus } from './localJanus';
 import { serveSource } from './serveSource';
 import { standInGateway } from './standInGateway';
@@ -35,6 +36,7 @@ const services = {
   identity: standInIdentity,
   push,
   files,
+  paperWorker: sourcePaperWorker(),
   media,
 };
 await seedDemoOnce(services);

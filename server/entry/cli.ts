@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import * as z from 'zod';
 import { transact } from '../src/core/transaction';
 import { grantRole } from '../src/features/accounts/roles';
+import { checkPaper } from './checkPaper';
 import { checkRoster } from './checkRoster';
 import { DatabaseUrl, readSettings } from './settings';
 import { openMigratedDatabase, stop } from './startup';
@@ -33,5 +34,11 @@ program
   .description('read a CSV or Excel roster, with no database, and print it as JSON')
   .argument('<file>')
   .action(checkRoster);
+
+program
+  .command('check-paper')
+  .description('read a Word, Excel, CSV or text paper, with no database, and print it as JSON')
+  .argument('<file>')
+  .action(checkPaper);
 
 await program.parseAsync();

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
+import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { GOOGLE_KEYS_URL, googleIdentity } from '../adapters/google';
+import { paperProcess } from '../adapters/paperProcess';
 import { PUSH_SERVICES, webPush } from '../adapters/webPush';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
@@ -26,9 +28,10 @@ const identity = googleIdentity({
 });
 const push = await webPush({ database, services: PUSH_SERVICES, host: new URL(settings.PUBLIC_URL).host });
 const files = await openFileStore();
+const paperWorker = paperProcess(new URL(`paperWorker${extname(import.meta.url)}`, import.meta.url));
 
 const server = await createServer(
-  { database, clock: Date, payments, identity, push, files, media },
+  { database, clock: Date, payments, identity, push, files, media, paperWorker },
   { publicOrigin: new URL(settings.PUBLIC_URL).origin, logLevel: 'info' },
 );
 await serveWebApp(server.http, webApp);

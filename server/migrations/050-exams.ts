@@ -12,7 +12,10 @@ create table exams (
   question_count int not null,
   max_score numeric(9, 2) not null,
   revision int not null,
-  editor_id uuid not null
+  editor_id uuid not null,
+  pdf_id uuid,
+  on_paper boolean not null default false,
+  rescorings jsonb not null default '[]'
 );
 create index on exams (opens_at, id);
 
@@ -44,8 +47,26 @@ create table questions (
   marks numeric(6, 2) not null,
   solution text not null,
   pictures jsonb not null,
+  solution_pictures jsonb not null default '[]',
+  other_keys jsonb not null default '[]',
+  ruling text check (ruling in ('bonus', 'dropped')),
+  subject text not null default '',
+  chapter text not null default '',
   primary key (exam_id, id),
   foreign key (exam_id, section_id) references exam_sections on delete cascade
+);
+
+-- Drawn when the test is saved, so that no student waits for it.
+create table exam_formulas (
+  exam_id uuid primary key references exams on delete cascade,
+  formulas jsonb not null
+);
+
+create table extra_times (
+  exam_id uuid not null references exams on delete cascade,
+  student_id uuid not null references users,
+  minutes int not null check (minutes >= 0),
+  primary key (exam_id, student_id)
 );
 
 create table attempts (
@@ -60,6 +81,7 @@ create table attempts (
   submitted_at timestamptz,
   score numeric(9, 2),
   correct int,
+  partial int not null default 0,
   wrong int,
   unanswered int,
   unique (exam_id, student_id),
@@ -69,6 +91,7 @@ create index on attempts (student_id);
 create index attempts_running on attempts (deadline_at) where state = 'in_progress';
 
 -- Each device keeps its own row, so which answer stands does not depend on the order of arrival.
+-- A row with counter 0 is no answer: it holds the time spent on a question that was only looked at.
 create table answers (
   attempt_id uuid not null references attempts,
   question_id uuid not null,
@@ -76,6 +99,7 @@ create table answers (
   response jsonb,
   counter int not null,
   stamped_at timestamptz not null,
+  seconds int not null default 0,
   primary key (attempt_id, question_id, device_id)
 );
 
@@ -89,6 +113,13 @@ create table late_deliveries (
   received_at timestamptz not null,
   status text not null check (status in ('counted', 'waiting', 'refused')),
   unique (attempt_id, device_id)
+);
+
+-- Questions of the notebook that the student has since got right.
+create table mastered_questions (
+  attempt_id uuid not null references attempts on delete cascade,
+  question_id uuid not null,
+  primary key (attempt_id, question_id)
 );
 
 -- Ranks and averages are read from here, so a result costs the same for 10 students or 10,000.

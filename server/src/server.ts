@@ -24,8 +24,10 @@ import { feesFeature } from './features/fees/routes';
 import { filesFeature } from './features/files/routes';
 import { homeFeature } from './features/home/routes';
 import { instituteFeature } from './features/institute/routes';
+import { markSheetsFeature } from './features/markSheets/routes';
 import { notificationsFeature } from './features/notifications/routes';
 import { onboardingFeature } from './features/onboarding/routes';
+import { papersFeature } from './features/papers/routes';
 import { parentsFeature } from './features/parents/routes';
 import { rosterFeature } from './features/roster/routes';
 import { studyFeature } from './features/study/routes';
@@ -51,6 +53,8 @@ const featuresOf = (runtime: Runtime): Feature[] => [
   parentsFeature,
   classesFeature(runtime),
   examsFeature,
+  papersFeature,
+  markSheetsFeature,
   studyFeature,
   assignmentsFeature,
   doubtsFeature,

@@ -5,6 +5,7 @@ import { toInstant } from '@online-classes/contract';
 import { diskStore } from '../adapters/disk';
 import { webPush } from '../adapters/webPush';
 import { createDatabase, dropDatabase } from '../dev/databases';
+import { sourcePaperWorker } from '../dev/paperWorker';
 import { standInGateway } from '../dev/standInGateway';
 import { standInIdentity } from '../dev/standInIdentity';
 import { standInMediaServer } from '../dev/standInMediaServer';
@@ -43,6 +44,7 @@ export async function startInstitute({
     push: await webPush({ database, services: pushServices, host: 'institute.example' }),
     files: await diskStore(filesFolder),
     media: standInMediaServer({ loopbackOnly: true }),
+    paperWorker: sourcePaperWorker(),
     ...handedIn,
   };
   const { db } = database;

@@ -50,6 +50,11 @@ export interface ScreenParams {
   EditExam: { id: string };
   Attempt: { id: string };
   Review: { id: string };
+  Practice: { id: string };
+  Notebook: undefined;
+  ExamAnalysis: { id: string };
+  NewMarkSheet: undefined;
+  MarkSheet: { id: string };
   File: { id: string; title?: string };
   Saved: undefined;
   Chapter: { id: string };

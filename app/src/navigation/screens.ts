@@ -292,6 +292,31 @@ export const SCREENS: {
     roles: ['student'],
     View: lazyScreen(async () => (await import('../features/exams/result/ReviewScreen')).ReviewScreen),
   },
+  Practice: {
+    path: 'attempts/:id/practice',
+    roles: ['student'],
+    View: lazyScreen(async () => (await import('../features/exams/result/PracticeScreen')).PracticeScreen),
+  },
+  Notebook: {
+    path: 'notebook',
+    roles: ['student'],
+    View: lazyScreen(async () => (await import('../features/exams/result/NotebookScreen')).NotebookScreen),
+  },
+  ExamAnalysis: {
+    path: 'tests/:id/analysis',
+    roles: STAFF,
+    View: lazyScreen(async () => (await import('../features/exams/oversight/AnalysisScreen')).AnalysisScreen),
+  },
+  NewMarkSheet: {
+    path: 'marks/new',
+    roles: STAFF,
+    View: lazyScreen(async () => (await import('../features/markSheets/MarkSheetScreen')).NewMarkSheetScreen),
+  },
+  MarkSheet: {
+    path: 'tests/:id/marks',
+    roles: STAFF,
+    View: lazyScreen(async () => (await import('../features/markSheets/MarkSheetScreen')).MarkSheetScreen),
+  },
   NewExam: {
     path: 'tests/new',
     roles: STAFF,

@@ -87,6 +87,14 @@ export const errorStatus = {
   attempt_in_progress: 409,
   late_delivery_used: 409,
   results_not_released: 409,
+  formula_invalid: 422,
+  paper_wrong_type: 422,
+  paper_has_no_questions: 422,
+  paper_columns_missing: 422,
+  paper_too_long: 413,
+  marks_columns_missing: 422,
+  marks_columns_ambiguous: 422,
+  held_in_future: 422,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { exams, type KeyedQuestion, MINUTE, plus } from '@online-classes/contract';
+import {
+  exams,
+  type KeyedQuestion,
+  type KeyedSection,
+  MINUTE,
+  plus,
+  questionsOf,
+} from '@online-classes/contract';
+import { advancedPaper } from './advancedPaper';
 import type { DemoInstitute } from './people';
 import { algebra, kinematics, lawsOfMotion, moleConcept } from './questions';
 import type { Actor, Stage } from './stage';
@@ -7,7 +15,8 @@ import type { Actor, Stage } from './stage';
 interface DemoExam {
   teacher: Actor;
   title: string;
-  questions: KeyedQuestion[];
+  questions?: KeyedQuestion[];
+  sections?: KeyedSection[];
   days: [opens: number, closes: number];
   sitters?: Actor[];
   status?: 'draft' | 'released';
@@ -25,16 +34,22 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
     const stampedAt = plus(startAt, stage.roll(4, 9) * MINUTE);
     if (student === demoStudent) known += 1;
     const answers = questions.map(({ id: questionId, key }, index) => {
-      const guess = stage.roll(1, 3) === 1 ? null : { options: [stage.roll(0, 3)] };
-      const byChance = stage.roll(1, 10) <= 6 ? key : guess;
-      const byStudy = index < known ? key : null;
+      const pick = (choice: number) => (key.range ? { value: choice } : { options: [choice] });
+      const right = key.range ? pick(key.range.from) : key;
+      const guess = stage.roll(1, 3) === 1 ? null : pick(stage.roll(0, 3));
+      const byChance = stage.roll(1, 10) <= 6 ? right : guess;
+      const byStudy = index < known ? right : null;
       return { questionId, response: student === demoStudent ? byStudy : byChance, counter: 1, stampedAt };
     });
     stage.travelTo(stampedAt);
     await student.call(exams.submit, { params: { id: attemptId }, body: { deviceId, answers } });
   }
 
-  async function hold({ teacher, title, questions, days: [opens, closes], sitters = [], status }: DemoExam) {
+  async function hold({ teacher, title, days: [opens, closes], sitters = [], status, ...paper }: DemoExam) {
+    const {
+      questions = [],
+      sections = [{ id: randomUUID(), title: '', marking: { negativeMarks: 1 }, questions }],
+    } = paper;
     const params = { id: randomUUID() };
     const details = {
       title,
@@ -45,12 +60,17 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
       stopsAtClose: false,
       holdsScores: false,
       published: status !== 'draft',
-      sections: [{ id: randomUUID(), title: '', marking: { negativeMarks: 1 }, questions }],
+      sections,
     };
     stage.travelTo(stage.at(Math.min(opens - 2, -1), 16));
     await teacher.call(exams.save, { params, body: { details, basedOn: 0, editorId: randomUUID() } });
     for (const student of sitters)
-      await sit(student, params.id, questions, plus(details.opensAt, stage.roll(0, 600) * MINUTE));
+      await sit(
+        student,
+        params.id,
+        questionsOf(sections),
+        plus(details.opensAt, stage.roll(0, 600) * MINUTE),
+      );
     if (status !== 'released') return;
     stage.travelTo(stage.at(closes + 1, 9));
     await teacher.call(exams.release, { params });
@@ -76,6 +96,14 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
       status: 'released',
     },
     {
+      teacher: Physics,
+      title: 'JEE Advanced pattern test',
+      sections: advancedPaper,
+      days: [-3, -3],
+      sitters: students.slice(0, 16),
+      status: 'released',
+    },
+    {
       teacher: Mathematics,
       title: 'Algebra weekly test',
       questions: algebra,
@@ -89,6 +117,7 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
       days: [-1, 6],
       sitters: students.slice(2, 13),
     },
+    { teacher: Physics, title: 'JEE Advanced pattern retest', sections: advancedPaper, days: [0, 7] },
     {
       teacher: Physics,
       title: 'Mid-term mock test',

@@ -1,6 +1,7 @@
 import type { PushMessage, PushToken, Slot, Source } from '@online-classes/contract';
 import type { Database } from './db/database';
 import type { FileStore } from './fileStore';
+import type { PaperWorker } from './paperWorker';
 import type { Payments } from './payments';
 
 /** All that the server takes from outside. An entry point builds these. */
@@ -12,6 +13,7 @@ export interface Services {
   identity: IdentityVerifier;
   push: PushSender;
   files: FileStore;
+  paperWorker: PaperWorker;
   /** Null where no media server is set: everything but going live still works. */
   media: MediaServer | null;
 }

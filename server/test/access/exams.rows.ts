@@ -3,7 +3,7 @@ import { exams } from '@online-classes/contract';
 import { byId } from '../factories/batches';
 import { anExam, aSitting, closeAndRelease, RIGHT } from '../factories/exams';
 import { itemsOf } from '../reading';
-import { BATCH, OWN_STAFF, STUDENTS_AND_STAFF } from './callers';
+import { BATCH, OWN_STAFF, STUDENTS, STUDENTS_AND_STAFF } from './callers';
 
 const open = async (institute, batch) => byId(await anExam(institute, batch));
 
@@ -37,6 +37,21 @@ async function lateDelivery(institute, batch) {
   return { ...byId(delivery), body: { status: 'counted' } };
 }
 
+async function rescore(institute, batch) {
+  const { id, details } = await anExam(institute, batch);
+  return { params: { id }, body: { sections: details.sections } };
+}
+
+async function extraTime(institute, batch) {
+  const { id } = await anExam(institute, batch);
+  return { params: { id, studentId: batch.student.id }, body: { minutes: 5 } };
+}
+
+async function practice(institute, batch) {
+  const { exam, params } = await released(institute, batch);
+  return { params, body: { questionId: exam.questions[0].id, response: { options: [RIGHT] } } };
+}
+
 export const rows = [
   [exams.list, STUDENTS_AND_STAFF, () => ({ query: { when: 'current' } })],
   [exams.get, BATCH, open],
@@ -54,6 +69,12 @@ export const rows = [
   [exams.submit, ['ownStudent'], answering],
   [exams.result, ['ownStudent', 'approvedParent'], released],
   [exams.review, ['ownStudent', 'approvedParent'], released],
+  [exams.notebook, STUDENTS, () => ({ query: {} })],
+  [exams.practise, ['ownStudent'], practice],
+  [exams.previewRescore, OWN_STAFF, rescore],
+  [exams.giveExtraTime, OWN_STAFF, extraTime],
+  [exams.analysis, OWN_STAFF, open],
+  [exams.exportRanks, OWN_STAFF, open],
   [exams.progress, OWN_STAFF, open],
   [exams.ranks, OWN_STAFF, open],
   [exams.lateDeliveries, OWN_STAFF, open],

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { exams, HOUR } from '@online-classes/contract';
+import { exams, HOUR, questionsOf } from '@online-classes/contract';
 import { byId } from './batches';
 
 /** Every question that these factories make has its first option as the key. */
 export const RIGHT = 0;
 export const WRONG = 1;
 
-export const aQuestion = (number) => ({
+export const aQuestion = (number, changes) => ({
   id: randomUUID(),
   kind: 'single',
   text: `What is ${number} + ${number}?`,
@@ -15,7 +15,22 @@ export const aQuestion = (number) => ({
   marks: 4,
   pictures: [],
   solution: `Double ${number}.`,
+  ...{ solutionPictures: [], otherKeys: [], ruling: null, subject: '', chapter: '' },
+  ...changes,
 });
+
+export const aSection = (title, marking, questions) => ({ id: randomUUID(), title, marking, questions });
+
+/** One of each kind, marked as in JEE Advanced. The keys are A, ACD, and 2.3 to 2.4. */
+export const mixedSections = () => [
+  aSection('One correct', { negativeMarks: 1 }, [aQuestion(1, { marks: 3 })]),
+  aSection('Several', { negativeMarks: 2, partialMarks: 1 }, [
+    aQuestion(2, { kind: 'multiple', key: { options: [0, 2, 3] } }),
+  ]),
+  aSection('Numerical', { negativeMarks: 0 }, [
+    aQuestion(3, { kind: 'numeric', options: [], key: { options: [], range: { from: 2.3, to: 2.4 } } }),
+  ]),
+];
 
 export const examDetails = ({ clock }, batch, { questions = 4, negativeMarks = 1, ...details } = {}) => ({
   title: 'Weekly test',
@@ -26,6 +41,7 @@ export const examDetails = ({ clock }, batch, { questions = 4, negativeMarks = 1
   stopsAtClose: false,
   holdsScores: false,
   published: true,
+  pdfId: null,
   sections: [
     {
       id: randomUUID(),
@@ -46,7 +62,7 @@ export async function anExam(institute, batch, options) {
       body: { details: { ...details, ...changes }, basedOn: 0, editorId },
     });
   await save();
-  return { id, details, questions: details.sections[0].questions, save };
+  return { id, details, questions: questionsOf(details.sections), save };
 }
 
 /** One device on which a student has a test open. */
@@ -59,10 +75,10 @@ export async function aSitting({ clock }, student, exam) {
     ...sitting,
     params,
     deviceId,
-    /** Makes the answer without sending it. */
+    /** Makes the answer without sending it. `option` is a position, or a whole response. */
     tap: (index, option, stampedAt = clock.in(0)) => ({
       questionId: exam.questions[index].id,
-      response: option === null ? null : { options: [option] },
+      response: typeof option === 'number' ? { options: [option] } : option,
       counter: ++counter,
       stampedAt,
     }),

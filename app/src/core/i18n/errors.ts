@@ -99,6 +99,16 @@ export const errorStrings = catalogue({
     attempt_submitted: 'The test had already been submitted from another device.',
     attempt_in_progress: 'This test has not been submitted yet.',
     late_delivery_used: 'This device had already sent its answers after the time ran out.',
+    formula_invalid: 'A formula will not draw. Correct it in the question that is now open.',
+    paper_wrong_type:
+      'This kind of file cannot be read. Save it as .docx, .xlsx, CSV or text, with no password.',
+    paper_has_no_questions:
+      'No questions were found. Number them 1, 2, 3 and label their options (A), (B), (C).',
+    paper_columns_missing: 'No column headed “Question” was found. The Excel template shows the headings.',
+    paper_too_long: 'This paper is too long to read. Split it into smaller files.',
+    marks_columns_missing: 'No rows were found under a Marks column with a Roll No, Code or Name column.',
+    marks_columns_ambiguous: 'Several columns could hold the marks. Head the right one “Marks obtained”.',
+    held_in_future: 'Marks can be entered only for a test that has been held.',
     results_not_released: 'The answers will be shown once your teacher releases the results.',
   } satisfies Record<ErrorCode | 'unreachable' | 'unknown', string>,
 });

@@ -19,6 +19,8 @@ const validationStrings = catalogue({
       code_length: 'The code has 8 letters and digits.',
       two_decimals: 'Use at most two decimal places.',
       key_missing: 'Mark the correct option.',
+      value_missing: 'Enter a number, or a range like 2.3 to 2.4.',
+      option_count: 'A question needs at least two options.',
       closes_before_opening: 'This must not be before the opening time.',
     },
     number: 'Enter a number.',

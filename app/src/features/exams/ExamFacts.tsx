@@ -13,16 +13,39 @@ import { examStrings } from './strings';
 export function ExamFacts({ exam }: { exam: Exam }) {
   const t = useStrings(examStrings);
   const format = useFormat();
+  const { badge, when } = useExamSummary()(exam);
+  const schemes = exam.markings.map(({ negativeMarks, partialMarks = 0 }) =>
+    facts(t.penalty(negativeMarks), partialMarks > 0 && t.partial(partialMarks)),
+  );
+  const bySection = schemes.map((scheme, index) => {
+    const title = exam.markings[index]?.title ?? '';
+    return `${title || t.section(index + 1)}: ${scheme}`;
+  });
   return (
     <Card>
-      <Row>{useExamSummary()(exam).badge}</Row>
-      <Fact icon={ClipboardList} text={facts(t.questions(exam.questionCount), t.marks(exam.maxScore))} />
-      <Fact icon={Timer} text={format.minutes(exam.durationMin)} />
-      {exam.markings.map(({ negativeMarks }, index) => (
-        <Fact key={index} icon={CircleMinus} text={t.penalty(negativeMarks)} />
-      ))}
-      <Fact icon={Calendar} text={t.opens(format.when(exam.opensAt))} />
-      <Fact icon={CalendarX} text={t.closes(format.when(exam.closesAt))} />
+      <Row>{badge}</Row>
+      <Fact
+        icon={ClipboardList}
+        text={facts(exam.onPaper ? t.onPaper : t.questions(exam.questionCount), t.marks(exam.maxScore))}
+      />
+      {exam.onPaper ? (
+        <Fact icon={Calendar} text={when} />
+      ) : (
+        <>
+          <Fact
+            icon={Timer}
+            text={facts(
+              format.minutes(exam.durationMin),
+              exam.extraMin > 0 && t.extraTime(format.minutes(exam.extraMin)),
+            )}
+          />
+          {(new Set(schemes).size > 1 ? bySection : schemes.slice(0, 1)).map((text, index) => (
+            <Fact key={index} icon={CircleMinus} text={text} />
+          ))}
+          <Fact icon={Calendar} text={t.opens(format.when(exam.opensAt))} />
+          <Fact icon={CalendarX} text={t.closes(format.when(exam.closesAt))} />
+        </>
+      )}
     </Card>
   );
 }

@@ -31,11 +31,14 @@ export function useExamSummary() {
     const stage = (staff ? staffStage : studentStage)(exam, now);
     const score = exam.attempt?.score ?? null;
     const window = examWindow(exam, now);
-    const when =
+    const opening =
       window === 'upcoming'
         ? t.opens(format.when(exam.opensAt))
         : (window === 'open' ? t.closes : t.closed)(format.when(exam.closesAt));
-    const size = facts(t.questions(exam.questionCount), format.minutes(exam.durationMin));
+    const when = exam.onPaper ? t.held(format.day(exam.opensAt)) : opening;
+    const size = exam.onPaper
+      ? t.onPaper
+      : facts(t.questions(exam.questionCount), format.minutes(exam.durationMin));
     const badge = (
       <Badge
         tone={TONES[stage]}

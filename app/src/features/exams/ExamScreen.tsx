@@ -22,6 +22,7 @@ function Instructions({ exam }: { exam: Exam }) {
   // The device knows that it has started even when its cached copy of the test is from just before.
   const stage = useConfirmedAnswers(exam.id) ? 'writing' : studentStage(exam, now);
   const timeAllowed = Date.parse(deadlineFor(exam, now)) - Date.parse(now);
+  const fullMinutes = exam.durationMin + exam.extraMin;
   const enter = () => go.to('Attempt', { id: exam.id });
 
   async function start() {
@@ -43,18 +44,18 @@ function Instructions({ exam }: { exam: Exam }) {
       width="form"
       actions={stage !== 'absent' && action}
     >
-      {stage === 'open' && timeAllowed < exam.durationMin * MINUTE && (
+      {stage === 'open' && timeAllowed < fullMinutes * MINUTE && (
         <Notice
           tone="warning"
           text={t.shortOfTime(
             format.time(exam.closesAt),
             format.wait(timeAllowed),
-            format.minutes(exam.durationMin),
+            format.minutes(fullMinutes),
           )}
         />
       )}
       <ExamFacts exam={exam} />
-      <Notice text={stage === 'absent' ? t.missed : t.rules} />
+      {!exam.onPaper && <Notice text={stage === 'absent' ? t.missed : t.rules} />}
     </Screen>
   );
 }

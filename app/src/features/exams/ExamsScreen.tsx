@@ -1,5 +1,4 @@
 import { isStaff } from '@online-classes/contract';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useUser } from '../../core/context';
@@ -26,14 +25,15 @@ export function ExamsScreen() {
       title={t.title}
       actions={
         staff ? (
-          <Button icon={Plus} label={t.newTest} onPress={() => go.to('NewExam')} />
+          <>
+            <Button kind="secondary" label={t.paperMarks} onPress={() => go.to('NewMarkSheet')} />
+            <Button icon={Plus} label={t.newTest} onPress={() => go.to('NewExam')} />
+          </>
         ) : (
-          <Button
-            kind="secondary"
-            icon={ChartLine}
-            label={t.performance}
-            onPress={() => go.to('Performance')}
-          />
+          <>
+            <Button kind="secondary" label={t.notebook} onPress={() => go.to('Notebook')} />
+            <Button kind="secondary" label={t.performance} onPress={() => go.to('Performance')} />
+          </>
         )
       }
     >

@@ -7,6 +7,13 @@ export const examStrings = catalogue({
     oneTest: 'Test',
     performance: 'Your performance',
     newTest: 'New test',
+    paperMarks: 'Paper marks',
+    notebook: 'Notebook',
+    alsoFor: 'Also set for',
+    onPaper: 'Written on paper',
+    held: (day: string) => `Held ${day}`,
+    extraTime: (time: string) => `${time} of extra time`,
+    section: (number: number) => `Section ${number}`,
     show: 'Show',
     studentLists: { current: 'Upcoming', past: 'Finished' },
     staffLists: { current: 'Current', past: 'Released' },
@@ -34,6 +41,7 @@ export const examStrings = catalogue({
     outOf: (score: string, max: string) => `${score} / ${max}`,
     penalty: (marks: number) =>
       marks > 0 ? `A wrong answer loses ${count(marks, 'mark')}` : 'No marks are lost for a wrong answer',
+    partial: (marks: number) => `A partly right one earns ${count(marks, 'mark')} an option`,
     question: (number: number) => `Question ${number}`,
 
     start: 'Start test',

@@ -5,6 +5,7 @@ import { Suspense, useState } from 'react';
 import { View } from 'react-native';
 import { useCapabilities } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
+import type { KeptFile } from '../../core/store';
 import { IconButton, Input, Notice, Row, Spinner, Stack, Text, useColors } from '../../ui';
 import { NoSource } from './NoSource';
 import { type ShownFile, useSource } from './source';
@@ -13,7 +14,7 @@ import { fileStrings } from './strings';
 const ZOOM = { least: 0.5, most: 3, step: 0.5 };
 
 /** Fills the space that it is given. Key it by the file's id. */
-export function PdfReader({ file, title }: { file: ShownFile; title: string }) {
+export function PdfReader({ file, title }: { file: ShownFile | KeptFile; title: string }) {
   const t = useStrings(fileStrings);
   const { sunken } = useColors();
   const { PdfView } = useCapabilities();

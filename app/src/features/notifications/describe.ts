@@ -45,8 +45,10 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
       ];
     case 'class':
       return [t.class[about.event](about.title, format.when(about.at)), ['Class', { id: about.classId }]];
-    case 'exam':
-      return [t.exam[about.event](about.title), ['Exam', { id: about.examId }]];
+    case 'exam': {
+      const why = about.rescoring ? `. ${t.exam.why(about.rescoring)}` : '';
+      return [t.exam[about.event](about.title) + why, ['Exam', { id: about.examId }]];
+    }
     case 'study':
       return [t.study[about.event](about.title), ['Chapter', { id: about.chapterId }]];
     case 'assignment':

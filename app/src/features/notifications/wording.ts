@@ -1,3 +1,4 @@
+import type { Rescoring } from '@online-classes/contract';
 import { catalogue } from '../../core/i18n/catalogue';
 
 /** Each type of notification has a tag, and a sentence for each of its events. */
@@ -74,6 +75,20 @@ export const notificationWording = catalogue({
       published: (title: string) => `New test: ${title}`,
       released: (title: string) => `Results are out for ${title}`,
       rescored: (title: string) => `${title} was corrected and scored again`,
+      why: ({ corrections, reason }: Rescoring) => {
+        const changes = {
+          key: 'the key was corrected',
+          second_answer: 'a second answer is accepted',
+          bonus: 'everyone gets its marks',
+          dropped: 'it was dropped',
+          restored: 'it counts again',
+          marks: 'its marks changed',
+        };
+        const told = corrections.map(({ number, change }) =>
+          number ? `Question ${number}: ${changes[change]}.` : 'The marking scheme changed.',
+        );
+        return [...told, reason].join(' ').trim();
+      },
       late_answers: (title: string) => `Late answers to ${title} wait for your decision`,
       late_counted: (title: string) => `Your late answers to ${title} were counted`,
       late_refused: (title: string) => `Your late answers to ${title} were not counted`,

@@ -13,6 +13,7 @@ type Props<Values extends FieldValues, Value> = FieldProps<Values, Value> &
     | 'autoCorrect'
     | 'autoFocus'
     | 'placeholder'
+    | 'style'
   > & {
     /** For a field whose place already says what it is. The label is still read out. */
     hideLabel?: boolean;

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { bareRoute, found, route } from '../../core/route';
 import { publish } from '../../core/transaction';
 import { savedAnswers } from './answers';
+import { extraMinutesOf } from './deadlines';
+import { questionFormulas } from './formulas';
 import { receiveLateDelivery, unseenAnswers } from './lateDeliveries';
 import { latestPaper, paperOf } from './paper';
 import { signedPictures } from './pictures';
@@ -23,6 +25,7 @@ export const attemptRoutes = [
         .selectAll('exams')
         .select((eb) => [
           'enrolments.batchId',
+          extraMinutesOf(ctx.user.id).as('extraMin'),
           eb.exists(ownAttempts(ctx).where('examId', '=', params.id)).as('begun'),
         ])
         .where('exams.id', '=', params.id)
@@ -66,6 +69,8 @@ export const attemptRoutes = [
         title: exam.title,
         revision: exam.revision,
         sections,
+        formulas: await questionFormulas(tx, exam, sections),
+        pdfId: exam.pdfId,
         pictureUrls: await signedPictures(tx, exam, sections),
         answers: exam.begun ? await savedAnswers(db, [attempt.attemptId]) : [],
       };
@@ -94,10 +99,11 @@ export const attemptRoutes = [
 
       const paper = await latestPaper(tx, attempt.examId);
       if (attempt.state === 'in_progress' && tx.now < attempt.deadlineAt) {
-        if (body.answers.length > 0) requireSaved(await found(saveAlone(tx, attempt.id, body)));
+        if (body.answers.length > 0 || body.times) requireSaved(await found(saveAlone(tx, attempt.id, body)));
         await scoreAttempts(tx, paper, [{ ...attempt, state: 'submitted', submittedAt: tx.now }]);
       } else {
         await receiveLateDelivery(tx, attempt, paper, body);
+        if (body.times) await saveAlone(tx, attempt.id, { ...body, answers: [] });
         await scoreAttempts(tx, paper, [asAutoSubmitted(attempt)]);
       }
     },

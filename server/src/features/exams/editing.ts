@@ -1,14 +1,27 @@
-import { type ExamDetails, type KeyedSection, picturesOf, Refusal, sumMarks } from '@online-classes/contract';
-import { isEqual, omit, xor } from 'es-toolkit';
-import { type Selectable, sql } from 'kysely';
-import type { Schema } from '../../core/db/schema';
+import { type ExamDetails, maxScoreOf, questionsOf } from '@online-classes/contract';
+import { omit } from 'es-toolkit';
+import type { Caller } from '../../core/context';
+import type { Db } from '../../core/db/database';
 import { found } from '../../core/route';
-import { notify, type Tx } from '../../core/transaction';
-import { attach } from '../files/attachments';
-import { loadPaper, questionsOf, replacePaper } from './paper';
-import { scoreAttempts, scoringColumns } from './scoring';
+import type { Tx } from '../../core/transaction';
+import { requireActive, taughtBatch } from '../batches/queries';
+import { replacePaper } from './paper';
+import { attachFiles } from './pictures';
 
-type StoredExam = Selectable<Schema['exams']> & { batchIds: string[] };
+export async function activeTaughtBatches(ctx: Caller, batchIds: string[]) {
+  const batches = [];
+  for (const id of batchIds) batches.push(await found(taughtBatch(ctx, id)));
+  batches.forEach(requireActive);
+  return batches;
+}
+
+export async function setBatches(db: Db, examId: string, batchIds: string[]) {
+  await db.deleteFrom('examBatches').where('examId', '=', examId).execute();
+  await db
+    .insertInto('examBatches')
+    .values(batchIds.map((batchId) => ({ examId, batchId })))
+    .execute();
+}
 
 export const hasAttempts = async ({ db }: Pick<Tx, 'db'>, examId: string) =>
   (await db.selectFrom('attempts').select('id').where('examId', '=', examId).limit(1).executeTakeFirst()) !==
@@ -16,13 +29,19 @@ export const hasAttempts = async ({ db }: Pick<Tx, 'db'>, examId: string) =>
 
 /** `revision` is 1 for a new test. An id that exists outside the caller's scope then matches nothing. */
 export async function storeExam(
-  tx: Tx,
+  tx: Caller & Tx,
   head: { id: string; revision: number; editorId: string },
-  { batchIds, sections, ...settings }: ExamDetails,
+  { batchIds, sections, pdfId = null, ...settings }: ExamDetails,
 ) {
   const { db } = tx;
-  const marks = questionsOf(sections).map((question) => question.marks);
-  const row = { ...head, ...settings, questionCount: marks.length, maxScore: sumMarks(marks) };
+  const questions = questionsOf(sections);
+  const row = {
+    ...head,
+    ...settings,
+    pdfId,
+    questionCount: questions.length,
+    maxScore: maxScoreOf(questions),
+  };
   await found(
     db
       .insertInto('exams')
@@ -36,71 +55,7 @@ export async function storeExam(
       .returning('id')
       .executeTakeFirst(),
   );
-  await db.deleteFrom('examBatches').where('examId', '=', head.id).execute();
-  await db
-    .insertInto('examBatches')
-    .values(batchIds.map((batchId) => ({ examId: head.id, batchId })))
-    .execute();
+  await setBatches(db, head.id, batchIds);
   await replacePaper(db, head.id, sections);
-  const pictureIds = picturesOf(sections).map(({ id }) => id);
-  await attach(tx, 'question', head.id, pictureIds);
-}
-
-/** Brings running attempts' deadlines in line with a new time at which everyone stops. */
-export async function stopEveryoneAt(
-  { db, now }: Tx,
-  exam: { id: string; durationMin: number },
-  stopAt: string,
-) {
-  const running = db
-    .selectFrom('attempts')
-    .select('id')
-    .where('examId', '=', exam.id)
-    .where('state', '=', 'in_progress')
-    .where('deadlineAt', '>', now)
-    .orderBy('id')
-    .forNoKeyUpdate();
-  await db
-    .updateTable('attempts')
-    .set({
-      deadlineAt: sql`least(started_at + make_interval(mins => ${exam.durationMin}), greatest(${stopAt}::timestamptz, ${now}))`,
-    })
-    .where('id', 'in', running)
-    .execute();
-}
-
-const outline = (sections: KeyedSection[]) => sections.map(({ questions }) => questions.map(({ id }) => id));
-
-const markScheme = (sections: KeyedSection[]) =>
-  sections.map(({ marking, questions }) => [marking, questions.map(({ key, marks }) => [key, marks])]);
-
-/** Checks and carries through a correction to a test that someone has started. Call it before storing the correction. */
-export async function applyCorrection(tx: Tx, exam: StoredExam, details: ExamDetails) {
-  const paper = await loadPaper(tx.db, exam.id);
-  const sameTerms =
-    details.published &&
-    details.opensAt === exam.opensAt &&
-    details.durationMin === exam.durationMin &&
-    details.stopsAtClose === exam.stopsAtClose &&
-    xor(details.batchIds, exam.batchIds).length === 0 &&
-    isEqual(outline(details.sections), outline(paper));
-  if (!sameTerms) throw new Refusal('exam_has_attempts');
-
-  // Running attempts are locked too, so that none is submitted under the old key after this has looked.
-  const attempts = await tx.db
-    .selectFrom('attempts')
-    .select(scoringColumns)
-    .where('examId', '=', exam.id)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  if (exam.stopsAtClose && details.closesAt !== exam.closesAt)
-    await stopEveryoneAt(tx, exam, details.closesAt);
-  if (!isEqual(markScheme(details.sections), markScheme(paper))) {
-    const finished = attempts.filter(({ state }) => state !== 'in_progress');
-    await scoreAttempts(tx, details.sections, finished);
-    // Everyone is told, since telling only those whose score moved would hint at the key.
-    const studentIds = finished.map(({ studentId }) => studentId);
-    notify(tx, studentIds, { type: 'exam', event: 'rescored', examId: exam.id, title: details.title });
-  }
+  await attachFiles(tx, head.id, sections, pdfId);
 }

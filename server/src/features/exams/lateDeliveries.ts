@@ -5,6 +5,7 @@ import {
   type KeyedSection,
   type LateChange,
   latestAnswers,
+  questionsOf,
   Refusal,
   scorePaper,
 } from '@online-classes/contract';
@@ -12,7 +13,6 @@ import { isEqual, partition } from 'es-toolkit';
 import { audience } from '../../core/access';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { savedAnswers } from './answers';
-import { questionsOf } from './paper';
 import type { ScorableAttempt } from './scoring';
 
 const deliveryFrom = ({ db }: Tx, attemptId: string, deviceId: string) =>

@@ -1,21 +1,21 @@
-import { exams, rankIn, summarise } from '@online-classes/contract';
-import { sql } from 'kysely';
-import { audience } from '../../core/access';
+import { exams, summarise } from '@online-classes/contract';
+import { taughtBatches } from '../../core/access';
 import type { Caller } from '../../core/context';
-import { alphabetical, isAnyOf } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import { route } from '../../core/route';
-import { notify, publish } from '../../core/transaction';
+import { notify } from '../../core/transaction';
+import { analysisOf } from './analysis';
 import { countedAnswers } from './answers';
 import { effectOf } from './lateDeliveries';
 import { latestPaper, paperOf } from './paper';
-import { taughtExam, taughtExams } from './scopes';
+import { taughtExam, taughtExams, teachesAllBatches } from './scopes';
 import { autoSubmitOverdue, scoreAttempts, scoringColumns } from './scoring';
 import { tallyOf } from './standing';
+import { publishScores } from './telling';
 
-async function settledExam(ctx: Caller, { params }: { params: { id: string } }) {
+export async function settledExam(ctx: Caller, { params }: { params: { id: string } }) {
   await autoSubmitOverdue(ctx);
-  return taughtExam(ctx, params.id).executeTakeFirst();
+  return taughtExam(ctx, params.id).select(teachesAllBatches(ctx).as('manages')).executeTakeFirst();
 }
 
 export const oversightRoutes = [
@@ -28,46 +28,11 @@ export const oversightRoutes = [
         .where('examId', '=', exam.id)
         .where('state', '=', 'in_progress')
         .executeTakeFirstOrThrow();
-      return { writing, ...summarise(await tallyOf(db, exam.id, exam.batchIds)) };
+      return { writing, manages: exam.manages, ...summarise(await tallyOf(db, exam.id)) };
     },
   }),
 
-  route(exams.ranks, {
-    authorize: settledExam,
-    async handle({ db }, exam, { query }) {
-      const couldSit = db
-        .selectFrom('enrolments')
-        .select('studentId')
-        .where(isAnyOf('batchId', exam.batchIds))
-        .where('startedAt', '<=', exam.closesAt)
-        .where((eb) => eb('endedAt', 'is', null).or('endedAt', '>', exam.closesAt));
-      const sat = db.selectFrom('attempts').select('studentId').where('examId', '=', exam.id);
-      const students = db
-        .selectFrom('users')
-        .leftJoin('attempts', (join) =>
-          join.onRef('attempts.studentId', '=', 'users.id').on('attempts.examId', '=', exam.id),
-        )
-        .select(['users.id', 'users.name', 'attempts.state', 'attempts.submittedAt', 'attempts.score'])
-        .where('users.id', 'in', couldSit.union(sat));
-
-      const bestFirst = sql`coalesce(-attempts.score, case when attempts.id is null then 2 else 1 end)`;
-      const earliestFirst = sql`coalesce(attempts.submitted_at, 'infinity')`;
-      const page = await paginate(students, query, [
-        bestFirst,
-        earliestFirst,
-        alphabetical('users.name'),
-        'users.id',
-      ]);
-      const tally = await tallyOf(db, exam.id, exam.batchIds);
-      return {
-        ...page,
-        items: page.items.map((row) => ({
-          ...row,
-          rank: row.score === null ? null : rankIn(tally, row.score),
-        })),
-      };
-    },
-  }),
+  route(exams.analysis, { authorize: settledExam, handle: analysisOf }),
 
   route(exams.lateDeliveries, {
     authorize: settledExam,
@@ -78,6 +43,7 @@ export const oversightRoutes = [
         .innerJoin('users', 'users.id', 'attempts.studentId')
         .selectAll('lateDeliveries')
         .select(['users.name as studentName', 'attempts.deadlineAt'])
+        .where('attempts.batchId', 'in', taughtBatches(ctx).select('batches.id'))
         .where('attempts.examId', '=', examId);
       const page = await paginate(deliveries, query, ['receivedAt', 'lateDeliveries.id'], 'desc');
       const paper = await paperOf(ctx, { examId, revision });
@@ -100,6 +66,7 @@ export const oversightRoutes = [
         .innerJoin('lateDeliveries', 'lateDeliveries.attemptId', 'attempts.id')
         .select([...scoringColumns, 'exams.title', 'lateDeliveries.status'])
         .where('lateDeliveries.id', '=', params.id)
+        .where('attempts.batchId', 'in', taughtBatches(ctx).select('batches.id'))
         .forNoKeyUpdate(['attempts', 'lateDeliveries'])
         .executeTakeFirst(),
     async handle(tx, { title, status, ...attempt }, { params, body }) {
@@ -108,7 +75,7 @@ export const oversightRoutes = [
       await tx.db.updateTable('lateDeliveries').set(body).where('id', '=', params.id).execute();
       await scoreAttempts(tx, await latestPaper(tx, examId), [attempt]);
       notify(tx, [attempt.studentId], { type: 'exam', event: `late_${body.status}`, examId, title });
-      publish(tx, await audience(tx, 'staff', [attempt.batchId]), exams);
+      await publishScores(tx, [attempt.batchId]);
     },
   }),
 ];

@@ -1,8 +1,27 @@
 import type { KeyedSection } from '@online-classes/contract';
+import { mapKeys, snakeCase } from 'es-toolkit';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../core/context';
 import type { Db } from '../../core/db/database';
+
+export const questionColumns = [
+  'questions.id',
+  'kind',
+  'text',
+  'pictures',
+  'options',
+  'key',
+  'otherKeys',
+  'ruling',
+  'marks',
+  'solution',
+  'solutionPictures',
+  'subject',
+  'chapter',
+] as const;
+
+const UNSET = { pictures: [], solutionPictures: [], otherKeys: [], subject: '', chapter: '' };
 
 export const loadPaper = (db: Db, examId: string): Promise<KeyedSection[]> =>
   db
@@ -14,7 +33,7 @@ export const loadPaper = (db: Db, examId: string): Promise<KeyedSection[]> =>
       jsonArrayFrom(
         eb
           .selectFrom('questions')
-          .select(['questions.id', 'kind', 'text', 'pictures', 'options', 'key', 'marks', 'solution'])
+          .select(questionColumns)
           .whereRef('questions.examId', '=', 'examSections.examId')
           .whereRef('questions.sectionId', '=', 'examSections.id')
           .orderBy('questions.position'),
@@ -47,13 +66,11 @@ export async function replacePaper(db: Db, examId: string, sections: KeyedSectio
     marking: JSON.stringify(marking),
   }));
   const questionRows = sections.flatMap((section) =>
-    section.questions.map((question, position) => ({
-      ...question,
-      pictures: question.pictures ?? [],
-      exam_id: examId,
-      section_id: section.id,
-      position,
-    })),
+    section.questions.map((question, position) =>
+      mapKeys({ ...UNSET, ...question, examId, sectionId: section.id, position }, (_, name) =>
+        snakeCase(name),
+      ),
+    ),
   );
   await db.deleteFrom('examSections').where('examId', '=', examId).execute();
   await db.insertInto('examSections').values(sectionRows).execute();
@@ -61,5 +78,3 @@ export async function replacePaper(db: Db, examId: string, sections: KeyedSectio
     insert into questions select * from jsonb_populate_recordset(null::questions, ${JSON.stringify(questionRows)})
   `.execute(db);
 }
-
-export const questionsOf = (sections: KeyedSection[]) => sections.flatMap(({ questions }) => questions);

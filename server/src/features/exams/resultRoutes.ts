@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
 import { route } from '../../core/route';
-import { countedAnswers } from './answers';
+import { countedAnswers, secondsSpent } from './answers';
+import { formulasOf } from './formulas';
+import { masteredIn } from './notebookRoutes';
 import { paperOf } from './paper';
 import { disclosed, visibleAttempts } from './scopes';
 import { autoSubmitOverdue } from './scoring';
@@ -13,7 +15,13 @@ async function settledAttempt(ctx: Caller, { params }: { params: { id: string } 
   await autoSubmitOverdue(ctx);
   return visibleAttempts(ctx)
     .selectAll('attempts')
-    .select(['exams.revision', disclosed.score.as('showsScore'), disclosed.key.as('showsKey')])
+    .select([
+      'exams.revision',
+      'exams.title',
+      'exams.pdfId',
+      disclosed.score.as('showsScore'),
+      disclosed.key.as('showsKey'),
+    ])
     .where('attempts.id', '=', params.id)
     .executeTakeFirst();
 }
@@ -50,7 +58,19 @@ export const resultRoutes = [
       if (!attempt.showsKey) throw new Refusal('results_not_released');
       const answersOf = await countedAnswers(ctx.db, [attempt.id]);
       const marked = markPaper(await paperOf(ctx, attempt), answersOf(attempt.id));
-      return { questions: marked.map(({ question, ...marking }) => ({ ...question, ...marking })) };
+      const seconds = await secondsSpent(ctx.db, attempt.id);
+      const mastered = await masteredIn(ctx.db, [attempt.id]);
+      return {
+        title: attempt.title,
+        pdfId: attempt.pdfId,
+        formulas: await formulasOf(ctx, { id: attempt.examId, revision: attempt.revision }),
+        questions: marked.map(({ question, ...marking }) => ({
+          ...question,
+          ...marking,
+          seconds: seconds.get(question.id) ?? 0,
+          mastered: mastered(attempt.id, question.id),
+        })),
+      };
     },
   }),
 ];

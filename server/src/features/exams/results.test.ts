@@ -37,7 +37,13 @@ test('the rank list runs 1, 2, 2, 4 across pages, ties in order of submission, w
 
   expect(rows.map(({ rank }) => rank)).toEqual([1, 2, 2, 4, null]);
   expect(rows.map(({ id }) => id)).toEqual([1, 0, 2, 3, 4].map((index) => students[index].id));
-  expect(await teacher.call(exams.progress, byId(exam))).toEqual({ writing: 0, sat: 4, average: 7, top: 12 });
+  expect(await teacher.call(exams.progress, byId(exam))).toEqual({
+    writing: 0,
+    sat: 4,
+    average: 7,
+    top: 12,
+    manages: true,
+  });
 });
 
 test('the comparison is with the group, or with the batch for a student who has none, and names nobody', async () => {

@@ -1,4 +1,4 @@
-import { exams, isStaff, type Marking } from '@online-classes/contract';
+import { type Exam, exams, isStaff } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Caller } from '../../core/context';
@@ -7,8 +7,11 @@ import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { attemptRoutes } from './attemptRoutes';
 import { authoringRoutes } from './authoringRoutes';
+import { extraMinutesOf } from './deadlines';
+import { notebookRoutes } from './notebookRoutes';
 import { oversightRoutes } from './oversightRoutes';
-import { examsWithVisiblePictures } from './pictures';
+import { fileHolders } from './pictures';
+import { rankRoutes } from './rankRoutes';
 import { resultRoutes } from './resultRoutes';
 import { disclosed, ownAttempts, visibleExams } from './scopes';
 import { autoSubmitOverdue, autoSubmitSweep } from './scoring';
@@ -28,14 +31,19 @@ async function describedExams(ctx: Caller) {
     .selectAll('exams')
     .select([
       jsonObjectFrom(attempt).as('attempt'),
-      sql<Marking[]>`array(select marking from exam_sections where exam_id = exams.id order by position)`.as(
-        'markings',
-      ),
+      extraMinutesOf(ctx.user.id).as('extraMin'),
+      disclosed.key.as('showsKey'),
+      sql<Exam['markings']>`array(
+        select marking || jsonb_build_object('title', title) from exam_sections where exam_id = exams.id order by position
+      )`.as('markings'),
       sql<string[]>`array(
         select name from exam_batches join batches on batches.id = batch_id where exam_id = exams.id order by name
       )`.as('batchNames'),
     ]);
 }
+
+const asDisclosed = <Row extends Pick<Exam, 'rescorings'> & { showsKey: SqlBool }>(exam: Row) =>
+  exam.showsKey ? exam : { ...exam, rescorings: [] };
 
 /** For staff a test is current until its results are released. For a student, until they have sat or missed it. */
 function isCurrent(ctx: Caller) {
@@ -48,28 +56,31 @@ export const examsFeature: Feature = {
   routes: [
     route(exams.list, {
       authorize: describedExams,
-      handle(ctx, visible, { query }) {
+      async handle(ctx, visible, { query }) {
         const current = query.when === 'current';
-        return paginate(
+        const { items, next } = await paginate(
           visible.where(isCurrent(ctx), 'is', current),
           query,
           ['exams.opensAt', 'exams.id'],
           current ? 'asc' : 'desc',
         );
+        return { items: items.map(asDisclosed), next };
       },
     }),
 
     route(exams.get, {
       authorize: async (ctx, { params }) =>
         (await describedExams(ctx)).where('exams.id', '=', params.id).executeTakeFirst(),
-      handle: (_, exam) => exam,
+      handle: (_, exam) => asDisclosed(exam),
     }),
 
     ...authoringRoutes,
     ...attemptRoutes,
     ...resultRoutes,
+    ...notebookRoutes,
     ...oversightRoutes,
+    ...rankRoutes,
   ],
   sweeps: [autoSubmitSweep],
-  fileHolders: { question: examsWithVisiblePictures },
+  fileHolders,
 };

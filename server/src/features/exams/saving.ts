@@ -1,10 +1,12 @@
-import type { AnswerDelivery } from '@online-classes/contract';
+import type { Answer, AnswerDelivery } from '@online-classes/contract';
 import { noop } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
 
-interface Save extends AnswerDelivery {
+interface Save {
+  deviceId: string;
+  answers: (Partial<Answer> & { seconds?: number })[];
   attemptId: string;
   studentId: string;
   now: string;
@@ -38,15 +40,18 @@ async function write(db: Db, saves: Save[], ifLocked: 'wait' | 'skip') {
       ) as attempt
     ),
     saved as (
-      insert into answers (attempt_id, question_id, device_id, response, counter, stamped_at)
-      select distinct on (1, 2, 3) attempt_id, "questionId", device_id, response, counter, least("stampedAt", now)
+      insert into answers as old (attempt_id, question_id, device_id, response, counter, stamped_at, seconds)
+      select distinct on (1, 2, 3)
+        attempt_id, "questionId", device_id, response, counter, least("stampedAt", now), coalesce(seconds, 0)
       from checked, jsonb_to_recordset(checked.answers)
-        as answer("questionId" uuid, response jsonb, counter int, "stampedAt" timestamptz)
-      where open and valid
+        as answer("questionId" uuid, response jsonb, counter int, "stampedAt" timestamptz, seconds int)
+      where valid and (open or counter = 0)
       order by 1, 2, 3, counter desc
-      on conflict (attempt_id, question_id, device_id) do update
-        set response = excluded.response, counter = excluded.counter, stamped_at = excluded.stamped_at
-        where excluded.counter > answers.counter
+      on conflict (attempt_id, question_id, device_id) do update set
+        response = case when excluded.counter > old.counter then excluded.response else old.response end,
+        stamped_at = case when excluded.counter > old.counter then excluded.stamped_at else old.stamped_at end,
+        counter = greatest(excluded.counter, old.counter),
+        seconds = greatest(excluded.seconds, old.seconds)
     )
     select position, open, valid from checked
   `.execute(db);
@@ -55,11 +60,22 @@ async function write(db: Db, saves: Save[], ifLocked: 'wait' | 'skip') {
   return outcomes;
 }
 
+/** A time goes on its question's answer, or with counter 0 where there is none. Such a row counts for no marks. */
+function withTimes({ answers, times }: AnswerDelivery) {
+  if (!times) return answers;
+  const secondsOn = new Map(times.map(({ questionId, seconds }) => [questionId, seconds]));
+  return [
+    ...answers.map((answer) => ({ ...answer, seconds: secondsOn.get(answer.questionId) })),
+    ...times.map((time) => ({ ...time, counter: 0 })),
+  ];
+}
+
 const saveOf = ({ user, now }: Caller, attemptId: string, delivery: AnswerDelivery): Save => ({
   attemptId,
   studentId: user.id,
   now,
-  ...delivery,
+  deviceId: delivery.deviceId,
+  answers: withTimes(delivery),
 });
 
 export const saveAlone = async (ctx: Caller, attemptId: string, delivery: AnswerDelivery) =>

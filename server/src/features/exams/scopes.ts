@@ -21,6 +21,13 @@ export const taughtExam = (ctx: Caller, id: string) =>
     .select(sql<string[]>`array(select batch_id from exam_batches where exam_id = exams.id)`.as('batchIds'))
     .where('exams.id', '=', id);
 
+/** A test of several batches is changed only by someone who teaches them all. */
+export const teachesAllBatches = (ctx: Caller) => sql<boolean>`not exists (
+  select from exam_batches where exam_id = exams.id and batch_id not in ${taughtBatches(ctx).select('batches.id')}
+)`;
+
+export const managedExam = (ctx: Caller, id: string) => taughtExam(ctx, id).where(teachesAllBatches(ctx));
+
 /** Each test that is set for a student's present batches, with the enrolment that it reaches them through. */
 export const setForStudent = (ctx: Caller) =>
   currentEnrolments(ctx.db)

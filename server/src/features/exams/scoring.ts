@@ -1,14 +1,21 @@
-import { type AttemptState, exams, type KeyedSection, scorePaper, SECOND } from '@online-classes/contract';
+import {
+  type AttemptState,
+  exams,
+  type KeyedSection,
+  type Outcome,
+  scorePaper,
+  SECOND,
+} from '@online-classes/contract';
 import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Sweep } from '../../core/jobs';
 import { publish, spreadAsFor, transact, type Tx } from '../../core/transaction';
-import { countedAnswers } from './answers';
+import { withAnswers } from './answers';
 import { latestPaper } from './paper';
 
-/** Bounds the answers held in memory, and how long a save can wait behind the sweep. */
+/** Bounds how long a save can wait behind the sweep. */
 const ATTEMPTS_AT_A_TIME = 500;
 
 export const scoringColumns = [
@@ -34,35 +41,30 @@ export interface ScorableAttempt {
   score: number | null;
 }
 
-/** The only writer of scores, which is what keeps the tallies true. */
 export async function scoreAttempts(tx: Tx, paper: KeyedSection[], attempts: ScorableAttempt[]) {
   const scored = [];
-  for (const some of chunk(attempts, ATTEMPTS_AT_A_TIME)) {
-    const answersOf = await countedAnswers(
-      tx.db,
-      some.map(({ id }) => id),
-    );
-    scored.push(
-      ...some.map((attempt) => ({
-        ...attempt,
-        previous: attempt.score,
-        ...scorePaper(paper, answersOf(attempt.id)),
-      })),
-    );
-  }
+  for await (const [attempt, answers] of withAnswers(tx.db, attempts))
+    scored.push({ ...attempt, previous: attempt.score, ...scorePaper(paper, answers) });
+  await writeScores(tx, scored);
+}
 
+/** The only writer of scores, which is what keeps the tallies true. A null score takes the attempt out of them. */
+export async function writeScores(
+  tx: Tx,
+  scored: (ScorableAttempt & Omit<Outcome, 'score'> & { previous: number | null })[],
+) {
   await sql`
     with scored as (
       select * from jsonb_to_recordset(${JSON.stringify(scored)}) as scored(
         id uuid, "examId" uuid, "batchId" uuid, state text, "submittedAt" timestamptz,
-        previous numeric, score numeric, correct int, wrong int, unanswered int
+        previous numeric, score numeric, correct int, partial int, wrong int, unanswered int
       )
     ),
     saved as (
       update attempts
-      set (state, submitted_at, score, correct, wrong, unanswered) =
-        (scored.state, "submittedAt", scored.score, scored.correct, scored.wrong, scored.unanswered)
-      from scored where attempts.id = scored.id and attempts.id = any(${attempts.map(({ id }) => id)}::uuid[])
+      set (state, submitted_at, score, correct, partial, wrong, unanswered) =
+        (scored.state, "submittedAt", scored.score, scored.correct, scored.partial, scored.wrong, scored.unanswered)
+      from scored where attempts.id = scored.id and attempts.id = any(${scored.map(({ id }) => id)}::uuid[])
     )
     insert into score_tallies (exam_id, batch_id, score, students)
     select "examId", "batchId", move.score, sum(move.students)
@@ -74,7 +76,7 @@ export async function scoreAttempts(tx: Tx, paper: KeyedSection[], attempts: Sco
 
   publish(
     tx,
-    attempts.map(({ studentId }) => studentId),
+    scored.map(({ studentId }) => studentId),
     exams,
   );
 }

@@ -6,19 +6,32 @@ import {
   type ScoreTally,
   summarise,
 } from '@online-classes/contract';
+import { memoize } from 'es-toolkit';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../core/db/database';
-import { isAnyOf } from '../../core/db/expressions';
 
-export const tallyOf = (db: Db, examId: string, batchIds: string[]): Promise<ScoreTally> =>
+export type BatchTally = (ScoreTally[number] & { batchId: string })[];
+
+export const tallyOf = (db: Db, examId: string): Promise<BatchTally> =>
   db
     .selectFrom('scoreTallies')
-    .select(['score', 'students'])
+    .select(['batchId', 'score', 'students'])
     .where('examId', '=', examId)
-    .where(isAnyOf('batchId', batchIds))
     .where('students', '>', 0)
     .execute();
+
+const ofBatch = (tally: BatchTally, batchId: string) => tally.filter((row) => row.batchId === batchId);
+
+/** Looks up both ranks of a score. Each is worked out once, however many students share it. */
+export function ranksIn(tally: BatchTally) {
+  const overall = memoize((score: number) => rankIn(tally, score));
+  const inBatch = memoize((batchId: string) => {
+    const own = ofBatch(tally, batchId);
+    return memoize((score: number) => rankIn(own, score));
+  });
+  return (batchId: string, score: number) => ({ rank: inBatch(batchId)(score), overallRank: overall(score) });
+}
 
 interface ScoredAttempt extends Outcome {
   examId: string;
@@ -53,13 +66,18 @@ function groupOf(db: Db, { examId, batchId, studentId }: ScoredAttempt) {
 }
 
 export async function figuresOf(db: Db, attempt: ScoredAttempt): Promise<Result['figures']> {
-  const batch = await tallyOf(db, attempt.examId, [attempt.batchId]);
+  const all = await tallyOf(db, attempt.examId);
+  const batch = ofBatch(all, attempt.batchId);
+  const placeIn = (tally: ScoreTally) => ({
+    rank: rankIn(tally, attempt.score),
+    outOf: summarise(tally).sat,
+  });
   const group = await groupOf(db, attempt);
   const peers = group?.tally ?? batch;
   return {
     ...attempt,
-    rank: rankIn(batch, attempt.score),
-    outOf: summarise(batch).sat,
+    ...placeIn(batch),
+    overall: all.length > batch.length ? placeIn(all) : null,
     comparison: {
       groupName: group?.name ?? null,
       ...summarise(peers),

@@ -8,7 +8,7 @@ import {
   type SignedFile,
 } from '@online-classes/contract';
 import { groupBy, uniq } from 'es-toolkit';
-import type { NotNull } from 'kysely';
+import { type Expression, type NotNull, sql } from 'kysely';
 import type { Context } from '../../core/context';
 import type { Db } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
@@ -80,16 +80,23 @@ export async function detach({ db }: Tx, purpose: FilePurpose, holderIds: string
 /**
  * Makes exactly these the holder's files, in this order. Each must be the holder's already, or have been
  * uploaded for this purpose by the caller. In a job, which has no caller, it must have been made by the server.
+ * `lenders` selects other holders whose files the caller may reuse.
  */
 export async function attach(
   tx: Tx & { user?: { id: string } },
   purpose: FilePurpose,
   holderId: string,
   fileIds: string[],
+  lenders?: Expression<{ id: string }>,
 ) {
   const { db, user } = tx;
   const wanted = uniq(fileIds);
-  const held = db.selectFrom('attachments').select('fileId').where('holderId', '=', holderId);
+  const held = db
+    .selectFrom('attachments')
+    .select('fileId')
+    .where((eb) =>
+      eb.or([eb('holderId', '=', holderId), ...(lenders ? [sql<boolean>`holder_id in ${lenders}`] : [])]),
+    );
   const allowed = await storedFiles(db)
     .where(isAnyOf('files.id', wanted))
     .where('purpose', '=', purpose)

@@ -3,8 +3,9 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { type FileKind, type FilePurpose, Refusal, uploadProblem } from '@online-classes/contract';
 import { fileTypeFromBuffer } from 'file-type';
-import type { Context } from '../../core/context';
+import type { Caller, Context } from '../../core/context';
 import type { FileStore } from '../../core/fileStore';
+import { storedFiles } from './attachments';
 import { contentKey, newFolder, stagingFolder, thumbnailKey } from './keys';
 import { normalisePhoto } from './photos';
 import { isWholeMp4, isWholePdf, isWholeWebm, type ReadAt } from './wholeness';
@@ -85,16 +86,27 @@ export async function admitUpload(ctx: Context, file: Incoming) {
   if (arrived) await admit(ctx, folder, file);
 }
 
-/** Stores a file that the server made, and gives its id to `attach`. Call it outside any transaction. */
-export async function storeLocalFile(ctx: Context, purpose: FilePurpose, path: string, name: string) {
-  const file = { id: crypto.randomUUID(), ownerId: null, purpose, name };
+async function storeWhole(ctx: Context, source: Omit<Incoming, 'id'>, open: () => Readable) {
+  const file = { id: crypto.randomUUID(), ...source };
   // The row comes first, so that the sweep finds whatever a crash leaves.
   await ctx.db
     .insertInto('files')
     .values({ ...file, size: 0, touchedAt: ctx.now, staged: false })
     .execute();
   const folder = newFolder(file.id);
-  await ctx.services.files.write(contentKey(folder), createReadStream(path));
+  await ctx.services.files.write(contentKey(folder), open());
   await admit(ctx, folder, file);
   return file.id;
+}
+
+/** Stores a file that the server made, and gives its id to `attach`. Call it outside any transaction. */
+export const storeLocalFile = (ctx: Context, purpose: FilePurpose, path: string, name: string) =>
+  storeWhole(ctx, { ownerId: null, purpose, name }, () => createReadStream(path));
+
+/** Stores a file that came inside one of the caller's uploads, as if they had uploaded it by itself. */
+export async function storeExtracted(ctx: Caller, purpose: FilePurpose, bytes: Uint8Array, name: string) {
+  const id = await storeWhole(ctx, { ownerId: ctx.user.id, purpose, name }, () =>
+    Readable.from(Buffer.from(bytes)),
+  );
+  return storedFiles(ctx.db).where('id', '=', id).executeTakeFirstOrThrow();
 }

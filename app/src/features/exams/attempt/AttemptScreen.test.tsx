@@ -82,7 +82,7 @@ test('shows one question at a time, saves each tap, and submits from the palette
   await press('Next');
   expect(screen.queryByText('Problem 1')).toBeNull();
   await tap('radio', 'C. y');
-  await press('Clear answer');
+  await press('Clear Response');
   expect(sent(saves)).toEqual([[1], [2], [null]]);
 
   await press('All questions');

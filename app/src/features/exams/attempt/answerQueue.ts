@@ -1,15 +1,16 @@
 import {
-  type Choice,
   type DeviceAnswer,
   exams,
   isRefusal,
   latestAnswers,
   MAX_ANSWERS_PER_DELIVERY,
+  type StudentResponse,
   toInstant,
 } from '@online-classes/contract';
 import { useMemo } from 'react';
 import type { Account, QueuedWrite } from '../../../core/account';
 import { useQueued } from '../../../core/queries';
+import { confirmTimes, unreportedTimes } from './progress';
 import { confirmAnswers, deviceIdOf, markHandedIn, useConfirmedAnswers } from './sitting';
 
 interface AttemptRef {
@@ -33,11 +34,12 @@ export const attemptSteps: QueuedWrite<Step> = {
     const taps = answersIn(entries);
     const answers = taps.length > MAX_ANSWERS_PER_DELIVERY ? [...latestAnswers(taps).values()] : taps;
     const handingIn = taps.length < entries.length;
+    const times = unreportedTimes(account, examId);
 
     try {
       await account.call(handingIn ? exams.submit : exams.saveAnswers, {
         params: { id: attemptId },
-        body: { deviceId: deviceIdOf(account), answers },
+        body: { deviceId: deviceIdOf(account), answers, times },
       });
     } catch (error) {
       if (handingIn || !isRefusal(error, 'attempt_closed')) throw error;
@@ -47,7 +49,10 @@ export const attemptSteps: QueuedWrite<Step> = {
     }
 
     if (handingIn) void account.refresh(exams);
-    else confirmAnswers(account, examId, answers);
+    else {
+      confirmAnswers(account, examId, answers);
+      confirmTimes(account, examId, times);
+    }
     return 'sent';
   },
 };
@@ -56,7 +61,7 @@ export function giveAnswer(
   account: Account,
   attempt: AttemptRef,
   questionId: string,
-  response: Choice | null,
+  response: StudentResponse | null,
 ) {
   const { store, clock, outbox } = account;
   const counter = ((store.get('answerCounter') as number | undefined) ?? 0) + 1;

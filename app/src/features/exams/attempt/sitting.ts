@@ -8,14 +8,22 @@ import { fetchPictures } from './pictures';
 
 // What this device keeps of a test in progress. None of it is in the query cache, so none of it expires.
 
-const keysOf = (examId: string) => ({
+export const storeKeysOf = (examId: string) => ({
   paper: `exam/${examId}/paper`,
   confirmed: `exam/${examId}/confirmed`,
   position: `exam/${examId}/position`,
+  marked: `exam/${examId}/marked`,
+  spentMs: `exam/${examId}/spentMs`,
+  reportedSeconds: `exam/${examId}/reportedSeconds`,
   handedIn: `exam/${examId}/handedIn`,
 });
 
 export type StoredSitting = Omit<Sitting, 'answers' | 'pictureUrls'> & { fetchedAt: number };
+
+export const filesOf = ({ pdfId, sections }: StoredSitting) => [
+  ...(pdfId ? [{ id: pdfId }] : []),
+  ...picturesOf(sections),
+];
 
 export function deviceIdOf({ store }: Account) {
   if (!store.get('deviceId')) store.set('deviceId', newId());
@@ -24,7 +32,7 @@ export function deviceIdOf({ store }: Account) {
 
 /** Records answers that the server is known to hold. */
 export function confirmAnswers({ store }: Account, examId: string, answers: DeviceAnswer[]) {
-  const { confirmed } = keysOf(examId);
+  const { confirmed } = storeKeysOf(examId);
   const known = (store.get(confirmed) as DeviceAnswer[] | undefined) ?? [];
   store.set(confirmed, [...latestAnswers([...answers, ...known]).values()]);
 }
@@ -37,38 +45,39 @@ export async function openSitting(account: Account, examId: string) {
   });
   const sitting: StoredSitting = { ...paper, fetchedAt: account.clock.now() };
   confirmAnswers(account, examId, answers);
-  await account.store.documents.setItem(keysOf(examId).paper, JSON.stringify(sitting));
+  await account.store.documents.setItem(storeKeysOf(examId).paper, JSON.stringify(sitting));
   await fetchPictures(account, pictureUrls);
   return sitting;
 }
 
 export async function storedSitting({ store }: Account, examId: string) {
-  const text = await store.documents.getItem(keysOf(examId).paper);
+  const text = await store.documents.getItem(storeKeysOf(examId).paper);
   return text === undefined ? null : (JSON.parse(text) as StoredSitting);
 }
 
-export const markHandedIn = ({ store }: Account, examId: string) => store.set(keysOf(examId).handedIn, true);
+export const markHandedIn = ({ store }: Account, examId: string) =>
+  store.set(storeKeysOf(examId).handedIn, true);
 
 /** For when the server has finished the attempt. Unsent answers are in the outbox, and stay there. */
 export async function forgetSitting(account: Account, examId: string) {
   const { store } = account;
-  const { paper, ...values } = keysOf(examId);
+  const { paper, ...values } = storeKeysOf(examId);
   Object.values(values).forEach(store.remove);
   const sitting = await storedSitting(account, examId);
-  await Promise.all(picturesOf(sitting?.sections ?? []).map(store.files.remove));
+  if (sitting) await Promise.all(filesOf(sitting).map(store.files.remove));
   await store.documents.removeItem(paper);
 }
 
 export const useHandedIn = (examId: string) =>
-  useStored(useAccount().store, keysOf(examId).handedIn) === true;
+  useStored(useAccount().store, storeKeysOf(examId).handedIn) === true;
 
 export const useConfirmedAnswers = (examId: string) =>
-  useStored(useAccount().store, keysOf(examId).confirmed) as DeviceAnswer[] | undefined;
+  useStored(useAccount().store, storeKeysOf(examId).confirmed) as DeviceAnswer[] | undefined;
 
 /** The question in view, which is where the student comes back to. */
 export function usePosition(examId: string) {
   const { store } = useAccount();
-  const key = keysOf(examId).position;
+  const key = storeKeysOf(examId).position;
   const moveTo = useCallback((position: number) => store.set(key, position), [store, key]);
   return [(useStored(store, key) as number | undefined) ?? 0, moveTo] as const;
 }

@@ -1,15 +1,15 @@
-import { type Exam, picturesOf, SECOND } from '@online-classes/contract';
+import { type Exam, SECOND } from '@online-classes/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { useAccount, useOnline } from '../../../core/context';
 import type { Reading } from '../../../core/queries';
 import { fetchPictures } from './pictures';
-import { openSitting, type StoredSitting, storedSitting } from './sitting';
+import { filesOf, openSitting, type StoredSitting, storedSitting } from './sitting';
 
 const JUST_FETCHED_MS = 10 * SECOND;
 
 /**
- * The paper from the device at once, then from the server if there may be news: a correction, or answers
- * from another device. It never starts an attempt, so opening the screen's address cannot start the timer.
+ * The paper from the device at once, then from the server if there may be news: a correction, extra time, or
+ * answers from another device. It never starts an attempt, so opening the screen's address cannot start the timer.
  */
 export function useSitting(
   examId: string,
@@ -32,13 +32,16 @@ export function useSitting(
 
   const outdated =
     sitting === null ||
-    (sitting && (sitting.fetchedAt < openedAt - JUST_FETCHED_MS || sitting.revision < (exam?.revision ?? 0)));
+    (sitting &&
+      (sitting.fetchedAt < openedAt - JUST_FETCHED_MS ||
+        sitting.revision < (exam?.revision ?? 0) ||
+        sitting.deadlineAt !== exam?.attempt?.deadlineAt));
   const shouldFetch = Boolean(outdated) && exam?.attempt?.state === 'in_progress';
   useEffect(() => {
     if (shouldFetch) void refetch();
   }, [shouldFetch, refetch, online]);
   useEffect(() => {
-    if (sitting && online) void fetchPictures(account, picturesOf(sitting.sections));
+    if (sitting && online) void fetchPictures(account, filesOf(sitting));
   }, [account, sitting, online]);
 
   return {

@@ -1,115 +1,119 @@
-import { exams, type ReplyOf } from '@online-classes/contract';
+import {
+  allTexts,
+  correctionsBetween,
+  exams,
+  FinishedQuestion,
+  isRefusal,
+  type KeyedQuestion,
+  papers,
+  questionsOf,
+  type ReplyOf,
+  type RescorePreview,
+  strayTexIn,
+  texIn,
+} from '@online-classes/contract';
 import { useState } from 'react';
 import { v4 as newId } from 'uuid';
+import type { Account } from '../../../core/account';
 import { useAccount } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { commonStrings } from '../../../core/i18n/common';
 import { useRead } from '../../../core/queries';
 import { useGo } from '../../../core/routes';
-import { Button, Card, Columns, LoadedScreen, Notice, Screen, Section, useFeedback } from '../../../ui';
-import {
-  CheckField,
-  DateTimeField,
-  type Draft,
-  DraftKeeper,
-  type Form,
-  FormFailure,
-  NumberField,
-  TextField,
-  useField,
-  useForm,
-  WithDraft,
-} from '../../../ui/form';
-import { BatchPicker } from '../../batches/BatchPicker';
+import { Button, Columns, LoadedScreen, Notice, Screen, useFeedback } from '../../../ui';
+import { type Draft, DraftKeeper, FormFailure, useForm, WithDraft } from '../../../ui/form';
 import { fileStrings } from '../../files/strings';
-import { useUploads } from '../../files/useUploads';
+import { RescoreDialog } from '../oversight/RescoreDialog';
+import { withoutBlanks } from './layout';
 import { Questions } from './Questions';
+import { Settings } from './Settings';
 import { builderStrings } from './strings';
-import { blankExam, BuilderValues } from './values';
+import { paperEdits, usePaperUploads } from './usePaper';
+import { blankExam, BuilderValues, filled, isWritten } from './values';
+import { unanswered } from './Warnings';
 
 type Saved = ReplyOf<typeof exams.paper> & { id: string };
 
-function Settings({ form, locked }: { form: Form<BuilderValues>; locked: boolean }) {
-  const t = useStrings(builderStrings);
-  const batches = useField<BuilderValues, string[]>({ form, name: 'details.batchIds' });
-  return (
-    <Section title={t.settings}>
-      <Card gap="lg">
-        <TextField form={form} name="details.title" label={t.testTitle} />
-        <BatchPicker
-          value={batches.value[0]}
-          error={batches.error}
-          disabled={locked}
-          onChange={(id) => batches.change([id])}
-        />
-        <NumberField
-          form={form}
-          name="details.durationMin"
-          label={t.duration}
-          inputMode="numeric"
-          disabled={locked}
-        />
-        <NumberField
-          form={form}
-          name="details.sections.0.marking.negativeMarks"
-          label={t.negativeMarks}
-          ignoreSign
-        />
-        <DateTimeField form={form} name="details.opensAt" label={t.opens} disabled={locked} />
-        <DateTimeField form={form} name="details.closesAt" label={t.closes} hint={t.closesHint} />
-        <CheckField
-          form={form}
-          name="details.stopsAtClose"
-          label={t.stopsAtClose}
-          hint={t.stopsAtCloseHint}
-          disabled={locked}
-        />
-        <CheckField form={form} name="details.holdsScores" label={t.holdsScores} hint={t.holdsScoresHint} />
-      </Card>
-    </Section>
-  );
+const valuesOf = ({ id, details, revision }: Saved): BuilderValues => ({
+  id,
+  details: { ...details, sections: filled(details.sections) },
+  basedOn: revision,
+  editorId: newId(),
+  warnings: {},
+});
+
+async function firstWithBadFormula({ call }: Account, questions: KeyedQuestion[]) {
+  const { failures } = await call(papers.typeset, { body: { tex: texIn(allTexts(questions)) } });
+  return questions.find((question) => {
+    const texts = allTexts([question]);
+    return strayTexIn(texts).length > 0 || failures.some(({ tex }) => texIn(texts).includes(tex));
+  });
 }
 
 function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> }) {
   const t = useStrings(builderStrings);
   const common = useStrings(commonStrings);
-  const go = useGo();
-  const { write, clock } = useAccount();
-  const { toast } = useFeedback();
-  const [open, setOpen] = useState(0);
   const { stillUploading } = useStrings(fileStrings);
-  const uploads = useUploads('question');
+  const go = useGo();
+  const account = useAccount();
+  const { toast, confirm } = useFeedback();
+  const uploads = usePaperUploads();
+  const [openId, setOpenId] = useState<string>();
+  const [rescore, setRescore] = useState<{ values: BuilderValues; preview: RescorePreview }>();
   const [initial] = useState(
-    () =>
-      draft.restored ??
-      (saved
-        ? { id: saved.id, details: saved.details, basedOn: saved.revision, editorId: newId() }
-        : blankExam(clock.now())),
+    () => draft.restored ?? (saved ? valuesOf(saved) : blankExam(account.clock.now())),
   );
   const locked = saved?.hasAttempts ?? false;
+
+  async function send({ id, details, basedOn, editorId }: BuilderValues, reason?: string) {
+    try {
+      await account.write(exams.save, { params: { id }, body: { details, basedOn, editorId, reason } });
+    } catch (error) {
+      if (isRefusal(error, 'formula_invalid'))
+        setOpenId((await firstWithBadFormula(account, questionsOf(details.sections)))?.id);
+      throw error;
+    }
+    draft.forget();
+    go.instead('Exam', { id });
+  }
 
   const form = useForm({
     schema: BuilderValues,
     initial,
     submitsOnEnter: false,
-    async onSubmit({ id, ...body }) {
-      await write(exams.save, { params: { id }, body });
-      draft.forget();
-      go.instead('Exam', { id });
+    async onSubmit(values) {
+      const { sections } = values.details;
+      // The server checks the formulas again, so they need nobody's word.
+      const unchecked = questionsOf(sections).filter((each) =>
+        unanswered(each, values.warnings[each.id]).some(({ code }) => !code.startsWith('formula')),
+      );
+      if (unchecked.length > 0 && !(await confirm(t.saveUnchecked(unchecked.length))))
+        return setOpenId(unchecked[0]?.id);
+      if (!saved?.hasAttempts || correctionsBetween(saved.details.sections, sections).length === 0)
+        return send(values);
+      setRescore({
+        values,
+        preview: await account.call(exams.previewRescore, { params: { id: saved.id }, body: { sections } }),
+      });
     },
-    onInvalid({ details }) {
-      const firstInvalid = details?.sections?.[0]?.questions?.findIndex?.(Boolean) ?? -1;
-      if (firstInvalid >= 0) setOpen(firstInvalid);
-      toast(common.fixErrors);
-    },
+    onInvalid: () => toast(common.fixErrors),
   });
 
-  function save(published: boolean) {
-    if (uploads.unfinished.length > 0) return toast(stillUploading);
+  async function save(published: boolean) {
+    if (Object.values(uploads).some(({ unfinished }) => unfinished.length > 0)) return toast(stillUploading);
+    const current = () => questionsOf(form.fields.getValues('details.sections'));
+    const blanks = current().filter((each) => !isWritten(each)).length;
+    if (blanks > 0 && blanks < current().length) {
+      if (!(await confirm(t.dropBlanks(blanks)))) return;
+      paperEdits(form).change(withoutBlanks);
+    }
+    const unfinished = current().find((each) => !FinishedQuestion.safeParse(each).success);
+    if (unfinished) setOpenId(unfinished.id);
     form.fields.setValue('details.published', published);
     return form.submit();
   }
 
+  const editing = { form, locked, uploads };
   const footer = (
     <>
       <FormFailure form={form} />
@@ -124,14 +128,21 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
         form={form}
         draft={draft}
         worthKeeping={({ details }) =>
-          details.title !== '' || details.sections.some(({ questions }) => questions.some(({ text }) => text))
+          details.title !== '' || questionsOf(details.sections).some(({ text }) => text)
         }
       />
       {locked && <Notice text={t.locked} />}
-      <Columns weights={[1, 1.4]}>
-        <Settings form={form} locked={locked} />
-        <Questions form={form} locked={locked} uploads={uploads} open={open} onOpen={setOpen} />
+      <Columns weights={[1, 1.6]}>
+        <Settings {...editing} />
+        <Questions {...editing} openId={openId} onOpen={setOpenId} />
       </Columns>
+      {rescore && (
+        <RescoreDialog
+          preview={rescore.preview}
+          onConfirm={(reason) => send(rescore.values, reason)}
+          onClose={() => setRescore(undefined)}
+        />
+      )}
     </Screen>
   );
 }

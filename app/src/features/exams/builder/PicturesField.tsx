@@ -1,61 +1,59 @@
-import { MAX_PICTURES, Pictures, type SignedFile } from '@online-classes/contract';
+import { MAX_PICTURES, Pictures } from '@online-classes/contract';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Button, Row, Stack } from '../../../ui';
-import { type Form, useField } from '../../../ui/form';
+import { IconButton, Row, Stack } from '../../../ui';
 import { PickingProblems } from '../../files/AddFiles';
 import { Picture } from '../../files/Picture';
 import { Removable } from '../../files/Thumbnails';
 import { usePicking } from '../../files/usePicking';
 import type { Uploads } from '../../files/useUploads';
 import { examStrings } from '../strings';
-import { builderStrings } from './strings';
-import { type BuilderValues, QUESTIONS } from './values';
 
 interface Props {
-  form: Form<BuilderValues>;
-  index: number;
+  /** Of the button that adds one. */
+  label: string;
+  pictures?: Pictures;
   uploads: Uploads;
+  takesPaste?: boolean;
+  /** It gets an edit and not a value, since an upload may end after other changes. */
+  onChange: (edit: (pictures?: Pictures) => Pictures) => void;
+  /** The text field that the pictures go with. */
+  children: ReactNode;
 }
 
-export function PicturesField({ form, index, uploads }: Props) {
-  const t = useStrings(builderStrings);
+export function PicturesField({ label, pictures = [], uploads, takesPaste, onChange, children }: Props) {
   const { figure } = useStrings(examStrings);
-  const { getValues, setValue } = form.fields;
-  const { value: pictures = [], change } = useField<BuilderValues, Pictures | undefined>({
-    form,
-    name: `${QUESTIONS}.${index}.pictures`,
-  });
-  const questionId = getValues(`${QUESTIONS}.${index}.id`);
-
-  /** By now the teacher may have gone on to another question, or moved this one. */
-  function addToQuestion(file: SignedFile) {
-    const place = getValues(QUESTIONS).findIndex(({ id }) => id === questionId);
-    const path = `${QUESTIONS}.${place}.pictures` as const;
-    if (place >= 0) setValue(path, Pictures.parse([...(getValues(path) ?? []), file].slice(0, MAX_PICTURES)));
-  }
   const room = MAX_PICTURES - pictures.length;
   const picking = usePicking({
     purpose: uploads.purpose,
     room,
-    takesPaste: true,
-    onPicked: (files) => uploads.add(files, addToQuestion),
+    takesPaste,
+    onPicked: (files) =>
+      uploads.add(files, (file) =>
+        onChange((all = []) => Pictures.parse([...all, file].slice(0, MAX_PICTURES))),
+      ),
   });
 
   return (
-    <Stack>
-      <Row wrap>
-        {pictures.map((picture, place) => (
-          <Removable
-            key={picture.id}
-            name={figure(place + 1)}
-            onRemove={() => change(pictures.filter(({ id }) => id !== picture.id))}
-          >
-            <Picture file={picture} label={figure(place + 1)} maxHeight={120} />
-          </Removable>
-        ))}
-        {room > 0 && <Button kind="quiet" icon={ImagePlus} label={t.addPicture} onPress={picking.gallery} />}
+    <Stack gap="sm">
+      <Row gap="none" style={{ alignItems: 'flex-end' }}>
+        <Stack grow>{children}</Stack>
+        <IconButton icon={ImagePlus} label={label} disabled={room === 0} onPress={picking.gallery} />
       </Row>
+      {pictures.length > 0 && (
+        <Row wrap>
+          {pictures.map((picture, place) => (
+            <Removable
+              key={picture.id}
+              name={figure(place + 1)}
+              onRemove={() => onChange((all = []) => all.filter(({ id }) => id !== picture.id))}
+            >
+              <Picture file={picture} label={figure(place + 1)} maxHeight={120} />
+            </Removable>
+          ))}
+        </Row>
+      )}
       <PickingProblems picking={picking} />
     </Stack>
   );

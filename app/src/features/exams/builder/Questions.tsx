@@ -1,135 +1,131 @@
-import { MAX_QUESTIONS } from '@online-classes/contract';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
-import { memo } from 'react';
-import { useFieldArray, useFormState } from 'react-hook-form';
+import { type ImportedPaper, MAX_QUESTIONS, MAX_SECTIONS, PRESETS } from '@online-classes/contract';
+import { useState } from 'react';
+import { v4 as newId } from 'uuid';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Badge, Button, Card, Heading, IconButton, ListRow, Row, Section, useFeedback } from '../../../ui';
-import type { Form } from '../../../ui/form';
+import { Button, Card, Chips, Notice, Row, Section, Text, useFeedback } from '../../../ui';
+import { TextField } from '../../../ui/form';
 import { UploadRows } from '../../files/UploadRows';
-import type { Uploads } from '../../files/useUploads';
 import { examStrings } from '../strings';
-import { QuestionEditor } from './QuestionEditor';
+import { ImportDialog } from './ImportDialog';
+import { importStrings } from './importStrings';
+import { KeyGrid } from './KeyGrid';
+import { withImported } from './layout';
+import { PdfDialog, PdfNotice } from './PdfPaper';
+import { needsAttention, QuestionList } from './QuestionList';
+import { ReuseDialog } from './ReuseDialog';
+import { MarkingFields } from './Settings';
 import { builderStrings } from './strings';
-import { blankQuestion, type BuilderValues, QUESTIONS } from './values';
+import { type Editing, usePaper } from './usePaper';
+import { blankQuestion, isWritten, OF_FILE } from './values';
+import { Warnings } from './Warnings';
 
-const PREVIEW_LENGTH = 110;
-
-interface Props {
-  form: Form<BuilderValues>;
-  locked: boolean;
-  uploads: Uploads;
-  open: number;
-  onOpen: (index: number) => void;
+interface Props extends Editing {
+  /** The question being edited. Its section and its page are the ones in view. */
+  openId: string | undefined;
+  onOpen: (id: string | undefined) => void;
 }
 
-const Folded = memo(function Folded({
-  index,
-  text,
-  invalid,
-  onOpen,
-}: {
-  index: number;
-  text: string;
-  invalid: boolean;
-  onOpen: Props['onOpen'];
-}) {
+export function Questions({ openId, onOpen, ...editing }: Props) {
   const t = useStrings(builderStrings);
-  return (
-    <Card padding="none">
-      <ListRow
-        title={useStrings(examStrings).question(index + 1)}
-        caption={text.length > PREVIEW_LENGTH ? `${text.slice(0, PREVIEW_LENGTH)}…` : text || t.notWritten}
-        badge={invalid && <Badge tone="danger" label={t.needsAttention} />}
-        onPress={() => onOpen(index)}
-      />
-    </Card>
+  const tools = useStrings(importStrings);
+  const { section: sectionNumber, questions: counted } = useStrings(examStrings);
+  const { confirm, toast } = useFeedback();
+  const [dialog, setDialog] = useState<'import' | 'reuse' | 'pdf' | 'keys'>();
+  const { form, locked, uploads } = editing;
+  const { sections, questions, warnings, change, dismissWarnings } = usePaper(form);
+
+  const open = questions.find(({ id }) => id === openId) ?? questions[0];
+  const sectionIndex = sections.findIndex((each) => open && each.questions.includes(open));
+  const section = sections[sectionIndex];
+  if (!open || !section) return null;
+
+  const close = () => setDialog(undefined);
+  const room = MAX_QUESTIONS - questions.length + section.questions.filter((each) => !isWritten(each)).length;
+  const toCheck = questions.filter((question) => needsAttention(question, warnings[question.id]));
+  const nextToCheck = toCheck.find((each) => questions.indexOf(each) > questions.indexOf(open)) ?? toCheck[0];
+  const whatNext = nextToCheck && nextToCheck !== open && (
+    <Notice text={t.toCheck(toCheck.length)}>
+      <Button kind="plain" label={t.nextToCheck} onPress={() => onOpen(nextToCheck.id)} />
+    </Notice>
   );
-});
 
-/** One question is open at a time, which keeps a paper of hundreds quick to type in. */
-export function Questions({ form, locked, uploads, open, onOpen }: Props) {
-  const t = useStrings(builderStrings);
-  const { question: numbered } = useStrings(examStrings);
-  const { confirm } = useFeedback();
-  const { control, getValues } = form.fields;
-  const list = useFieldArray({ control, name: QUESTIONS });
-  const errors = useFormState({ control }).errors.details?.sections?.[0]?.questions;
-  const questions = getValues(QUESTIONS);
-  const last = list.fields.length - 1;
-
-  function add() {
-    list.append(blankQuestion(getValues(`${QUESTIONS}.${last}.marks`)), { shouldFocus: false });
-    onOpen(last + 1);
-  }
-  function moveTo(index: number) {
-    list.move(open, index);
-    onOpen(index);
-  }
-  async function remove() {
+  const take = (imported: ImportedPaper) => {
+    const preset = form.fields.getValues('preset');
+    change((all) => withImported(all, section, imported.questions, preset && PRESETS[preset]));
+    // A missing key shows on its question for as long as it is missing.
+    const raised = [{ id: OF_FILE, warnings: imported.warnings }, ...imported.questions]
+      .map((each) => [each.id, each.warnings.filter(({ code }) => code !== 'key_missing')] as const)
+      .filter(([, own]) => own.length > 0);
+    form.fields.setValue('warnings', { ...warnings, ...Object.fromEntries(raised) });
+    onOpen(imported.questions[0]?.id);
+    toast(tools.added(imported.questions.length));
+    close();
+  };
+  const addSection = () => {
+    const question = blankQuestion({ marks: open.marks });
+    change((all) => [...all, { id: newId(), title: '', marking: section.marking, questions: [question] }]);
+    onOpen(question.id);
+  };
+  const removeSection = async () => {
     if (
-      getValues(`${QUESTIONS}.${open}.text`) &&
-      !(await confirm({ ...t.removeQuestion, destructive: true }))
+      !section.questions.some(isWritten) ||
+      (await confirm({ ...t.removeSectionQuestion, destructive: true }))
     )
-      return;
-    list.remove(open);
-    onOpen(Math.min(open, last - 1));
-  }
-
-  const controls = !locked && (
-    <Row gap="none">
-      <IconButton icon={ArrowUp} label={t.moveUp} disabled={open === 0} onPress={() => moveTo(open - 1)} />
-      <IconButton
-        icon={ArrowDown}
-        label={t.moveDown}
-        disabled={open === last}
-        onPress={() => moveTo(open + 1)}
-      />
-      <IconButton icon={Trash} label={t.remove} disabled={last === 0} onPress={remove} />
-    </Row>
-  );
+      change((all) => all.filter(({ id }) => id !== section.id));
+  };
 
   return (
-    <Section title={t.questions}>
-      {list.fields.map(({ id }, index) =>
-        index === open ? (
-          <Card key={id} gap="lg">
-            <Row justify="between">
-              <Heading level={3} variant="strong">
-                {numbered(index + 1)}
-              </Heading>
-              {controls}
-            </Row>
-            <QuestionEditor
-              key={index}
-              form={form}
-              uploads={uploads}
-              index={index}
-              autoFocus={index > 0 && !questions[index]?.text}
+    <Section title={t.questions} action={<Text variant="caption">{counted(questions.length)}</Text>}>
+      <Row wrap gap="xs">
+        {!locked && (
+          <>
+            <Button kind="secondary" label={tools.import} onPress={() => setDialog('import')} />
+            <Button kind="quiet" label={tools.reuse} onPress={() => setDialog('reuse')} />
+            <Button
+              kind="quiet"
+              label={t.addSection}
+              disabled={sections.length >= MAX_SECTIONS}
+              onPress={addSection}
             />
-          </Card>
-        ) : (
-          <Folded
-            key={id}
-            index={index}
-            text={questions[index]?.text ?? ''}
-            invalid={Boolean(errors?.[index])}
-            onOpen={onOpen}
+          </>
+        )}
+        <Button kind="quiet" label={tools.keyGrid} onPress={() => setDialog('keys')} />
+      </Row>
+      <PdfNotice {...editing} />
+      <Warnings warnings={warnings[OF_FILE]} onDismiss={() => dismissWarnings(OF_FILE)} />
+      {whatNext}
+      {sections.length > 1 && (
+        <Card>
+          <Chips
+            label={t.sections}
+            choices={Object.fromEntries(
+              sections.map(({ title }, index) => [index, title || sectionNumber(index + 1)]),
+            )}
+            value={String(sectionIndex)}
+            onChange={(index) => onOpen(sections[Number(index)]?.questions[0]?.id)}
           />
-        ),
+          <TextField
+            key={`title/${section.id}`}
+            form={form}
+            name={`details.sections.${sectionIndex}.title`}
+            label={t.sectionTitle}
+          />
+          <MarkingFields key={section.id} form={form} section={section} index={sectionIndex} />
+          {!locked && <Button kind="quiet" label={t.removeSection} onPress={removeSection} />}
+        </Card>
       )}
-      <UploadRows uploads={uploads} />
-      {!locked && (
-        <Button
-          kind="secondary"
-          icon={Plus}
-          label={t.add}
-          disabled={list.fields.length >= MAX_QUESTIONS}
-          onPress={add}
-        />
+      {/* Drawn afresh after the grid, so that a typed key shows its new value. */}
+      {dialog !== 'keys' && (
+        <QuestionList {...editing} section={section} open={open} whatNext={whatNext} onOpen={onOpen} />
       )}
+      <UploadRows uploads={uploads.question} />
+      <UploadRows uploads={uploads.solution} />
+      {dialog === 'import' && (
+        <ImportDialog room={room} onRead={take} onUsePdf={() => setDialog('pdf')} onClose={close} />
+      )}
+      {dialog === 'reuse' && <ReuseDialog room={room} onChosen={take} onClose={close} />}
+      {dialog === 'pdf' && <PdfDialog {...editing} onReady={() => setDialog('keys')} onClose={close} />}
+      {dialog === 'keys' && <KeyGrid {...editing} questions={questions} onClose={close} />}
     </Section>
   );
 }

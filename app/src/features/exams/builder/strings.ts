@@ -1,4 +1,4 @@
-import { catalogue } from '../../../core/i18n/catalogue';
+import { catalogue, count } from '../../../core/i18n/catalogue';
 
 export const builderStrings = catalogue({
   en: {
@@ -8,6 +8,29 @@ export const builderStrings = catalogue({
     testTitle: 'Test title',
     duration: 'Length in minutes',
     negativeMarks: 'Marks lost for a wrong answer',
+    partialMarks: 'Marks for each right option of a partly right answer',
+    partialHint: 'When no wrong option is chosen. With none, such an answer counts as wrong.',
+    pattern: 'Pattern',
+    patterns: {
+      simple: 'Your own',
+      jeeMain: 'JEE Main',
+      jeeAdvanced: 'JEE Advanced',
+      neet: 'NEET',
+      ssc: 'SSC',
+    },
+    patternHints: {
+      simple: '',
+      jeeMain: '3 subjects of 20 single and 5 numerical questions. +4 and −1.',
+      jeeAdvanced:
+        'Several correct: +4 for all, +1 for each right option when none is wrong, and otherwise −2.',
+      neet: '180 questions. +4 and −1.',
+      ssc: '100 questions. +2 and −0.5.',
+    },
+    applyPattern: {
+      title: 'Change the pattern?',
+      detail: 'Your questions stay. Their sections and marking are replaced.',
+      action: 'Change',
+    },
     opens: 'Opens',
     closes: 'Closes',
     closesHint: 'The last moment to start.',
@@ -19,13 +42,47 @@ export const builderStrings = catalogue({
       'A student has started this test. You can correct wording, marks and keys, but not add or remove questions. A corrected key scores everyone again.',
 
     questions: 'Questions',
+    sections: 'Sections',
+    sectionTitle: 'Section title',
+    addSection: 'Add section',
+    removeSection: 'Remove section',
+    removeSectionQuestion: {
+      title: 'Remove this section?',
+      detail: 'Its questions are removed too.',
+      action: 'Remove',
+    },
+    kind: 'Kind of question',
+    dropOptions: {
+      title: 'Make it numerical?',
+      detail: 'Its options are removed.',
+      action: 'Remove the options',
+    },
     text: 'Question text',
+    textHint:
+      'Formulas go between $ signs: $\\frac{1}{2}mv^2$, $\\ce{H2SO4}$.\nA table’s row is | like | this |',
+    preview: 'Preview',
+    badFormula: (tex: string, reason: string) => `“${tex}” will not draw: ${reason}`,
+    strayFormula: (tex: string) => `“${tex}” is LaTeX, but it is not between two $ signs.`,
+    editQuestion: (number: number) => `Edit question ${number}`,
+    noKey: 'No key',
+    toCheck: (amount: number) => `${count(amount, 'question needs', 'questions need')} a look.`,
+    nextToCheck: 'Open the next one',
     notWritten: 'Not written yet',
     needsAttention: 'Needs attention',
     options: 'Options: mark the correct one',
     option: (letter: string) => `Option ${letter}`,
     isCorrect: (letter: string) => `${letter} is correct`,
+    severalOptions: 'Options: mark all the correct ones',
+    accepted: (keys: string) => `Accepted: ${keys}`,
+    pictureFor: (letter: string) => `Picture for ${letter}`,
+    addOption: 'Add an option',
+    removeOption: (letter: string) => `Remove ${letter}`,
+    value: 'Correct value',
+    valueHint: 'Like 2.35, or a range like 2.3 to 2.4.',
     marks: 'Marks',
+    subject: 'Subject (optional)',
+    chapter: 'Chapter (optional)',
+    solutionPicture: 'Picture for the working',
     solution: 'Solution (optional)',
     add: 'Add question',
     moveUp: 'Move up',
@@ -39,5 +96,17 @@ export const builderStrings = catalogue({
 
     saveDraft: 'Save as draft',
     publish: 'Publish',
+    dropBlanks: (amount: number) => ({
+      title: `Leave out ${count(amount, 'blank question')}?`,
+      detail: 'Only the questions that you have written can be saved.',
+      action: 'Leave out',
+      decline: 'Keep editing',
+    }),
+    saveUnchecked: (amount: number) => ({
+      title: 'Save with warnings?',
+      detail: `The import left a warning on ${count(amount, 'question')} that you have not checked. Warnings are not kept after saving.`,
+      action: 'Save anyway',
+      decline: 'Check them',
+    }),
   },
 });

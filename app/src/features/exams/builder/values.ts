@@ -2,28 +2,74 @@ import {
   DAY,
   exams,
   Id,
+  isBlank,
   type KeyedQuestion,
+  type KeyedSection,
   MINUTE,
-  OPTIONS_PER_QUESTION,
+  PaperWarning,
+  type PresetName,
+  type QuestionKind,
   toInstant,
 } from '@online-classes/contract';
 import { v4 as newId } from 'uuid';
-import type * as z from 'zod';
+import * as z from 'zod';
 
-export const BuilderValues = exams.save.body.extend({ id: Id });
+export const BuilderValues = exams.save.body.extend({
+  id: Id,
+  preset: z.custom<PresetName>().optional(),
+  /** What an import asked the teacher to check: by question id, and for the file as a whole. */
+  warnings: z.record(z.string(), z.array(PaperWarning)),
+});
 export type BuilderValues = z.infer<typeof BuilderValues>;
 
-export const QUESTIONS = 'details.sections.0.questions';
+export const OF_FILE = 'file';
 
-export const blankQuestion = (marks = 4): KeyedQuestion => ({
-  id: newId(),
-  kind: 'single',
-  text: '',
-  options: Array.from({ length: OPTIONS_PER_QUESTION }, () => ({ text: '' })),
-  key: { options: [] },
-  marks,
-  solution: '',
+export type QuestionPath = `details.sections.${number}.questions.${number}`;
+
+const USUAL_OPTIONS = 4;
+
+/** The form fills a field that has no value from the question that first stood in that place, so none is left out. */
+export const withAllFields = (question: KeyedQuestion): KeyedQuestion => ({
+  pictures: [],
+  solutionPictures: [],
+  otherKeys: [],
+  subject: '',
+  chapter: '',
+  ...question,
+  options: question.options.map((option) => ({ pictures: [], ...option })),
 });
+
+export const filled = (sections: KeyedSection[]) =>
+  sections.map((section) => ({
+    ...section,
+    marking: { partialMarks: 0, ...section.marking },
+    questions: section.questions.map(withAllFields),
+  }));
+
+export const blankOptions = (kind: QuestionKind) =>
+  Array.from({ length: kind === 'numeric' ? 0 : USUAL_OPTIONS }, () => ({ text: '' }));
+
+/** It takes after the question given. */
+export const blankQuestion = ({
+  kind = 'single',
+  marks = 4,
+  subject = '',
+  chapter = '',
+}: Partial<KeyedQuestion> = {}) =>
+  withAllFields({
+    id: newId(),
+    kind,
+    text: '',
+    options: blankOptions(kind),
+    key: { options: [] },
+    marks,
+    solution: '',
+    subject,
+    chapter,
+  });
+
+export const isWritten = (question: KeyedQuestion) =>
+  ![question, ...question.options].every(isBlank) || question.solution !== '';
 
 export function blankExam(now: number): BuilderValues {
   const thisMinute = Math.floor(now / MINUTE) * MINUTE;
@@ -31,6 +77,7 @@ export function blankExam(now: number): BuilderValues {
     id: newId(),
     basedOn: 0,
     editorId: newId(),
+    warnings: {},
     details: {
       title: '',
       batchIds: [],
@@ -40,7 +87,10 @@ export function blankExam(now: number): BuilderValues {
       stopsAtClose: false,
       holdsScores: false,
       published: false,
-      sections: [{ id: newId(), title: '', marking: { negativeMarks: 1 }, questions: [blankQuestion()] }],
+      pdfId: null,
+      sections: filled([
+        { id: newId(), title: '', marking: { negativeMarks: 1 }, questions: [blankQuestion()] },
+      ]),
     },
   };
 }

@@ -1,10 +1,9 @@
-import { type Choice, exams, type LateDelivery } from '@online-classes/contract';
+import { exams, type LateDelivery, spellResponse, type StudentResponse } from '@online-classes/contract';
 import { useAccount } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { facts, useFormat } from '../../../core/i18n/format';
 import { usePages } from '../../../core/queries';
 import { Badge, Button, Card, Paged, Row, Section, Text } from '../../../ui';
-import { letterOf } from '../Option';
 import { oversightStrings } from './strings';
 
 const TONES = { counted: 'success', waiting: 'warning', refused: 'danger' } as const;
@@ -14,7 +13,7 @@ function Delivery({ delivery }: { delivery: LateDelivery }) {
   const format = useFormat();
   const { write } = useAccount();
   const { id, status, receivedAt } = delivery;
-  const spell = (choice: Choice | null) => choice?.options.map(letterOf).join('') ?? t.blank;
+  const spell = (response: StudentResponse | null) => (response ? spellResponse(response) : t.blank);
   const decide = (decision: 'counted' | 'refused') =>
     write(exams.decideLateDelivery, { params: { id }, body: { status: decision } });
 

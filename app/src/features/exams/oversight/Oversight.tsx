@@ -1,4 +1,5 @@
 import { type Exam, exams, SECOND, toInstant } from '@online-classes/contract';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Trash from 'lucide-react-native/icons/trash';
 import { useAccount, useFromClock } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
@@ -37,7 +38,11 @@ export function Oversight({ exam }: { exam: Exam }) {
       await write(exams.close, { params });
   }
   async function release() {
-    if (await confirm(t.releaseQuestion)) await write(exams.release, { params });
+    const { questions } = await call(exams.analysis, { params });
+    const doubted = questions.flatMap(({ doubt }, index) => (doubt ? index + 1 : []));
+    if (await confirm(doubted.length > 0 ? t.releaseInDoubt(doubted) : t.releaseQuestion))
+      await write(exams.release, { params });
+    else if (doubted.length > 0) go.to('ExamAnalysis', params);
   }
   async function remove() {
     if (!(await confirm({ ...t.removeQuestion, destructive: true }))) return;
@@ -46,9 +51,13 @@ export function Oversight({ exam }: { exam: Exam }) {
     await refresh(exams);
   }
 
-  const actions = (
+  const actions = progress?.manages !== false && (
     <>
-      <Button kind="secondary" label={common.edit} onPress={() => go.to('EditExam', params)} />
+      <Button
+        kind="secondary"
+        label={common.edit}
+        onPress={() => go.to(exam.onPaper ? 'MarkSheet' : 'EditExam', params)}
+      />
       {stage === 'open' || writing > 0 ? (
         <Button label={t.close} onPress={close} />
       ) : (
@@ -72,18 +81,26 @@ export function Oversight({ exam }: { exam: Exam }) {
                 <Stat label={t.average} value={format.number(progress.average)} />
                 <Stat label={t.top} value={format.number(progress.top)} />
               </Row>
+              {progress.sat > 0 && (
+                <Button
+                  kind="secondary"
+                  icon={ChartColumn}
+                  label={t.analysis}
+                  onPress={() => go.to('ExamAnalysis', params)}
+                />
+              )}
             </>
           )}
-          {progress?.sat === 0 && writing === 0 && (
+          {progress?.manages && progress.sat === 0 && writing === 0 && (
             <Button kind="quiet" icon={Trash} label={t.remove} onPress={remove} />
           )}
         </Stack>
         <Stack gap="xl">
           <LateDeliveries examId={exam.id} />
           {stage === 'draft' ? (
-            <Notice text={t.draftNotice} />
+            <Notice text={exam.onPaper ? t.noMarksYet : t.draftNotice} />
           ) : (
-            <RankList pages={ranks} closed={stage === 'closed' || stage === 'released'} />
+            <RankList exam={exam} pages={ranks} closed={stage === 'closed' || stage === 'released'} />
           )}
         </Stack>
       </Columns>

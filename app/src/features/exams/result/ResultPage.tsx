@@ -25,9 +25,11 @@ import {
   Text,
   useColors,
 } from '../../../ui';
+import { notificationWording } from '../../notifications/wording';
 import { useAnswers } from '../attempt/answerQueue';
 import { SaveStatus } from '../attempt/Status';
 import { attemptStrings } from '../attempt/strings';
+import { examStrings } from '../strings';
 import { resultStrings } from './strings';
 
 type Figures = NonNullable<Result['figures']>;
@@ -50,7 +52,7 @@ function Bar({ label, value, max, color }: { label: string; value: number; max: 
 
 function Scorecard({
   exam,
-  figures: { score, rank, outOf, comparison, ...counts },
+  figures: { score, rank, outOf, overall, comparison, ...counts },
 }: {
   exam: Exam;
   figures: Figures;
@@ -78,15 +80,21 @@ function Scorecard({
               </Row>
               <Heading tone="brand">{t.rank(rank, outOf)}</Heading>
               <Text variant="caption">{exam.released ? t.final : t.provisional}</Text>
+              {overall && <Text variant="strong">{t.overall(overall.rank, overall.outOf)}</Text>}
             </Stack>
             <Kites size={104} />
           </Row>
         </Card>
-        <Row wrap gap="sm">
-          <Stat tone="success" label={t.verdicts.correct} value={String(counts.correct)} />
-          <Stat tone="danger" label={t.verdicts.wrong} value={String(counts.wrong)} />
-          <Stat tone="neutral" label={t.verdicts.unanswered} value={String(counts.unanswered)} />
-        </Row>
+        {!exam.onPaper && (
+          <Row wrap gap="sm">
+            <Stat tone="success" label={t.verdicts.correct} value={String(counts.correct)} />
+            {counts.partial > 0 && (
+              <Stat tone="warning" label={t.verdicts.partial} value={String(counts.partial)} />
+            )}
+            <Stat tone="danger" label={t.verdicts.wrong} value={String(counts.wrong)} />
+            <Stat tone="neutral" label={t.verdicts.unanswered} value={String(counts.unanswered)} />
+          </Row>
+        )}
       </Stack>
       <Card>
         <Heading>{groupName ? t.withGroup(groupName) : t.withBatch}</Heading>
@@ -107,6 +115,8 @@ function Scorecard({
 
 function Outcome({ exam, attemptId }: { exam: Exam; attemptId: string }) {
   const t = useStrings(resultStrings);
+  const { why } = useStrings(notificationWording).exam;
+  const { onPaper } = useStrings(examStrings);
   const format = useFormat();
   return (
     <Loaded reading={useRead(exams.result, { params: { id: attemptId } }, { staleTime: 0 })}>
@@ -117,6 +127,9 @@ function Outcome({ exam, attemptId }: { exam: Exam; attemptId: string }) {
           ) : (
             <EmptyState title={t.held} detail={t.heldDetail} />
           )}
+          {exam.rescorings.map((rescoring, index) => (
+            <Notice key={index} text={t.rescored(why(rescoring))} />
+          ))}
           {lateDeliveries.map(({ id, status, inTime, tooLate }) => (
             <Stack key={id}>
               {inTime > 0 && (
@@ -127,7 +140,9 @@ function Outcome({ exam, attemptId }: { exam: Exam; attemptId: string }) {
           ))}
           <Stack gap="xs">
             <Text variant="caption" centred>
-              {(state === 'submitted' ? t.submitted : t.autoSubmitted)(format.when(submittedAt))}
+              {exam.onPaper
+                ? onPaper
+                : (state === 'submitted' ? t.submitted : t.autoSubmitted)(format.when(submittedAt))}
             </Text>
             {figures && !exam.released && (
               <Text variant="caption" centred>
@@ -157,7 +172,8 @@ export function ResultPage({ exam }: { exam: Exam }) {
       subtitle={t.result}
       actions={
         settled &&
-        exam.released && <Button label={t.review} onPress={() => go.to('Review', { id: attemptId })} />
+        exam.released &&
+        !exam.onPaper && <Button label={t.review} onPress={() => go.to('Review', { id: attemptId })} />
       }
     >
       <RefusedNotice entries={entries} lead={refused} />

@@ -1,11 +1,14 @@
 import type {
+  AnswerKey,
   AttemptState,
-  Choice,
   DeviceAnswer,
+  Formulas,
   LateStatus,
   Marking,
   Pictures,
   Question,
+  Rescoring,
+  StudentResponse,
 } from '@online-classes/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -24,7 +27,13 @@ export interface ExamTables {
     maxScore: number;
     revision: number;
     editorId: string;
+    pdfId: string | null;
+    onPaper: Generated<boolean>;
+    rescorings: JSONColumnType<Rescoring[], string | undefined>;
   };
+  examFormulas: { examId: string; formulas: JSONColumnType<Formulas> };
+  extraTimes: { examId: string; studentId: string; minutes: number };
+  masteredQuestions: { attemptId: string; questionId: string };
   examBatches: { examId: string; batchId: string };
   examSections: {
     examId: string;
@@ -41,10 +50,15 @@ export interface ExamTables {
     kind: Question['kind'];
     text: string;
     options: JSONColumnType<Question['options']>;
-    key: JSONColumnType<Choice>;
+    key: JSONColumnType<AnswerKey>;
     marks: number;
     solution: string;
     pictures: JSONColumnType<Pictures>;
+    solutionPictures: JSONColumnType<Pictures, string | undefined>;
+    otherKeys: JSONColumnType<AnswerKey[], string | undefined>;
+    ruling: 'bonus' | 'dropped' | null;
+    subject: Generated<string>;
+    chapter: Generated<string>;
   };
   attempts: {
     id: Generated<string>;
@@ -58,6 +72,7 @@ export interface ExamTables {
     submittedAt: string | null;
     score: number | null;
     correct: number | null;
+    partial: Generated<number>;
     wrong: number | null;
     unanswered: number | null;
   };
@@ -65,9 +80,10 @@ export interface ExamTables {
     attemptId: string;
     questionId: string;
     deviceId: string;
-    response: JSONColumnType<Choice | null>;
+    response: JSONColumnType<StudentResponse | null>;
     counter: number;
     stampedAt: string;
+    seconds: Generated<number>;
   };
   lateDeliveries: {
     id: Generated<string>;

@@ -1,18 +1,22 @@
+import { letterOf } from '@online-classes/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, Row, Stack, Text, type Tone, useColors } from '../../ui';
-
-export const letterOf = (index: number) => String.fromCharCode('A'.charCodeAt(0) + index);
+import { radius, Row, Stack, Text, type Tone, useColors } from '../../../ui';
+import { RichText } from '../text/RichText';
 
 /** One option of a question. A `tone` singles it out, and `children` say why. */
 export function Option({
   index,
   text,
+  square,
   tone,
   children,
 }: {
   index: number;
-  text: string;
+  /** With none, it is one bubble of an answer grid. */
+  text?: string;
+  /** It is one of several that can be chosen. */
+  square?: boolean;
   tone?: Tone;
   children?: ReactNode;
 }) {
@@ -34,7 +38,7 @@ export function Option({
           minHeight: 32,
           alignItems: 'center',
           justifyContent: 'center',
-          borderRadius: radius.pill,
+          borderRadius: square ? 8 : radius.pill,
           backgroundColor: marked?.ink ?? colors.sunken,
         }}
       >
@@ -42,10 +46,12 @@ export function Option({
           {letterOf(index)}
         </Text>
       </View>
-      <Stack grow gap="none">
-        <Text>{text}</Text>
-        {children}
-      </Stack>
+      {text !== undefined && (
+        <Stack grow gap="xs">
+          <RichText text={text} />
+          {children}
+        </Stack>
+      )}
     </Row>
   );
 }

@@ -1,0 +1,118 @@
+import {
+  type ImportedQuestion,
+  type KeyedQuestion,
+  type KeyedSection,
+  MAX_SECTIONS,
+  type Preset,
+  type PresetSection,
+  type QuestionKind,
+  questionsOf,
+} from '@online-classes/contract';
+import { omit, sum, uniq } from 'es-toolkit';
+import { v4 as newId } from 'uuid';
+import { blankQuestion, isWritten } from './values';
+
+const kindsIn = ({ kinds }: PresetSection) =>
+  Object.entries(kinds).flatMap(([kind, count]) => Array<QuestionKind>(count).fill(kind as QuestionKind));
+
+/** "Phy" and "Maths" name a subject too, and NEET's Biology is often set as its two halves. */
+const isOfSubject = (title: string, subject = '') =>
+  subject.length > 2 &&
+  title.toLowerCase().startsWith(
+    subject
+      .toLowerCase()
+      .replace(/botany|zoology/, 'biology')
+      .slice(0, 4),
+  );
+
+/** Each question's section: by what it says of itself, or else by its place in a paper of just the pattern's length. */
+function homesOf({ dividedBy, sections }: Preset, questions: KeyedQuestion[]) {
+  const named = questions.map(({ kind, subject }) =>
+    sections.find(({ title, kinds }) => (dividedBy === 'kind' ? kind in kinds : isOfSubject(title, subject))),
+  );
+  if (named.every(Boolean)) return named;
+  const inOrder = sections.flatMap((section) => kindsIn(section).map(() => section));
+  return inOrder.length === questions.length ? inOrder : undefined;
+}
+
+/** A paper in a preset's sections and marking. With nothing written yet, it is the whole pattern, blank. */
+export function inPattern(preset: Preset, sections: KeyedSection[]): KeyedSection[] {
+  const written = questionsOf(sections).filter(isWritten);
+  const questions =
+    written.length > 0 ? written : preset.sections.flatMap(kindsIn).map((kind) => blankQuestion({ kind }));
+  const markedAs = ({ marking, marks }: PresetSection, own: KeyedQuestion[], subject?: string) => ({
+    marking,
+    questions: own.map((question) => ({
+      ...question,
+      marks,
+      ...(!question.subject && subject && { subject }),
+    })),
+  });
+
+  const homes = homesOf(preset, questions);
+  const laidOut = homes
+    ? preset.sections.map((home) => ({
+        id: newId(),
+        title: home.title,
+        ...markedAs(
+          home,
+          questions.filter((_, index) => homes[index] === home),
+          preset.dividedBy === 'subject' ? home.title : undefined,
+        ),
+      }))
+    : preset.sections
+        .slice(0, 1)
+        .flatMap((home) =>
+          sections.map((section) => ({ ...section, ...markedAs(home, section.questions.filter(isWritten)) })),
+        );
+  return laidOut.filter((section) => section.questions.length > 0);
+}
+
+export const withoutBlanks = (sections: KeyedSection[]) =>
+  sections
+    .map((section) => ({ ...section, questions: section.questions.filter(isWritten) }))
+    .filter(({ questions }) => questions.length > 0);
+
+/** The simple test again: one section, with whatever has been written. */
+export function inOneSection(sections: KeyedSection[]): KeyedSection[] {
+  const written = questionsOf(sections).filter(isWritten);
+  return sections
+    .slice(0, 1)
+    .map((first) => ({ ...first, title: '', questions: written.length > 0 ? written : [blankQuestion()] }));
+}
+
+/** An empty test takes the file's own sections. Otherwise the questions join the section in view, in place of its blanks. */
+export function withImported(
+  sections: KeyedSection[],
+  into: KeyedSection,
+  imported: ImportedQuestion[],
+  preset?: Preset,
+) {
+  const marks = into.questions.at(-1)?.marks ?? 4;
+  const questionsFrom = (some: ImportedQuestion[]) =>
+    some.map((each) => ({ ...omit(each, ['section', 'warnings']), marks: each.marks ?? marks }));
+
+  if (questionsOf(sections).some(isWritten))
+    return sections.map((section) =>
+      section.id === into.id
+        ? { ...section, questions: [...section.questions.filter(isWritten), ...questionsFrom(imported)] }
+        : section,
+    );
+
+  const titles = uniq(imported.map(({ section }) => section));
+  const parts =
+    titles.length > 1 && titles.length <= MAX_SECTIONS
+      ? titles.map((title) => [title, imported.filter(({ section }) => section === title)] as const)
+      : [['', imported] as const];
+  const own = parts.map(([title, some]) => ({
+    id: newId(),
+    title,
+    marking: into.marking,
+    questions: questionsFrom(some),
+  }));
+  return preset ? inPattern(preset, own) : own;
+}
+
+/** How many questions come before a section. */
+export const countBefore = (sections: KeyedSection[], index: number) =>
+  sum(sections.slice(0, index).map(({ questions }) => questions.length));

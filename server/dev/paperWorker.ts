@@ -1,0 +1,4 @@
+import { paperProcess } from '../adapters/paperProcess';
+
+/** The real worker, run from its source. */
+export const sourcePaperWorker = () => paperProcess(new URL('../entry/paperWorker.ts', import.meta.url));
