@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import type { Capabilities } from './capabilities';
 import { DeviceContext, SignedInContext, useDevice, useUser } from './core/context';
 import { createDevice } from './core/device';
+import { LanguageProvider } from './core/i18n/language';
 import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
 import { queuedSubmissions } from './features/assignments/queue';
@@ -77,9 +78,11 @@ export function createApp(capabilities: Capabilities) {
     <DeviceContext value={device}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Themed>
-          <FeedbackProvider>
-            <Root />
-          </FeedbackProvider>
+          <LanguageProvider>
+            <FeedbackProvider>
+              <Root />
+            </FeedbackProvider>
+          </LanguageProvider>
         </Themed>
       </SafeAreaProvider>
     </DeviceContext>

@@ -1,4 +1,5 @@
 import type {
+  Language,
   ClassDataMessage,
   NotificationContent,
   PaymentOrder,
@@ -9,7 +10,7 @@ import type {
   Source,
 } from '@online-classes/contract';
 import type { ComponentType } from 'react';
-import type { Language } from './core/i18n/catalogue';
+
 import type { FileCapabilities, FileShelf } from './fileCapabilities';
 
 /** All that the app takes from the device. An entry point builds these. */
@@ -25,6 +26,8 @@ export interface Capabilities extends FileCapabilities {
   permissions: Permissions;
   /** Null on a phone, where the store updates the app. */
   updates: Updates | null;
+  /** Tells a browser which voice and fonts the page needs. Null on a phone, which goes by the script. */
+  declareLanguage: ((language: Language) => void) | null;
   alerts: Alerts;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createLiveClassClient: () => LiveClassClient;

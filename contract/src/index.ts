@@ -43,3 +43,4 @@ export * from './roster';
 export * from './rosterWording';
 export * from './system';
 export * from './timetable';
+export * from './languages';

@@ -20,6 +20,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   payments,
   permissions,
   updates: null,
+  declareLanguage: null,
   alerts: createAlerts(),
   DateTimeInput,
   FeedView,

@@ -19,6 +19,7 @@ export const browserCapabilities = () => ({
   payments,
   permissions,
   updates: createUpdates(),
+  declareLanguage: (language: string) => document.documentElement.setAttribute('lang', language),
   alerts,
   DateTimeInput,
   FeedView,

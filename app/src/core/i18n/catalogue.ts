@@ -1,18 +1,17 @@
+import type { Language } from '@online-classes/contract';
 import { createContext, use } from 'react';
-
-export type Language = 'en';
 
 /** English sets the shape, so the type checker finds a string that another language lacks. */
 export type Catalogue<Strings> = { en: Strings } & Record<Language, NoInfer<Strings>>;
 
 export const catalogue = <Strings>(languages: Catalogue<Strings>) => languages;
 
-const LanguageContext = createContext<Language>('en');
+export const LanguageContext = createContext<Language>('en');
 
 export const useLanguage = () => use(LanguageContext);
 
 export const useStrings = <Strings>(strings: Catalogue<Strings>): Strings => strings[useLanguage()];
 
-/** For English catalogues: "1 answer", "2 answers". */
+/** "1 answer", "2 answers". */
 export const count = (amount: number, one: string, many = `${one}s`) =>
   `${amount} ${amount === 1 ? one : many}`;

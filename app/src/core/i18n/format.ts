@@ -17,6 +17,17 @@ export const formatStrings = catalogue({
     minutes: (minutes: number) => `${minutes} min`,
     seconds: (seconds: number) => `${seconds} s`,
   },
+  hi: {
+    weekdays: ['सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि', 'रवि'],
+    months: ['जनवरी', 'फ़रवरी', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अगस्त', 'सितंबर', 'अक्टूबर', 'नवंबर', 'दिसंबर'],
+    timeOfDay: (clock, hour) =>
+      `${hour < 4 || hour >= 20 ? 'रात' : hour < 12 ? 'सुबह' : hour < 16 ? 'दोपहर' : 'शाम'} ${clock}`,
+    nearbyDays: ['बीता कल', 'आज', 'कल'],
+    days: (days) => `${days} दिन`,
+    hours: (hours) => `${hours} घं.`,
+    minutes: (minutes) => `${minutes} मिनट`,
+    seconds: (seconds) => `${seconds} सेकंड`,
+  },
 });
 
 /** Reads an instant, or a date and time with no zone, in India's time. */

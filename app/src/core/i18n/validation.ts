@@ -31,6 +31,32 @@ const validationStrings = catalogue({
     tooLong: (limit: number) => `Use at most ${limit} characters.`,
     tooMany: (limit: number) => `There can be at most ${limit}.`,
   },
+  hi: {
+    rules: {
+      required: 'यह भरना ज़रूरी है।',
+      until_out_of_range: 'पहली क्लास से लेकर उसके 400 दिन बाद तक की तारीख चुनें।',
+      ends_before_start: 'यह पहले दिन से पहले नहीं हो सकता।',
+      day_missing: 'तारीख चुनें।',
+      amount_invalid: 'रकम रुपयों में लिखें, जैसे 12,500।',
+      amount_too_large: '₹1,00,00,000 या उससे कम लिखें।',
+      gstin_invalid: 'यह GSTIN सही नहीं है। सभी 15 अक्षर जाँचें।',
+      gstin_of_other_state: 'यह GSTIN किसी दूसरे राज्य का है।',
+      phone_invalid: '10 अंकों का मोबाइल नंबर लिखें।',
+      email_invalid: 'ईमेल पता लिखें, जैसे name@gmail.com',
+      link_invalid: 'वेब पता लिखें, जैसे https://example.com/notes',
+      code_length: 'कोड में 8 अक्षर और अंक होते हैं।',
+      two_decimals: 'दशमलव के बाद ज़्यादा से ज़्यादा दो अंक लिखें।',
+      key_missing: 'सही विकल्प चुनें।',
+      closes_before_opening: 'यह खुलने के समय से पहले नहीं हो सकता।',
+    },
+    number: 'संख्या लिखें।',
+    wholeNumber: 'पूरी संख्या लिखें।',
+    dateAndTime: 'तारीख और समय चुनें।',
+    atLeast: (limit) => `${limit} या उससे ज़्यादा लिखें।`,
+    atMost: (limit) => `${limit} या उससे कम लिखें।`,
+    tooLong: (limit) => `ज़्यादा से ज़्यादा ${limit} अक्षर लिखें।`,
+    tooMany: (limit) => `ज़्यादा से ज़्यादा ${limit} हो सकते हैं।`,
+  },
 });
 
 export function useValidationText() {

@@ -7,6 +7,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { useErrorText } from '../../core/i18n/errors';
 import { Button, Heading, Kites, Notice, space, Spinner, Stack, Text } from '../../ui';
+import { LanguageChoice } from './LanguageChoice';
 import { accountStrings } from './strings';
 
 export function SignInScreen() {
@@ -51,6 +52,9 @@ export function SignInScreen() {
           <Text muted centred>
             {t.tagline}
           </Text>
+        </Stack>
+        <Stack centred>
+          <LanguageChoice />
         </Stack>
         {failure ? (
           <Stack>

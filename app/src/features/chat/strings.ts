@@ -1,4 +1,4 @@
-import { catalogue } from '../../core/i18n/catalogue';
+import { catalogue, count } from '../../core/i18n/catalogue';
 
 export const chatStrings = catalogue({
   en: {
@@ -33,5 +33,37 @@ export const chatStrings = catalogue({
     readOnlyForParent: 'This teacher no longer teaches your child, so the chat is read-only.',
     readOnlyForTeacher:
       'You no longer teach this student, or the parent’s link has ended. The chat is read-only.',
+  },
+  hi: {
+    chat: 'चैट',
+    chats: 'चैट',
+    parentChats: 'अभिभावकों से चैट',
+    search: 'अभिभावक या विद्यार्थी से खोजें',
+    noChats: 'अभी कोई चैट नहीं',
+    noChatsForParent: 'अपने बच्चे के किसी भी शिक्षक से सवाल पूछें।',
+    noChatsForTeacher: 'अभिभावकों के संदेश यहाँ दिखेंगे। विद्यार्थी के पेज से आप खुद भी लिख सकते हैं।',
+    chooseTeacher: 'शिक्षक चुनें',
+    teachers: 'शिक्षक',
+    parents: 'अभिभावक',
+    noTeachers: 'अभी कोई शिक्षक नहीं',
+    noTeachersDetail: (child) => `${child} के बैच में आने पर शिक्षक यहाँ दिखेंगे।`,
+    sendMessage: 'संदेश भेजें',
+    teacherOf: (child) => `${child} के शिक्षक`,
+    parentOf: (child) => `${child} के अभिभावक`,
+    you: (text) => `आप: ${text}`,
+    photo: 'फ़ोटो',
+    unread: (amount) => count(amount, 'नया', 'नए'),
+    messages: 'संदेश',
+    message: 'संदेश',
+    send: 'भेजें',
+    addPhoto: 'फ़ोटो जोड़ें',
+    performance: 'प्रदर्शन',
+    beginning: (name) => `यह चैट सिर्फ़ आप और ${name} खोल सकते हैं।`,
+    earlier: 'पहले के संदेश',
+    ticks: { pending: 'भेजना बाकी', refused: 'नहीं गया', sent: 'भेजा गया', read: 'पढ़ा गया' },
+    refused: 'एक संदेश नहीं गया।',
+    readOnlyForParent: 'ये शिक्षक अब आपके बच्चे को नहीं पढ़ाते, इसलिए चैट सिर्फ़ पढ़ी जा सकती है।',
+    readOnlyForTeacher:
+      'आप अब इस विद्यार्थी को नहीं पढ़ाते, या अभिभावक का लिंक खत्म हो गया है। चैट सिर्फ़ पढ़ी जा सकती है।',
   },
 });

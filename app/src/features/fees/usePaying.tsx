@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import type { PaymentSheetProps } from '../../capabilities';
 import { useAccount, useCapabilities } from '../../core/context';
-import { useStrings } from '../../core/i18n/catalogue';
+import { useLanguage, useStrings } from '../../core/i18n/catalogue';
 import { useErrorText } from '../../core/i18n/errors';
 import { useFormat } from '../../core/i18n/format';
 import { useFeedback } from '../../ui';
@@ -20,7 +20,9 @@ export function usePaying({ id, title, student, balanceMinor, payableOn }: FullI
   const { payments, network } = useCapabilities();
   const [order, setOrder] = useState<ReplyOf<typeof fees.startPayment>>();
   const [failure, setFailure] = useState<string>();
+  const language = useLanguage();
   const params = { id };
+  const urlOf = ({ payPath }: { payPath: string }) => `${network.serverUrl}${payPath}?lang=${language}`;
 
   const closeSheet: PaymentSheetProps['onClose'] = (outcome) => {
     setOrder(undefined);
@@ -37,21 +39,17 @@ export function usePaying({ id, title, student, balanceMinor, payableOn }: FullI
   return {
     payable: balanceMinor > 0 && payableOn.includes(payments.platform),
     failure,
-    sheet: order && (
-      <payments.Sheet order={order} payUrl={network.serverUrl + order.payPath} onClose={closeSheet} />
-    ),
+    sheet: order && <payments.Sheet order={order} payUrl={urlOf(order)} onClose={closeSheet} />,
     pay: starting(() => call(fees.startPayment, { params }).then(setOrder)),
-    openLink: starting(async () =>
-      payments.openLink(network.serverUrl + (await call(fees.makeLink, { params })).payPath),
-    ),
+    openLink: starting(async () => payments.openLink(urlOf(await call(fees.makeLink, { params })))),
     shareLink: async () => {
-      const { payPath, expiresAt } = await call(fees.makeLink, { params });
+      const link = await call(fees.makeLink, { params });
       const message = t.linkMessage(
         student.name,
         format.money(balanceMinor),
         title,
-        format.when(expiresAt),
-        network.serverUrl + payPath,
+        format.when(link.expiresAt),
+        urlOf(link),
       );
       if ((await payments.shareLink(message)) === 'copied') toast(t.linkCopied);
     },

@@ -13,4 +13,16 @@ export const instituteStrings = catalogue({
     gstin: 'GSTIN (optional)',
     gstinHint: 'With a GSTIN, every fee is taken to include 18% GST, and each receipt is also a tax invoice.',
   },
+  hi: {
+    title: 'संस्थान की सेटिंग',
+    lead: 'नई रसीदों पर यह जानकारी छपेगी। जारी हो चुकी रसीदें वैसी ही रहेंगी।',
+    name: 'संस्थान का नाम',
+    address: 'पता',
+    contact: 'फ़ोन या ईमेल (ज़रूरी नहीं)',
+    state: 'राज्य',
+    chooseLogo: 'लोगो चुनें',
+    removeLogo: 'लोगो हटाएँ',
+    gstin: 'GSTIN (ज़रूरी नहीं)',
+    gstinHint: 'GSTIN होने पर हर फ़ीस में 18% GST शामिल माना जाता है, और हर रसीद टैक्स इनवॉइस भी होती है।',
+  },
 });

@@ -10,4 +10,12 @@ export const onboardingStrings = catalogue({
     staffHint: (email: string) =>
       `A teacher or admin? Ask the institute’s admin to grant the role to ${email}.`,
   },
+  hi: {
+    title: 'स्वागत है',
+    lead: 'संस्थान को अपने बारे में बताएँ।',
+    iAm: 'मैं हूँ',
+    phoneHint: 'इसे सिर्फ़ संस्थान का ऑफ़िस देख सकता है।',
+    proceed: 'आगे बढ़ें',
+    staffHint: (email) => `शिक्षक या एडमिन हैं? संस्थान के एडमिन से ${email} को यह भूमिका देने के लिए कहें।`,
+  },
 });

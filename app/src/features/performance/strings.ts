@@ -1,9 +1,11 @@
 import { catalogue, count } from '../../core/i18n/catalogue';
 
+const percent = (value: number | null) => (value === null ? '–' : `${Math.round(value)}%`);
+
 export const performanceStrings = catalogue({
   en: {
     title: 'Performance',
-    percent: (value: number | null) => (value === null ? '–' : `${Math.round(value)}%`),
+    percent,
     testAverage: 'Test average',
     attendance: 'Attendance',
     assignments: 'Assignments',
@@ -12,8 +14,8 @@ export const performanceStrings = catalogue({
     missing: (amount: number) => `${amount} missing`,
     isMissingWork: (amount: number) => `${count(amount, 'assignment is', 'assignments are')} overdue.`,
     noAssignments: 'No assignment has been set.',
-    attendanceIs: (percent: string) => `Attendance\u00a0${percent}`,
-    testsAre: (percent: string) => `Tests\u00a0${percent}`,
+    attendanceIs: (share: string) => `Attendance\u00a0${share}`,
+    testsAre: (share: string) => `Tests\u00a0${share}`,
     attended: (attended: number, held: number) =>
       held === 0
         ? 'No class has been held yet'
@@ -27,7 +29,7 @@ export const performanceStrings = catalogue({
     marks: 'Marks',
     outOf: (part: string | number, whole: string | number) => `${part} of ${whole}`,
     batchAverage: 'Batch average',
-    batchAverageIs: (percent: string) => `Batch average ${percent}`,
+    batchAverageIs: (share: string) => `Batch average ${share}`,
     rank: 'Rank',
     rankOf: (rank: number, outOf: number) => `Rank ${rank} of ${outOf}`,
     rankHistory: 'Rank history',
@@ -39,6 +41,43 @@ export const performanceStrings = catalogue({
       up: (points: number) => `Up ${count(points, 'point')} on the test before`,
       down: (points: number) => `Down ${count(points, 'point')} on the test before`,
       level: () => 'Level with the test before',
+    },
+  },
+  hi: {
+    title: 'प्रदर्शन',
+    percent,
+    testAverage: 'टेस्ट का औसत',
+    attendance: 'हाज़िरी',
+    assignments: 'असाइनमेंट',
+    assignmentAverage: 'असाइनमेंट का औसत',
+    missingWork: 'छूटा काम',
+    missing: (amount) => `${amount} बाकी`,
+    isMissingWork: (amount) => `${amount} असाइनमेंट की तारीख निकल चुकी है।`,
+    noAssignments: 'कोई असाइनमेंट नहीं दिया गया है।',
+    attendanceIs: (share) => `हाज़िरी\u00a0${share}`,
+    testsAre: (share) => `टेस्ट\u00a0${share}`,
+    attended: (attended, held) =>
+      held === 0 ? 'अभी कोई क्लास नहीं हुई है' : `${held} में से ${attended} क्लास में हाज़िर`,
+    tests: 'टेस्ट',
+    test: 'टेस्ट',
+    scores: 'टेस्ट के स्कोर',
+    score: 'स्कोर',
+    date: 'तारीख',
+    marks: 'अंक',
+    outOf: (part, whole) => `${whole} में से ${part}`,
+    batchAverage: 'बैच का औसत',
+    batchAverageIs: (share) => `बैच का औसत ${share}`,
+    rank: 'रैंक',
+    rankOf: (rank, outOf) => `${outOf} में रैंक ${rank}`,
+    rankHistory: 'अब तक की रैंक',
+    absent: 'गैरहाज़िर',
+    noTests: 'अभी किसी टेस्ट का रिज़ल्ट नहीं है।',
+    scoresSpoken: (percents) => `हाल के टेस्ट के स्कोर, पुराने से नए: ${percents}`,
+    ranksSpoken: (ranks) => `हाल के टेस्ट की रैंक, पुरानी से नई: ${ranks}`,
+    trend: {
+      up: (points) => `पिछले टेस्ट से ${points} पॉइंट ऊपर`,
+      down: (points) => `पिछले टेस्ट से ${points} पॉइंट नीचे`,
+      level: () => 'पिछले टेस्ट के बराबर',
     },
   },
 });

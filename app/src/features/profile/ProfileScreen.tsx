@@ -23,6 +23,7 @@ import {
 import { FormFailure, TextField, useForm } from '../../ui/form';
 import { ClaimButton } from '../accounts/ClaimButton';
 import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
+import { LanguageChoice } from '../accounts/LanguageChoice';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
 import { AlertSettings } from '../notifications/AlertSettings';
@@ -64,6 +65,9 @@ export function ProfileScreen() {
       {waiting > 0 && <Notice text={t.unsent(waiting)} />}
       <RefusedNotice entries={queued} lead={t.refused} />
 
+      <Section title={common.language}>
+        <LanguageChoice />
+      </Section>
       <Section title={t.yourDetails}>
         <Card gap="lg">
           <TextField form={form} name="name" label={t.name} autoComplete="name" autoCapitalize="words" />

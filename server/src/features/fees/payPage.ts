@@ -1,4 +1,4 @@
-import { rupees } from '@online-classes/contract';
+import { Language, rupees } from '@online-classes/contract';
 import { escape } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { newContext, type Runtime } from '../../core/context';
@@ -6,7 +6,7 @@ import type { PaymentGateway } from '../../core/payments';
 import { newToken } from '../../core/sessions';
 import { requireInstituteDetails } from '../institute/details';
 import { findLinkedInvoice } from './links';
-import { payPageStrings as t } from './strings';
+import { type PayPageStrings, payPageStrings } from './strings';
 
 const STYLE = /* css */ `
   html { color-scheme: light dark; font: 16px/1.45 system-ui, sans-serif; color: light-dark(#211A3A, #F4F2FF); background: light-dark(#F1F8FA, #13122A) }
@@ -21,7 +21,7 @@ const STYLE = /* css */ `
   button:disabled { opacity: 0.5 }`;
 
 /** The page never decides that a payment worked. It waits until the server has heard, and then loads again. */
-const script = ({ open }: PaymentGateway['checkout']) => /* js */ `
+const script = ({ open }: PaymentGateway['checkout'], t: PayPageStrings) => /* js */ `
   const [button, message, payee] = ['button', '[role=status]', 'h1'].map((selector) => document.querySelector(selector));
   async function call(method, path = '') {
     const response = await fetch(location.pathname.replace('/pay/', '/api/payment-links/') + path, { method });
@@ -50,39 +50,51 @@ const script = ({ open }: PaymentGateway['checkout']) => /* js */ `
     }
   };`;
 
-const page = (nonce: string, content: string) => `<!doctype html><html lang="en"><meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1"><title>${t.title}</title><link rel="icon" href="/icon.svg">
+const page = (
+  nonce: string,
+  language: Language,
+  content: string,
+) => `<!doctype html><html lang="${language}"><meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1"><title>${payPageStrings[language].title}</title><link rel="icon" href="/icon.svg">
   <style>${STYLE}</style><main>${content.replaceAll('<script', `<script nonce="${nonce}"`)}</main></html>`;
 
 /** The one page that loads the gateway's code. The app and a parent's link both open it, and it needs no sign-in. */
 export function servePayPage(http: FastifyInstance, runtime: Runtime) {
-  http.get<{ Params: { token: string } }>('/pay/:token', async (request, reply) => {
-    const ctx = newContext(runtime);
-    const checkout = ctx.services.payments?.gateway.checkout;
-    const nonce = newToken();
-    const gateway = checkout?.origins.join(' ') ?? '';
-    reply.type('text/html').headers({
-      'cache-control': 'no-store',
-      'referrer-policy': 'strict-origin',
-      'x-robots-tag': 'noindex',
-      'content-security-policy': `default-src 'self' ${gateway}; script-src 'nonce-${nonce}' ${gateway}; style-src 'unsafe-inline' ${gateway}; img-src 'self' data: ${gateway}; base-uri 'none'; frame-ancestors 'none'`,
-    });
+  http.get<{ Params: { token: string }; Querystring: { lang?: unknown } }>(
+    '/pay/:token',
+    async (request, reply) => {
+      const language = Language.parse(request.query.lang);
+      const t = payPageStrings[language];
+      const ctx = newContext(runtime);
+      const checkout = ctx.services.payments?.gateway.checkout;
+      const nonce = newToken();
+      const gateway = checkout?.origins.join(' ') ?? '';
+      reply.type('text/html').headers({
+        'cache-control': 'no-store',
+        'referrer-policy': 'strict-origin',
+        'x-robots-tag': 'noindex',
+        'content-security-policy': `default-src 'self' ${gateway}; script-src 'nonce-${nonce}' ${gateway}; style-src 'unsafe-inline' ${gateway}; img-src 'self' data: ${gateway}; base-uri 'none'; frame-ancestors 'none'`,
+      });
 
-    const invoice = await findLinkedInvoice(ctx, request.params.token);
-    if (!invoice)
-      return reply.status(410).send(page(nonce, `<h1>${t.expired}</h1><p>${t.expiredDetail}</p>`));
+      const invoice = await findLinkedInvoice(ctx, request.params.token);
+      if (!invoice)
+        return reply
+          .status(410)
+          .send(page(nonce, language, `<h1>${t.expired}</h1><p>${t.expiredDetail}</p>`));
 
-    const { name } = await requireInstituteDetails(ctx.db);
-    const owed = invoice.balanceMinor > 0;
-    const way = checkout
-      ? `<button>${t.pay(rupees(invoice.balanceMinor))}</button><script src="${checkout.scriptUrl}"></script><script type="module">${script(checkout)}</script>`
-      : `<p>${t.payAtOffice}</p>`;
-    return page(
-      nonce,
-      `<h1>${escape(name)}</h1><p>${escape(invoice.student.name)}<br>${escape(invoice.title)}</p>
+      const { name } = await requireInstituteDetails(ctx.db);
+      const owed = invoice.balanceMinor > 0;
+      const way = checkout
+        ? `<button>${t.pay(rupees(invoice.balanceMinor))}</button><script src="${checkout.scriptUrl}"></script><script type="module">${script(checkout, t)}</script>`
+        : `<p>${t.payAtOffice}</p>`;
+      return page(
+        nonce,
+        language,
+        `<h1>${escape(name)}</h1><p>${escape(invoice.student.name)}<br>${escape(invoice.title)}</p>
       ${owed ? `<p><strong>${rupees(invoice.balanceMinor)}</strong></p>` : ''}
       <p role="status">${t.statuses[invoice.status]}</p>${owed ? way : ''}
       <a href="/invoices/${invoice.id}">${t.openApp}</a>`,
-    );
-  });
+      );
+    },
+  );
 }

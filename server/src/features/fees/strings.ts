@@ -1,6 +1,6 @@
-import type { InvoiceStatus } from '@online-classes/contract';
+import type { InvoiceStatus, Language } from '@online-classes/contract';
 
-export const payPageStrings = {
+const en = {
   title: 'Pay fees',
   pay: (amount: string) => `Pay ${amount}`,
   payAtOffice: 'Please pay at the institute’s office.',
@@ -18,6 +18,31 @@ export const payPageStrings = {
     settled: 'This fee is settled, and there is nothing to pay.',
     cancelled: 'This fee was cancelled, and there is nothing to pay.',
   } satisfies Record<InvoiceStatus, string>,
+};
+
+export type PayPageStrings = typeof en;
+
+export const payPageStrings: Record<Language, PayPageStrings> = {
+  en,
+  hi: {
+    title: 'फ़ीस भरें',
+    pay: (amount) => `${amount} भरें`,
+    payAtOffice: 'कृपया संस्थान के ऑफ़िस में फ़ीस भरें।',
+    openApp: 'ऐप में खोलें',
+    confirming: 'बैंक की पुष्टि का इंतज़ार है। आप यह पेज बंद कर सकते हैं, दोबारा भुगतान न करें।',
+    notStarted: 'भुगतान शुरू नहीं हुआ। इंटरनेट जाँचें, फिर यह पेज दोबारा खोलें।',
+    expired: 'इस लिंक का समय खत्म हो गया है',
+    expiredDetail: 'नए लिंक के लिए ऐप में फ़ीस खोलें, या विद्यार्थी से लिंक माँगें।',
+    statuses: {
+      due: 'यह फ़ीस भरनी बाकी है।',
+      overdue: 'इस फ़ीस की तारीख निकल गई है।',
+      processing: 'अगर आपने अभी भुगतान किया है, तो दोबारा करने से पहले कुछ मिनट रुकें।',
+      failed: 'पिछला भुगतान नहीं हो सका। आप फिर कोशिश कर सकते हैं।',
+      paid: 'फ़ीस जमा हो गई। धन्यवाद! रसीद ऐप में है।',
+      settled: 'यह फ़ीस चुकता है, कुछ भरना बाकी नहीं है।',
+      cancelled: 'यह फ़ीस रद्द हो गई है, कुछ भरना बाकी नहीं है।',
+    },
+  },
 };
 
 // Receipts and spreadsheets are the institute's books, and are always in English.
