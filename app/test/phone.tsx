@@ -35,7 +35,10 @@ export function aPhone(user = aUser(), overrides = {}) {
     permissions: { request: async () => true },
     alerts: phoneAlerts(),
     SignInButton: ({ onOutcome }) => (
-      <Button label="Sign in" onPress={() => onOutcome({ type: 'token', idToken: 'token' })} />
+      <Button
+        label="Sign in"
+        onPress={() => onOutcome({ type: 'token', idToken: `stand-in:${user.email}` })}
+      />
     ),
     DateTimeInput: View,
     enterFullScreen,

@@ -7,7 +7,7 @@ import { DatabaseUrl, ListenSettings, readSettings } from '../entry/settings';
 import { launch, openMigratedDatabase, stopForDatabase } from '../entry/startup';
 import { createServer } from '../src/server';
 import { ensureDatabase, LOCAL_DATABASE_URL } from './databases';
-import { seedDemoOnce } from './demo/seed';
+import { seedDemo } from './demo/seed';
 import { sourcePaperWorker } from './paperWorker';
 import { mediaServerOn, startLocalJanus } from './localJanus';
 import { serveSource } from './serveSource';
@@ -39,7 +39,8 @@ const services = {
   paperWorker: sourcePaperWorker(),
   media,
 };
-await seedDemoOnce(services);
+if (!(await database.db.selectFrom('users').select('id').limit(1).executeTakeFirst()))
+  await seedDemo(services);
 
 const server = await createServer(services);
 gateway.serve(server.http);

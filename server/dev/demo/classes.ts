@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { classes, MINUTE, plus } from '@online-classes/contract';
+import { classes, dayInIndia, MINUTE, plus, timetable } from '@online-classes/contract';
 import type { DemoBatch, DemoInstitute } from './people';
 import type { Stage } from './stage';
 
@@ -31,7 +31,7 @@ const NEET: Lesson[] = [
 
 export async function seedClasses(
   stage: Stage,
-  { teachers, jeeMorning, jeeEvening, neetAchievers }: DemoInstitute,
+  { admin, teachers, jeeMorning, jeeEvening, neetAchievers }: DemoInstitute,
 ) {
   const lecture = await readFile(new URL('lecture.webm', import.meta.url));
 
@@ -73,4 +73,26 @@ export async function seedClasses(
   for (const lesson of JEE) await teach(jeeMorning, 10, lesson);
   for (const lesson of JEE.slice(5, 10)) await teach(jeeEvening, 18, lesson);
   for (const lesson of NEET) await teach(neetAchievers, 15, lesson);
+
+  const dayIn = (days: number) => dayInIndia(stage.at(days, 12));
+  stage.travelTo(stage.at(-2, 12));
+  await admin.call(timetable.schedule, {
+    body: {
+      id: randomUUID(),
+      batchId: jeeMorning.id,
+      teacherId: teachers.Mathematics.id,
+      subject: 'Mathematics',
+      title: 'Problem solving',
+      startAt: stage.at(1, 8),
+      durationMin: DURATION_MIN,
+      weekdays: [3, 6],
+      until: dayIn(28),
+      andFollowing: false,
+      despiteClashes: true,
+    },
+  });
+  await admin.call(timetable.addHoliday, {
+    params: { id: randomUUID() },
+    body: { title: 'Founders’ Day', firstDay: dayIn(10), lastDay: dayIn(10) },
+  });
 }

@@ -10,10 +10,9 @@ import { seedPeople } from './people';
 import { createStage } from './stage';
 import { seedStudy } from './study';
 
-/** Fills an empty database with a demo institute in the middle of its term. All of it is made up. */
-export async function seedDemoOnce(services: Services) {
+/** Makes a demo institute in the middle of its term. All of it is made up. */
+export async function seedDemo(services: Services) {
   const { db } = services.database;
-  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return;
 
   const stage = await createStage(services);
   const institute = await seedPeople(stage);

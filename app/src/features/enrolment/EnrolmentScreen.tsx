@@ -128,7 +128,7 @@ export function EnrolmentScreen() {
           onDone={selection.clear}
           onClose={() => setMany(undefined)}
         />
-      )}{' '}
+      )}
     </Screen>
   );
 }

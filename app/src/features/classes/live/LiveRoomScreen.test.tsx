@@ -2,36 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { classes, MINUTE, SECOND, Source } from '@online-classes/contract';
 import { act, screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../../test/acting';
+import { aClassClient } from '../../../../test/classClient';
 import { aPhone, aUser } from '../../../../test/phone';
 import { page } from '../../../../test/scriptedServer';
-
-function aClassClient() {
-  const sending = { microphone: false, camera: false, screen: false };
-  let onMedia, onCount;
-  async function capture(changes) {
-    const on = Object.keys(Object.assign(sending, changes)).filter((source) => sending[source]);
-    const feeds = (names) => Object.fromEntries(names.map((id) => [id, { id }]));
-    onMedia({ own: feeds(on), received: feeds(['camera', 'screen']), quality: 'high' });
-  }
-  return {
-    sending,
-    join: jest.fn(async (_, channel) => {
-      channel.onParticipantCount(onCount);
-      await capture();
-    }),
-    limitQuality: jest.fn(),
-    watchLevel: jest.fn(),
-    leave: jest.fn(),
-    mute: () => capture({ microphone: false }),
-    unmute: () => capture({ microphone: true }),
-    setCamera: (camera) => capture({ camera }),
-    sendData: jest.fn(),
-    onData: jest.fn(),
-    onLost: jest.fn(),
-    onMedia: (listener) => (onMedia = listener),
-    onParticipantCount: (listener) => (onCount = listener),
-  };
-}
 
 async function aLiveClass({ role = 'student', allowed = true, status = 'live' } = {}) {
   const client = aClassClient();
