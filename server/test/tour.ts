@@ -16,7 +16,7 @@ export async function demoTour(institute) {
       (select file_id from materials join chapters on chapters.id = chapter_id join files on files.id = file_id
         where course_id = batches.course_id and kind = 'pdf' limit 1) as pdf,
       (select id from exams join exam_batches on exam_id = id where batch_id = batches.id and closes_at > now() and published order by opens_at limit 1) as open_exam,
-      sat.exam_id as past_exam, sat.id as attempt,
+      (select id from exams where on_paper limit 1) as paper_exam, sat.exam_id as past_exam, sat.id as attempt,
       (select id from assignments where batch_id = batches.id order by due_at desc limit 1) as pending_work,
       (select assignment_id from submissions where student_id = student.id and state = 'graded' limit 1) as graded_work,
       (select id from doubts where student_id = student.id order by created_at limit 1) as doubt,
@@ -37,11 +37,11 @@ export async function demoTour(institute) {
     /assignments/${it.pendingWork} /assignments/${it.gradedWork} /doubts /doubts/${it.doubt}`;
   const tours = {
     student: `${everyone} ${members} ${payers} /invoices/${it.invoice}/pay /performance /courses/${it.course}/about
-      /my-assignments /doubts/new /attempts/${it.attempt}/review`,
+      /my-assignments /doubts/new /attempts/${it.attempt}/review /attempts/${it.attempt}/practice /notebook`,
     parent: `${everyone} ${payers} /teachers /chats /chats/${it.chat} /children /students/${it.student}/week/${it.sunday}`,
     teacher: `${everyone} ${members} /more /batches /chats /chats/${it.chat} /classes/new /classes/${it.comingClass}/edit
       /tests/new /tests/${it.openExam}/edit /assignments /assignments/new /assignments/${it.pendingWork}/edit /grade-queue
-      /announcements /announcements/new /announcements/${it.announcement}/edit`,
+      /tests/${it.pastExam}/analysis /marks/new /tests/${it.paperExam}/marks /announcements /announcements/new /announcements/${it.announcement}/edit`,
     admin: `/ /timetable ${payers} /batches /batches/${it.batch} /enrolment /enrolment/import /fees /settings /roles
       /parent-links /parent-links/waiting`,
   };

@@ -3,6 +3,7 @@ import {
   exams,
   type KeyedQuestion,
   type KeyedSection,
+  markSheets,
   MINUTE,
   plus,
   questionsOf,
@@ -133,4 +134,20 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
     },
   ];
   for (const exam of term) await hold(exam);
+
+  const params = { id: randomUUID() };
+  stage.travelTo(stage.at(-24, 18));
+  await Physics.call(markSheets.save, {
+    params,
+    body: {
+      title: 'Written entrance check',
+      batchIds: [jeeMorning.id],
+      heldAt: stage.at(-24, 10),
+      maxScore: 50,
+    },
+  });
+  await Physics.call(markSheets.enter, {
+    params,
+    body: { entries: students.map(({ id }, index) => ({ studentId: id, score: 20 + ((index * 7) % 27) })) },
+  });
 }

@@ -202,6 +202,14 @@ export const errorStrings = catalogue({
     attempt_in_progress: 'यह टेस्ट अभी जमा नहीं हुआ है।',
     late_delivery_used: 'समय खत्म होने के बाद यह डिवाइस अपने उत्तर पहले ही भेज चुका था।',
     results_not_released: 'शिक्षक के रिज़ल्ट जारी करने पर उत्तर दिखेंगे।',
+    formula_invalid: 'एक सूत्र नहीं बन सकेगा। अभी खुले प्रश्न में उसे ठीक करें।',
+    paper_wrong_type: 'इस तरह की फ़ाइल पढ़ी नहीं जा सकती। इसे बिना पासवर्ड के .docx, .xlsx, CSV या टेक्स्ट में सेव करें।',
+    paper_has_no_questions: 'कोई प्रश्न नहीं मिला। प्रश्नों पर 1, 2, 3 और विकल्पों पर (A), (B), (C) लिखें।',
+    paper_columns_missing: '“Question” नाम का कॉलम नहीं मिला। शीर्षक Excel के नमूने में देखें।',
+    paper_too_long: 'यह पेपर पढ़ने के लिए बहुत लंबा है। इसे छोटी फ़ाइलों में बाँटें।',
+    marks_columns_missing: 'Marks के कॉलम और Roll No, Code या Name के कॉलम के नीचे कोई पंक्ति नहीं मिली।',
+    marks_columns_ambiguous: 'अंक कई कॉलम में हो सकते हैं। सही कॉलम का नाम “Marks obtained” रखें।',
+    held_in_future: 'अंक उसी टेस्ट के भरे जा सकते हैं, जो हो चुका है।',
   },
 });
 

@@ -47,6 +47,8 @@ const validationStrings = catalogue({
       code_length: 'कोड में 8 अक्षर और अंक होते हैं।',
       two_decimals: 'दशमलव के बाद ज़्यादा से ज़्यादा दो अंक लिखें।',
       key_missing: 'सही विकल्प चुनें।',
+      value_missing: 'संख्या लिखें, या सीमा, जैसे 2.3 to 2.4',
+      option_count: 'प्रश्न में कम से कम दो विकल्प चाहिए।',
       closes_before_opening: 'यह खुलने के समय से पहले नहीं हो सकता।',
     },
     number: 'संख्या लिखें।',

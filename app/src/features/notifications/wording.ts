@@ -180,6 +180,20 @@ export const notificationWording = catalogue({
       published: (title) => `नया टेस्ट: ${title}`,
       released: (title) => `${title} का रिज़ल्ट आ गया`,
       rescored: (title) => `${title} में सुधार करके अंक फिर जोड़े गए`,
+      why: ({ corrections, reason }) => {
+        const changes = {
+          key: 'कुंजी सुधारी गई',
+          second_answer: 'दूसरा उत्तर भी सही माना गया',
+          bonus: 'सबको इसके अंक मिले',
+          dropped: 'इसे हटा दिया गया',
+          restored: 'यह फिर गिना जाएगा',
+          marks: 'इसके अंक बदले',
+        };
+        const told = corrections.map(({ number, change }) =>
+          number ? `प्रश्न ${number}: ${changes[change]}।` : 'अंकों के नियम बदले।',
+        );
+        return [...told, reason].join(' ').trim();
+      },
       late_answers: (title) => `${title} के देर से आए उत्तरों पर आपका फ़ैसला बाकी है`,
       late_counted: (title) => `${title} में देर से पहुँचे आपके उत्तर गिने गए`,
       late_refused: (title) => `${title} में देर से पहुँचे आपके उत्तर नहीं गिने गए`,

@@ -12,4 +12,15 @@ export const questionStrings = catalogue({
     changeSign: 'Change the sign',
     notANumber: 'This is not saved. Enter a number, like 12 or -3.75.',
   },
+  hi: {
+    kinds: { single: 'एक सही', multiple: 'कई सही', numeric: 'संख्यात्मक' },
+    choose: { single: 'एक विकल्प चुनें', multiple: 'सभी सही विकल्प चुनें' },
+    figureBelow: 'नीचे का चित्र',
+    scrollSideways: 'बाकी देखने के लिए बगल में खिसकाएँ →',
+    yourAnswer: 'आपका उत्तर',
+    correctAnswer: 'सही उत्तर',
+    solution: 'हल',
+    changeSign: 'चिह्न बदलें',
+    notANumber: 'यह सेव नहीं हुआ। संख्या लिखें, जैसे 12 या -3.75',
+  },
 });
