@@ -19,7 +19,8 @@ const FEATURES = [
   ...['accounts', 'files', 'institute', 'notifications', 'batches', 'parents'],
   ...['study', 'classes', 'exams', 'assignments', 'doubts', 'announcements', 'chat', 'fees'],
   ...['papers', 'markSheets'],
-  ...['timetable', 'performance', 'enrolment', 'onboarding', 'roster', 'privacy', 'profile', 'home'],
+  ...['timetable', 'performance', 'enrolment', 'privacy', 'onboarding', 'roster'],
+  ...['audit', 'status', 'profile', 'home'],
 ].map((feature) => `src/features/${feature}`);
 
 const oneWay = (workspace, layers) =>

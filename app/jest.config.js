@@ -2,6 +2,7 @@ const UNTRANSPILED = [
   '(@react-native|react-native)[^/]*',
   '@notifee',
   '@react-navigation',
+  '@sentry/react-native',
   'lucide-react-native',
   'uuid',
   'standard-navigation',

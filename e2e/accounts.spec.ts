@@ -129,6 +129,7 @@ for (const [device, size] of Object.entries({ phone: PHONE, laptop: LAPTOP })) {
     await admin.page.goBack();
     await admin.goTo('Role Grants');
     await admin.press(/^Meera Iyer/);
+    await admin.press('Change role');
     await admin.choose('Teacher');
     await admin.press('Save');
     await admin.sees('The institute needs an admin.');

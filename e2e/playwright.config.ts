@@ -4,7 +4,7 @@ import { chromiumOptions } from './support/chromium';
 export default defineConfig({
   globalSetup: ['../server/test/templateDatabase.ts', './support/buildWebApps.ts'],
   outputDir: '../test-results',
-  testIgnore: 'media/**',
+  testIgnore: ['media/**', 'release/**'],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

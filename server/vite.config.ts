@@ -3,7 +3,9 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   build: {
     ssr: true,
-    rolldownOptions: { input: ['entry/server.ts', 'entry/recorder.ts', 'entry/paperWorker.ts'] },
+    rolldownOptions: {
+      input: ['entry/server.ts', 'entry/recorder.ts', 'entry/paperWorker.ts', 'entry/cli.ts'],
+    },
     target: 'node20',
     sourcemap: true,
   },

@@ -12,14 +12,7 @@
     <style>
       @import '../adapters/web/page.css';
     </style>
-    <script>
-      // The first visit loads its source before the service worker is there to keep it, so it is asked for again.
-      performance.setResourceTimingBufferSize(5000);
-      navigator.serviceWorker?.addEventListener('controllerchange', () => {
-        const loaded = performance.getEntriesByType('resource').filter(({ name }) => !name.includes('/api/'));
-        for (const { name } of [{ name: '/' }, ...loaded]) fetch(name);
-      });
-    </script>
+    <script type="module" async src="/keepSource.ts"></script>
     <script type="module" src="/web.ts"></script>
   </head>
   <body></body>

@@ -1,6 +1,7 @@
 import type {
   Language,
   ClassDataMessage,
+  Monitoring,
   NotificationContent,
   PaymentOrder,
   PayPlatform,
@@ -29,6 +30,7 @@ export interface Capabilities extends FileCapabilities {
   /** Tells a browser which voice and fonts the page needs. Null on a phone, which goes by the script. */
   declareLanguage: ((language: Language) => void) | null;
   alerts: Alerts;
+  monitor: Monitor;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createLiveClassClient: () => LiveClassClient;
   FeedView: ComponentType<FeedViewProps>;
@@ -45,6 +47,12 @@ export interface Network {
   openSocket: (url: string, headers: Record<string, string>) => WebSocket;
   /** A hint that trying the server again is worthwhile. Only its answer means "online". */
   onChange: (listener: () => void) => Unsubscribe;
+}
+
+export interface Monitor {
+  /** From then on it reports uncaught errors by itself. Null turns it off, which is how it starts. */
+  configure: (monitoring: Monitoring | null) => void;
+  report: (error: unknown) => void;
 }
 
 export interface DeviceClock {

@@ -34,6 +34,7 @@ export function aPhone(user = aUser(), overrides = {}) {
     secrets: memoryStorage().documents,
     permissions: { request: async () => true },
     alerts: phoneAlerts(),
+    monitor: { configure: jest.fn(), report: jest.fn() },
     SignInButton: ({ onOutcome }) => (
       <Button
         label="Sign in"

@@ -14,6 +14,23 @@ export const User = z.object({
 });
 export type User = z.infer<typeof User>;
 
+/** A user as an admin sees them. */
+export const ManagedUser = User.extend({ disabled: z.boolean() });
+export type ManagedUser = z.infer<typeof ManagedUser>;
+
+/** The phone app has a system and no browser. */
+const DeviceKind = z.object({ system: z.string().nullable(), browser: z.string().nullable() });
+export type DeviceKind = z.infer<typeof DeviceKind>;
+
+export const Session = DeviceKind.extend({
+  id: Id,
+  createdAt: Instant,
+  /** Right to within a day. */
+  usedAt: Instant,
+  current: z.boolean(),
+});
+export type Session = z.infer<typeof Session>;
+
 export const Profile = z.object({ name: ShortName, phone: Phone });
 
 export const RoleGrant = z.object({ email: Email, role: Role });
@@ -64,7 +81,49 @@ export const accounts = feature('accounts', {
     path: '/users',
     roles: ['admin'],
     query: PageQuery.extend({ search: Search, role: z.enum([...Role.options, 'staff']).optional() }),
-    reply: pageOf(User),
+    reply: pageOf(ManagedUser),
+  },
+  get: {
+    summary: 'One person’s account',
+    method: 'GET',
+    path: '/users/:id',
+    roles: ['admin'],
+    params: ById,
+    reply: ManagedUser,
+  },
+  setDisabled: {
+    summary: 'Shut a person out, keeping all their data, or let them in again',
+    method: 'PUT',
+    path: '/users/:id/disabled',
+    roles: ['admin'],
+    params: ById,
+    body: z.object({ disabled: z.boolean() }),
+    reply: Done,
+  },
+  sessions: {
+    summary: 'One’s own sessions or, for an admin, anyone’s',
+    method: 'GET',
+    path: '/users/:id/sessions',
+    roles: 'signedIn',
+    params: ById,
+    query: PageQuery,
+    reply: pageOf(Session),
+  },
+  endSession: {
+    summary: 'End one of one’s own sessions or, as an admin, anyone’s',
+    method: 'DELETE',
+    path: '/sessions/:id',
+    roles: 'signedIn',
+    params: ById,
+    reply: Done,
+  },
+  endSessions: {
+    summary: 'End all of a person’s sessions, but for the caller’s present one',
+    method: 'DELETE',
+    path: '/users/:id/sessions',
+    roles: 'signedIn',
+    params: ById,
+    reply: Done,
   },
   issueClaimCode: {
     summary: 'Make a one-time code that hands an account to the Google account that enters it',

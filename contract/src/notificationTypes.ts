@@ -27,6 +27,12 @@ export const NotificationContent = z.discriminatedUnion('type', [
     firstDay: z.iso.date(),
     lastDay: z.iso.date(),
   }),
+  z.object({
+    type: z.literal('deletion'),
+    event: z.enum(['requested', 'recorded']),
+    userId: Id,
+    person: Person,
+  }),
   z.object({ type: z.literal('chat'), threadId: Id, person: Person }),
   z.object({
     type: z.literal('announcement'),
@@ -104,6 +110,7 @@ export const TOGGLE_OF: Record<NotificationType, AlertToggle> = {
   batch: 'account',
   link: 'account',
   link_ended: 'account',
+  deletion: 'account',
   child_result: 'exams',
   chat: 'chat',
   announcement: 'announcements',

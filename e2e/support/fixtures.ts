@@ -68,9 +68,17 @@ export const test = base.extend({
     await institute.stop();
   },
 
+  /** Uncaught errors, and whatever the content policy blocked. Any that a test leaves here fail it. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async crashes({}, use) {
+    const crashes = [];
+    await use(crashes);
+    expect(crashes).toEqual([]);
+  },
+
   /** Opens the app on a device of its own, signed in if a person is given. */
-  async open({ browser, institute }, use) {
-    const [contexts, crashes] = [[], []];
+  async open({ browser, institute, crashes }, use) {
+    const contexts = [];
     await use(async (person, { path = '/', before, ...options } = {}) => {
       const size = ['teacher', 'admin'].includes(person?.role) ? LAPTOP : PHONE;
       // Far from India, to show that times do not follow the device's zone.
@@ -84,6 +92,10 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context.on('weberror', (crash) => crashes.push(crash.error().stack)));
+      context.on(
+        'console',
+        (line) => /Content.Security.Policy/.test(line.text()) && crashes.push(line.text()),
+      );
       const user = asUser(await context.newPage());
       await before?.(user.page);
       await user.page.goto(path);
@@ -91,6 +103,5 @@ export const test = base.extend({
       return user;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(crashes).toEqual([]);
   },
 });

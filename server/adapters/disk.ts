@@ -1,6 +1,6 @@
 import { createHmac, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { link, mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { link, mkdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -115,6 +115,7 @@ export async function diskStore(root: string): Promise<FileStore> {
     routes,
     write,
     sizeOf,
+    freeBytes: () => statfs(root).then(({ bavail, bsize }) => bavail * bsize),
     uploadTarget: (key, size, now) =>
       Promise.resolve({
         url: urlFor({ method: 'PUT', key, size }, now),

@@ -8,7 +8,7 @@ import {
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
-import { FILE_URL_LIFETIME_MS, SECOND } from '@online-classes/contract';
+import { FILE_URL_LIFETIME_MS, Refusal, SECOND } from '@online-classes/contract';
 import { create as contentDisposition } from 'content-disposition';
 import type { FileStore } from '../src/core/fileStore';
 
@@ -23,6 +23,13 @@ export interface S3Settings {
 
 const expiresIn = FILE_URL_LIFETIME_MS / SECOND;
 const OPAQUE = 'application/octet-stream';
+
+/** Runs once the SDK's own retries are spent. */
+function nameTheFault(cause: unknown): never {
+  const status = cause instanceof S3ServiceException ? cause.$metadata.httpStatusCode : undefined;
+  if (status && status < 500) throw cause;
+  throw new Refusal(status === 507 ? 'storage_full' : 'storage_unavailable', { cause });
+}
 
 /** Devices send and fetch bytes straight to and from the bucket. It rejects if the bucket cannot be used. */
 export async function s3Store({
@@ -39,8 +46,12 @@ export async function s3Store({
     // Otherwise the SDK signs an empty body's checksum into each upload URL, and stores refuse the real body.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // By default the SDK waits for ever.
+    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 120 * SECOND },
   });
   await client.headBucket({ Bucket });
+  client.middlewareStack.add((next) => (call) => next(call).catch(nameTheFault), { step: 'initialize' });
+  const { origin } = new URL(await getSignedUrl(client, new GetObjectCommand({ Bucket, Key: 'any' })));
 
   const sizeOf = (Key: string) =>
     client.headObject({ Bucket, Key }).then(
@@ -52,6 +63,7 @@ export async function s3Store({
     );
 
   return {
+    origin,
     sizeOf,
 
     async uploadTarget(Key, size, now) {

@@ -38,6 +38,7 @@ const services = {
   files,
   paperWorker: sourcePaperWorker(),
   media,
+  monitor: null,
 };
 if (!(await database.db.selectFrom('users').select('id').limit(1).executeTakeFirst()))
   await seedDemo(services);

@@ -97,6 +97,7 @@ export function standInMediaServer({ loopbackOnly = false } = {}): MediaServer {
     openRoom: (classId) => Promise.resolve(`stand-in:${classId}`),
     closeRoom: () => Promise.resolve(),
     connect: (participant) => Promise.resolve(connect(participant)),
+    pings: { 'stand-in': () => Promise.resolve() },
     recorderOf: () => null,
     close: () => undefined,
   };

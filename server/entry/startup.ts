@@ -45,12 +45,12 @@ interface Address {
   PORT: number;
 }
 
-/** Returns the address. */
-export const listen = (http: FastifyInstance, { HOST, PORT }: Address) =>
+/** Returns the address. `prefix` is that of the two settings' names. */
+export const listen = (http: FastifyInstance, { HOST, PORT }: Address, prefix = '') =>
   http
     .listen({ host: HOST, port: PORT, backlog: 4096 })
     .catch((error: unknown) =>
-      stop(`Could not listen on ${HOST}:${PORT}: ${reasonOf(error)}`, 'Set HOST or PORT.'),
+      stop(`Could not listen on ${HOST}:${PORT}: ${reasonOf(error)}`, `Set ${prefix}HOST or ${prefix}PORT.`),
     );
 
 /** Starts the jobs and listens. Returns the address. */

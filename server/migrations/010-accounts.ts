@@ -9,7 +9,10 @@ create table users (
   roll_number text,
   role text check (role in ('student', 'parent', 'teacher', 'admin')),
   enrolment_code text not null unique,
-  created_at timestamptz not null
+  disabled boolean not null default false,
+  created_at timestamptz not null,
+  erased_at timestamptz,
+  check (erased_at is null or (google_sub, email, phone, roll_number, role) is null)
 );
 create unique index users_vouched_email on users (email) where email_vouched;
 create index users_by_role on users (role, lower(name), id);
@@ -18,6 +21,8 @@ create table sessions (
   id uuid primary key default gen_random_uuid(),
   token_hash bytea not null unique,
   user_id uuid not null references users,
+  system text,
+  browser text,
   created_at timestamptz not null,
   expires_at timestamptz not null
 );

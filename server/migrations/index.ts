@@ -12,6 +12,7 @@ import { announcements } from './071-announcements';
 import { chat } from './072-chat';
 import { fees } from './080-fees';
 import { movingIn } from './090-moving-in';
+import { privacy } from './100-privacy';
 
 /** SQL scripts, applied once each in the order of their names. */
 export const migrations = {
@@ -29,4 +30,5 @@ export const migrations = {
   '072-chat': chat,
   '080-fees': fees,
   '090-moving-in': movingIn,
+  '100-privacy': privacy,
 };

@@ -4,9 +4,13 @@ import { downloadsFeature } from './core/downloads';
 import { eventsFeature } from './core/events/feature';
 import type { Feature } from './core/feature';
 import { serveApi } from './core/http/api';
+import { createDraining, type Draining } from './core/http/draining';
 import { sendError } from './core/http/errors';
+import { createRates, DEFAULT_LIMITS, type Limits } from './core/http/limits';
+import { sendSecurityHeaders } from './core/http/securityHeaders';
 import { acceptSockets } from './core/http/sockets';
 import { createBackground } from './core/jobs';
+import { loggerOptions, type LogOptions } from './core/logging';
 import { createMemo } from './core/memo';
 import type { Services } from './core/services';
 import { listenForSignals } from './core/signals';
@@ -14,6 +18,7 @@ import { systemFeature } from './core/system';
 import { accountsFeature } from './features/accounts/routes';
 import { assignmentsFeature } from './features/assignments/routes';
 import { announcementsFeature } from './features/announcements/routes';
+import { auditFeature } from './features/audit/routes';
 import { batchesFeature } from './features/batches/routes';
 import { chatFeature } from './features/chat/routes';
 import { classesFeature } from './features/classes/routes';
@@ -30,20 +35,22 @@ import { onboardingFeature } from './features/onboarding/routes';
 import { papersFeature } from './features/papers/routes';
 import { parentsFeature } from './features/parents/routes';
 import { rosterFeature } from './features/roster/routes';
+import { privacyFeature } from './features/privacy/routes';
+import { statusFeature } from './features/status/routes';
 import { studyFeature } from './features/study/routes';
 import { timetableFeature } from './features/timetable/routes';
 import { performanceFeature } from './features/performance/routes';
 
-const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
-
-export interface ServerOptions {
+export interface ServerOptions extends LogOptions {
   /** Where browsers reach the app, such as `https://classes.example.in`. */
   publicOrigin?: string;
-  logLevel?: 'info' | 'warn' | 'silent';
+  /** The proxies whose word is taken for a visitor's address: addresses or ranges, with commas. */
+  trustedProxies?: string;
+  limits?: Limits;
 }
 
-const featuresOf = (runtime: Runtime): Feature[] => [
-  systemFeature,
+const featuresOf = (runtime: Runtime, draining: Draining): Feature[] => [
+  systemFeature(draining),
   eventsFeature(runtime),
   downloadsFeature,
   instituteFeature,
@@ -66,23 +73,30 @@ const featuresOf = (runtime: Runtime): Feature[] => [
   rosterFeature,
   enrolmentFeature,
   onboardingFeature,
+  privacyFeature,
+  auditFeature,
+  statusFeature,
   homeFeature,
 ];
 
-/** The caller starts `background` and makes `http` listen. Closing `http` stops both. */
+/** The caller starts `background` and makes `http` listen. Closing `http` stops both, and `drain` does so gently. */
 export async function createServer(
   services: Services,
-  { publicOrigin, logLevel = 'warn' }: ServerOptions = {},
+  { publicOrigin, trustedProxies = 'loopback', limits = DEFAULT_LIMITS, ...logging }: ServerOptions = {},
 ) {
   const http = Fastify({
-    logger: { level: logLevel },
+    logger: loggerOptions(services.monitor, logging),
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: BODY_LIMIT_BYTES,
+    bodyLimit: limits.bodyBytes,
+    trustProxy: trustedProxies,
   });
   const signals = listenForSignals(services.database.url, http.log);
   const runtime = { services, signals, memo: createMemo(), log: http.log };
 
-  const features = featuresOf(runtime);
+  const draining = createDraining(http);
+  const rates = createRates(limits);
+
+  const features = featuresOf(runtime, draining);
   features.push(filesFeature(features));
   const routes = features.flatMap((feature) => feature.routes);
   const background = createBackground(
@@ -91,19 +105,22 @@ export async function createServer(
     features.flatMap(({ sweeps = [] }) => sweeps),
   );
 
-  await acceptSockets(http);
+  http.setErrorHandler(sendError);
+  sendSecurityHeaders(http, services, publicOrigin);
+  await acceptSockets(http, limits);
   for (const serve of features.flatMap(({ rawRoutes = [] }) => rawRoutes)) {
     await http.register((scope, _, done) => {
-      serve(scope.setErrorHandler(sendError), runtime);
+      scope.addHook('onRoute', (route) => void Object.assign(route, rates.forVisitors));
+      serve(scope, runtime);
       done();
     });
   }
-  await http.register(serveApi, { prefix: '/api', runtime, routes, publicOrigin });
+  await http.register(serveApi, { prefix: '/api', runtime, routes, rates, publicOrigin });
   if (services.files.routes) await http.register(services.files.routes, { now: () => services.clock.now() });
   http.addHook('onClose', async () => {
     await Promise.all([background.stop(), signals.stop()]);
     for (const feature of features) await feature.close?.();
   });
 
-  return { http, background };
+  return { http, background, drain: draining.drain };
 }

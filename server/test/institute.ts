@@ -28,6 +28,8 @@ export { clientOf, openSocket };
 export async function startInstitute({
   webApp,
   publicOrigin,
+  options,
+  prepare,
   gateway = standInGateway(),
   pushServices = [/^https:\/\/push\.invalid$/],
   ...handedIn
@@ -45,14 +47,18 @@ export async function startInstitute({
     files: await diskStore(filesFolder),
     media: standInMediaServer({ loopbackOnly: true }),
     paperWorker: sourcePaperWorker(),
+    monitor: null,
     ...handedIn,
   };
+  // A service that needs the database is handed in as a function of it.
+  if (typeof services.monitor === 'function') services.monitor = await services.monitor(database);
   const { db } = database;
   const { clock } = services;
 
   const servers = [];
   async function addServer(port = 0) {
-    const server = await createServer(services, { publicOrigin });
+    const server = await createServer(services, { publicOrigin, ...options });
+    await prepare?.(server, services);
     servers.push(server);
     gateway.serve(server.http);
     if (webApp) await serveWebApp(server.http, webApp);

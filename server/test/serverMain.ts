@@ -15,6 +15,7 @@ const server = await createServer({
   files: await diskStore(filesFolder),
   payments: null,
   media: null,
+  monitor: null,
 });
 process.on('disconnect', () => process.exit());
 process.send(await launch(server, { HOST: '127.0.0.1', PORT: 0 }));

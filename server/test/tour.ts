@@ -37,13 +37,14 @@ export async function demoTour(institute) {
     /assignments/${it.pendingWork} /assignments/${it.gradedWork} /doubts /doubts/${it.doubt}`;
   const tours = {
     student: `${everyone} ${members} ${payers} /invoices/${it.invoice}/pay /performance /courses/${it.course}/about
-      /my-assignments /doubts/new /attempts/${it.attempt}/review /attempts/${it.attempt}/practice /notebook`,
+      /my-assignments /doubts/new /attempts/${it.attempt}/review /attempts/${it.attempt}/practice /notebook /profile/privacy /profile/deletion`,
     parent: `${everyone} ${payers} /teachers /chats /chats/${it.chat} /children /students/${it.student}/week/${it.sunday}`,
     teacher: `${everyone} ${members} /more /batches /chats /chats/${it.chat} /classes/new /classes/${it.comingClass}/edit
       /tests/new /tests/${it.openExam}/edit /assignments /assignments/new /assignments/${it.pendingWork}/edit /grade-queue
       /tests/${it.pastExam}/analysis /marks/new /tests/${it.paperExam}/marks /announcements /announcements/new /announcements/${it.announcement}/edit`,
     admin: `/ /timetable ${payers} /batches /batches/${it.batch} /enrolment /enrolment/import /fees /settings /roles
-      /parent-links /parent-links/waiting`,
+      /parent-links /parent-links/waiting /deletion-requests /deletion-requests/waiting /audit-trail /status
+      /people/${it.student} /people/${it.student}/audit-trail`,
   };
 
   const stops = {};

@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import { deviceClock } from '../clock';
+import { lazyMonitor } from '../monitor';
 import { createAlerts } from './alerts';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
@@ -22,6 +23,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   updates: null,
   declareLanguage: null,
   alerts: createAlerts(),
+  monitor: lazyMonitor(() => import('./sentry')),
   DateTimeInput,
   FeedView,
   enterFullScreen,

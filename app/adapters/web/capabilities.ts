@@ -1,4 +1,5 @@
 import { deviceClock } from '../clock';
+import { lazyMonitor } from '../monitor';
 import { alerts } from './alerts';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
@@ -21,6 +22,7 @@ export const browserCapabilities = () => ({
   updates: createUpdates(),
   declareLanguage: (language: string) => document.documentElement.setAttribute('lang', language),
   alerts,
+  monitor: lazyMonitor(() => import('./sentry')),
   DateTimeInput,
   FeedView,
   enterFullScreen,

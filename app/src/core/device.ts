@@ -4,6 +4,7 @@ import type { Capabilities } from '../capabilities';
 import { type Account, openAccount, type QueuedWrite } from './account';
 import { createAlertTurns } from './alerts';
 import { createConnection } from './connection';
+import { createMonitoring } from './monitoring';
 import { createServerClock } from './serverClock';
 import { createSessions, SESSION_KEY } from './session';
 import { createStore } from './store';
@@ -23,6 +24,7 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
   const connection = createConnection(capabilities, clock);
   const sessions = createSessions(capabilities, connection, store);
   const alerts = createAlertTurns(capabilities.alerts, sessions.current);
+  const monitoring = createMonitoring(capabilities.monitor, store);
   const signedIn = createState<SignedIn | null>(() => null);
   let open: ReturnType<typeof openAccount> | undefined;
 
@@ -37,15 +39,21 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
     const changed = open !== undefined && (name !== session?.name || userId !== session?.userId);
     if (changed) closeAccount();
     // Also on starting signed out, since the app may have been killed half-way through a sign-out.
-    if (changed || !session) alerts.clear();
+    if (changed || !session) {
+      alerts.clear();
+      monitoring.signedOut();
+    }
     if (!session) return signedIn.setState(null, true);
-    open ??= openAccount(session, {
-      capabilities,
-      connection,
-      clock,
-      queuedWrites,
-      onExpired: () => sessions.expire(session),
-    });
+    if (!open) {
+      open = openAccount(session, {
+        capabilities,
+        connection,
+        clock,
+        queuedWrites,
+        onExpired: () => sessions.expire(session),
+      });
+      monitoring.signedIn(open.account.call);
+    }
     signedIn.setState({ account: open.account, user: session.user }, true);
   }
 

@@ -18,12 +18,20 @@ export type SectionName =
   | 'Roles'
   | 'Fees'
   | 'Settings'
+  | 'Deletions'
+  | 'Audit'
+  | 'Status'
   | 'More';
 
 /** The screens that open on top of a section, with what each needs to know. */
 export interface ScreenParams {
   Profile: undefined;
   Notifications: undefined;
+  Privacy: undefined;
+  Deletion: undefined;
+  DeletionRequests: undefined;
+  Person: { id: string };
+  PersonAudit: { id: string };
   Children: undefined;
   LinkRequests: undefined;
   Chat: { id: string };

@@ -19,6 +19,8 @@ export function createSessions(capabilities: Capabilities, connection: Connectio
   const current = () => store.get(SESSION_KEY) as StoredSession | undefined;
   const unrevoked = () => (store.get('unrevoked') as SessionKey[] | undefined) ?? [];
 
+  let passing = false;
+
   async function revoke(session: SessionKey) {
     if (current()?.userId !== session.userId) await storeOf(capabilities, session.userId).wipe();
     await connection
@@ -62,7 +64,8 @@ export function createSessions(capabilities: Capabilities, connection: Connectio
 
     /** Unsent work stays, for the same person's next sign-in. */
     expire({ name, userId }: SessionKey) {
-      if (current()?.name !== name) return;
+      // The account that a session leaves is refused from that moment, which is no sign that the session has ended.
+      if (passing || current()?.name !== name || current()?.userId !== userId) return;
       store.remove(SESSION_KEY);
       void Promise.allSettled([
         secrets?.remove(name),
@@ -70,8 +73,10 @@ export function createSessions(capabilities: Capabilities, connection: Connectio
       ]);
     },
 
-    /** The session has passed to another account, by a one-time code. */
-    become(user: User) {
+    /** Follows the session to the account that a one-time code passes it to. */
+    async become(claim: Promise<User>) {
+      passing = true;
+      const user = await claim.finally(() => (passing = false));
       const session = current();
       if (!session) return;
       store.set(SESSION_KEY, { ...session, userId: user.id, user });

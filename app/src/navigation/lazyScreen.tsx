@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ComponentType, useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps, useErrorBoundary } from 'react-error-boundary';
+import { useCapabilities } from '../core/context';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { Button, EmptyState, Screen, Spinner } from '../ui';
@@ -36,7 +37,7 @@ export function lazyScreen<Props extends object>(
   }
 
   const Guarded = (props: Props) => (
-    <ErrorBoundary FallbackComponent={Failed}>
+    <ErrorBoundary FallbackComponent={Failed} onError={useCapabilities().monitor.report}>
       <Loader {...props} />
     </ErrorBoundary>
   );

@@ -32,6 +32,9 @@ const MENUS: Record<Role, SectionName[]> = {
     'Study',
     'ParentLinks',
     'Roles',
+    'Deletions',
+    'Audit',
+    'Status',
     'Settings',
   ],
 };

@@ -66,6 +66,18 @@ export const SECTIONS: Record<SectionName, { path: string; View: LazyScreen<obje
     path: 'roles',
     View: lazyScreen(async () => (await import('../features/accounts/RolesScreen')).RolesScreen),
   },
+  Deletions: {
+    path: 'deletion-requests',
+    View: lazyScreen(async () => (await import('../features/privacy/RequestsScreen')).RequestsScreen),
+  },
+  Audit: {
+    path: 'audit-trail',
+    View: lazyScreen(async () => (await import('../features/audit/AuditScreen')).AuditScreen),
+  },
+  Status: {
+    path: 'status',
+    View: lazyScreen(async () => (await import('../features/status/StatusScreen')).StatusScreen),
+  },
   More: { path: 'more', View: lazyScreen(async () => (await import('./MoreScreen')).MoreScreen) },
 };
 
@@ -96,6 +108,31 @@ export const SCREENS: {
     View: lazyScreen(
       async () => (await import('../features/notifications/NotificationsScreen')).NotificationsScreen,
     ),
+  },
+  Privacy: {
+    path: 'profile/privacy',
+    roles: EVERYONE,
+    View: lazyScreen(async () => (await import('../features/privacy/PrivacyScreen')).PrivacyScreen),
+  },
+  Deletion: {
+    path: 'profile/deletion',
+    roles: EVERYONE,
+    View: lazyScreen(async () => (await import('../features/privacy/DeletionScreen')).DeletionScreen),
+  },
+  DeletionRequests: {
+    path: 'deletion-requests/waiting',
+    roles: ['admin'],
+    View: lazyScreen(async () => (await import('../features/privacy/RequestsScreen')).RequestsScreen),
+  },
+  Person: {
+    path: 'people/:id',
+    roles: ['admin'],
+    View: lazyScreen(async () => (await import('../features/accounts/PersonScreen')).PersonScreen),
+  },
+  PersonAudit: {
+    path: 'people/:id/audit-trail',
+    roles: ['admin'],
+    View: lazyScreen(async () => (await import('../features/audit/AuditScreen')).PersonAuditScreen),
   },
   Children: {
     path: 'children',

@@ -10,7 +10,11 @@ export const errorStatus = {
   no_such_endpoint: 404,
   too_large: 413,
   too_many_guesses: 429,
+  too_many_requests: 429,
   server_error: 500,
+  not_ready: 503,
+  storage_unavailable: 503,
+  storage_full: 507,
   sign_in_unavailable: 503,
 
   institute_not_set: 409,
@@ -27,6 +31,8 @@ export const errorStatus = {
   bad_signature: 400,
 
   last_admin: 409,
+  account_disabled: 403,
+  deletion_not_requested: 409,
   unknown_code: 422,
   unknown_claim_code: 422,
   account_in_use: 403,

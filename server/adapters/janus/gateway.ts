@@ -60,6 +60,7 @@ export function createGateway(url: string, secret: string) {
       const { manager } = await connected();
       await manager.ask({ request: 'destroy', room: name }).catch(ignoring(VIDEO_ROOM_ERRORS.noSuchRoom));
     },
+    ping: async () => (await connected()).manager.ask({ request: 'exists', room: 'ping' }),
     close: () => void connection?.then(({ session }) => session.close(), noop),
   };
 }

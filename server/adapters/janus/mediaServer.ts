@@ -100,6 +100,7 @@ export function janusMediaServer(settings: JanusSettings): MediaServer {
       const { gateway, classId } = find(participant.roomId);
       return seat(await gateway.room(classId), participant, settings);
     },
+    pings: mapValues(gateways, ({ ping }) => ping),
     recorderOf: (roomId) => settings.servers[partsOf(roomId).server]?.recorder ?? null,
     close() {
       for (const gateway of Object.values(gateways)) gateway.close();

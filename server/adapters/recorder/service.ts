@@ -4,6 +4,7 @@ import { stat } from 'node:fs/promises';
 import { setTimeout as pause } from 'node:timers/promises';
 import { ById, SECOND } from '@online-classes/contract';
 import Fastify from 'fastify';
+import { loggerOptions } from '../../src/core/logging';
 import { localRecorder, prepare } from './local';
 
 export const SECONDS_HEADER = 'x-recording-seconds';
@@ -18,7 +19,7 @@ const digest = (text = '') => createHash('sha256').update(text).digest();
  * A GET answers 200 with the video, 202 while that is being made, and 204 if nothing was recorded.
  */
 export function createRecorderService(root: string, secret: string) {
-  const http = Fastify({ logger: { level: 'warn' }, forceCloseConnections: true });
+  const http = Fastify({ logger: loggerOptions(null, {}), forceCloseConnections: true });
   const stopping = new AbortController();
   const underWay = new Map<string, ReturnType<typeof prepare>>();
 

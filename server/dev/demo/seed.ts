@@ -7,6 +7,7 @@ import { seedDoubts } from './doubts';
 import { seedExams } from './exams';
 import { seedFees } from './fees';
 import { seedPeople } from './people';
+import { seedPrivacy } from './privacy';
 import { createStage } from './stage';
 import { seedStudy } from './study';
 
@@ -23,6 +24,7 @@ export async function seedDemo(services: Services) {
   await seedStudy(stage, institute);
   await seedAssignments(stage, institute);
   await seedDoubts(stage, institute);
+  await seedPrivacy(stage);
 
   await db
     .updateTable('notifications')

@@ -5,6 +5,8 @@ import type { Context } from './context';
 import type { Feature } from './feature';
 import { enqueue, type Job } from './jobs';
 
+export const DOWNLOADS_FOLDER = 'downloads';
+
 const removeDownload: Job<{ folder: string }> = {
   name: 'downloads.remove',
   run: ({ services }, { folder }) => services.files.removeFolder(folder),
@@ -18,7 +20,7 @@ export async function offerDownload(
   content: Buffer | Readable,
 ): Promise<Download> {
   const { files } = ctx.services;
-  const folder = `downloads/${randomUUID()}`;
+  const folder = `${DOWNLOADS_FOLDER}/${randomUUID()}`;
   await enqueue(ctx, removeDownload, { folder }, { delayMs: 2 * FILE_URL_LIFETIME_MS });
   await files.write(`${folder}/file`, Readable.from(content));
   return { name, type, url: await files.downloadUrl(`${folder}/file`, { name, type }, ctx.now) };

@@ -17,6 +17,10 @@ export interface FileStore {
   move(from: string, to: string): Promise<boolean>;
   /** Removes every key under `folder/`. Safe to call again. */
   removeFolder(folder: string): Promise<void>;
+  /** For a store of a fixed size. */
+  freeBytes?: () => Promise<number>;
+  /** For a store whose URLs point elsewhere. */
+  origin?: string;
   /** For a store whose URLs point at our own server. */
   routes?: FastifyPluginCallback<{ now: () => number }>;
 }

@@ -82,8 +82,15 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
   const options = {
     connectionString: runtime.services.database.url,
     noHandleSignals: true,
-    logger: new Logger(() => (level: string, message) => {
-      if (level === 'error') runtime.log.error(message);
+    logger: new Logger(() => (level: string, message, meta) => {
+      if (level !== 'error') return;
+      // The runner's own message about a job repeats the error's, which must go through the log's scrubbing.
+      const { job, error, fatalError } = (meta ?? {}) as {
+        job?: JobHelpers['job'];
+        error?: unknown;
+        fatalError?: unknown;
+      };
+      runtime.log.error({ err: error ?? fatalError }, job ? `${job.task_identifier} failed` : message);
     }),
   };
 
@@ -100,6 +107,15 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
         .catch((error: unknown) => runtime.log.error(error, `${sweep.name} failed`));
       await pause(sweep.everyMs, undefined, { signal }).catch(noop);
     }
+  }
+
+  async function runWaitingJobs() {
+    const lanes: (number | null)[] = [];
+    const events = new EventEmitter() as WorkerEvents;
+    events.on('job:success', ({ job }) => lanes.push(job.job_queue_id));
+    await runOnce({ ...options, events, taskList: tasksOf(jobs) });
+    // A pass can end before a lane has let its next job through.
+    if (lanes.some(Boolean)) await runWaitingJobs();
   }
 
   return {
@@ -122,7 +138,7 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
     /** Runs each sweep and every waiting job once, for a caller that holds the clock. */
     async catchUp() {
       for (const sweep of sweeps) await sweep.run(newContext(runtime));
-      await runOnce({ ...options, taskList: tasksOf(jobs) });
+      await runWaitingJobs();
     },
     async stop() {
       stopping.abort();

@@ -22,6 +22,7 @@ interface Steps<E extends Endpoint, Subject, Ctx> {
 }
 
 export interface Visitor extends Context {
+  userAgent: string;
   /** Puts a session in the browser's cookie, and revokes the one that was there. */
   keepSessionInCookie: (token: string) => Promise<void>;
 }

@@ -16,6 +16,18 @@ export interface Services {
   paperWorker: PaperWorker;
   /** Null where no media server is set: everything but going live still works. */
   media: MediaServer | null;
+  /** Null where faults are only logged. */
+  monitor: Monitor | null;
+}
+
+export interface Monitor {
+  /** Where the apps send their own reports. */
+  dsn: string;
+  /** Tells users apart in reports, and cannot be traced back without the institute's database. */
+  pseudonymOf(userId: string): string;
+  report(error: unknown, about: { where: string; userId?: string }): void;
+  /** Sends what is still waiting. */
+  close(): Promise<void>;
 }
 
 export interface Clock {
@@ -54,6 +66,8 @@ export interface MediaServer {
   connect(participant: MediaParticipant): Promise<MediaConnection>;
   /** Null if the room is not recorded. */
   recorderOf(roomId: string): Recorder | null;
+  /** For each media server by name, a question that fails unless it answers. */
+  pings: Record<string, () => Promise<unknown>>;
   /** Lets go of the media server. Rooms stay open. */
   close(): void;
 }

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY, plus } from '@online-classes/contract';
+import { DAY, type DeviceKind, plus } from '@online-classes/contract';
 import { sql } from 'kysely';
 import type { Caller, Context, SessionUser } from './context';
 import type { Db } from './db/database';
@@ -12,11 +12,17 @@ export const newToken = () => randomBytes(32).toString('base64url');
 
 export const hashOf = (token: string) => createHash('sha256').update(token).digest();
 
-export async function createSession({ db, now }: Moment, userId: string) {
+export async function createSession({ db, now }: Moment, userId: string, device?: DeviceKind) {
   const token = newToken();
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashOf(token), userId, createdAt: now, expiresAt: plus(now, IDLE_LIFETIME_MS) })
+    .values({
+      tokenHash: hashOf(token),
+      userId,
+      ...device,
+      createdAt: now,
+      expiresAt: plus(now, IDLE_LIFETIME_MS),
+    })
     .execute();
   return token;
 }
@@ -26,7 +32,7 @@ async function sessionsWith(db: Db, hashes: Buffer[]) {
     select found.* from unnest(${hashes}::bytea[]) with ordinality as given(hash, position)
     left join lateral (
       select users.id, users.role, sessions.id as session_id, sessions.expires_at
-      from sessions join users on users.id = sessions.user_id where token_hash = given.hash limit 1
+      from sessions join users on users.id = sessions.user_id where token_hash = given.hash and not disabled limit 1
     ) as found on true
     order by given.position
   `.execute(db);
@@ -52,6 +58,8 @@ export async function renewSession({ db, now, user }: Caller) {
     .where('expiresAt', '<', plus(expiresAt, -DAY))
     .execute();
 }
+
+export const lastUseOf = ({ expiresAt }: { expiresAt: string }) => plus(expiresAt, -IDLE_LIFETIME_MS);
 
 export async function revokeToken({ db }: Moment, token: string) {
   await db.deleteFrom('sessions').where('tokenHash', '=', hashOf(token)).execute();

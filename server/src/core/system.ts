@@ -1,13 +1,37 @@
-import { system } from '@online-classes/contract';
+import { Refusal, SECOND, system } from '@online-classes/contract';
+import { withTimeout } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Feature } from './feature';
-import { publicRoute } from './route';
+import type { Draining } from './http/draining';
+import { pruneOldRows } from './pruning';
+import { ownRows, publicRoute, route } from './route';
 
-export const systemFeature: Feature = {
+const OK = { status: 'ok' } as const;
+const PROBE_TIMEOUT_MS = 3 * SECOND;
+
+/** Whether a service answers a question in good time. */
+export const answers = (ask: () => Promise<unknown>) =>
+  withTimeout(ask, PROBE_TIMEOUT_MS).then(
+    () => true,
+    () => false,
+  );
+
+export const systemFeature = (draining: Draining): Feature => ({
   routes: [
-    publicRoute(system.health, async ({ db }) => {
-      await sql`select 1`.execute(db);
-      return { status: 'ok' as const };
+    publicRoute(system.health, () => OK),
+
+    publicRoute(system.ready, async ({ db }) => {
+      if (draining.hasBegun() || !(await answers(() => sql`select 1`.execute(db))))
+        throw new Refusal('not_ready');
+      return OK;
+    }),
+
+    route(system.monitoring, {
+      authorize: ownRows,
+      handle: ({ services: { monitor } }, { id }) => ({
+        monitoring: monitor && { dsn: monitor.dsn, pseudonym: monitor.pseudonymOf(id) },
+      }),
     }),
   ],
-};
+  sweeps: [pruneOldRows],
+});

@@ -1,19 +1,36 @@
+import { noop } from 'es-toolkit';
 import { matchPrecache, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 declare const self: ServiceWorkerGlobalScope;
 
 /** Addresses that the server answers itself. Every other page is the app. */
-export const SERVER_PATHS = /^\/(api\/|pay\/|transfer\b)/;
+export const SERVER_PATHS = /^\/(api\/|pay\/|privacy\b|transfer\b)/;
+
+const POLICY_HEADER = 'content-security-policy';
+
+/**
+ * The content policy follows the server's settings, such as its bucket, and so can change with no new version.
+ * Each opening gets the policy that was last heard, and asks for the one that the next will get.
+ */
+async function openApp({ request, event }: { request: Request; event: ExtendableEvent }) {
+  const shell = await matchPrecache('/index.html');
+  if (!shell) return fetch(request);
+
+  const policies = await caches.open('policy');
+  const latest = (await policies.match('/'))?.headers.get(POLICY_HEADER);
+  const keep = (reply: Response) => (reply.ok ? policies.put('/', reply) : undefined);
+  event.waitUntil(fetch('/', { method: 'HEAD' }).then(keep).catch(noop));
+
+  const headers = new Headers(shell.headers);
+  if (latest) headers.set(POLICY_HEADER, latest);
+  return new Response(shell.body, { headers });
+}
 
 /** Keeps one whole version of the app on the device, so that it opens with no network. */
 export function serveAppShell(build: (PrecacheEntry | string)[]) {
   precacheAndRoute(build);
-  registerRoute(
-    new NavigationRoute(async ({ request }) => (await matchPrecache('/index.html')) ?? fetch(request), {
-      denylist: [SERVER_PATHS],
-    }),
-  );
+  registerRoute(new NavigationRoute(openApp, { denylist: [SERVER_PATHS] }));
   self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 
   // Taking over deletes the last version's files, and another tab may be in the middle of a test on them.

@@ -15,7 +15,7 @@ function ClaimDialog({ onClose }: { onClose: () => void }) {
     schema: accounts.claim.body,
     initial: { code: '' },
     refusals: { unknown_claim_code: 'code', too_many_guesses: 'code' },
-    onSubmit: async (body) => sessions.become(await call(accounts.claim, { body })),
+    onSubmit: (body) => sessions.become(call(accounts.claim, { body })),
   });
   return (
     <FormDialog title={t.haveCode} action={t.useCode} form={form} onClose={onClose}>

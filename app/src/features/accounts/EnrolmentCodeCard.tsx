@@ -3,13 +3,17 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { Card, Text } from '../../ui';
 import { accountStrings } from './strings';
 
-export const EnrolmentCodeCard = () => (
+export const CodeCard = ({ label, code }: { label: string; code: string }) => (
   <Card tone="accent" centred gap="none" style={{ minWidth: 240 }}>
     <Text variant="label" tone="accent">
-      {useStrings(accountStrings).enrolmentCode}
+      {label}
     </Text>
     <Text selectable variant="title" style={{ letterSpacing: 4 }}>
-      {useUser().enrolmentCode}
+      {code}
     </Text>
   </Card>
+);
+
+export const EnrolmentCodeCard = () => (
+  <CodeCard label={useStrings(accountStrings).enrolmentCode} code={useUser().enrolmentCode} />
 );

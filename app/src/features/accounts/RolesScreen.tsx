@@ -1,4 +1,4 @@
-import { accounts, type User } from '@online-classes/contract';
+import { accounts, type ManagedUser } from '@online-classes/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -6,6 +6,7 @@ import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { usePages, useSearch } from '../../core/queries';
+import { useGo } from '../../core/routes';
 import {
   Avatar,
   Badge,
@@ -21,7 +22,8 @@ import {
   Table,
   Tile,
 } from '../../ui';
-import { ChangeRoleDialog, GrantRoleDialog } from './RoleDialogs';
+import { accessStrings } from './accessStrings';
+import { GrantRoleDialog } from './RoleDialogs';
 import { accountStrings } from './strings';
 
 function WaitingGrants() {
@@ -58,17 +60,21 @@ function WaitingGrants() {
 export function RolesScreen() {
   const t = useStrings(accountStrings);
   const common = useStrings(commonStrings);
+  const access = useStrings(accessStrings);
+  const go = useGo();
   const [show, setShow] = useState<keyof typeof t.audiences>('staff');
   const [granting, setGranting] = useState(false);
-  const [changing, setChanging] = useState<User>();
   const people = useSearch(accounts.list, { query: { role: show === 'staff' ? show : undefined } });
 
-  const badgeOf = ({ role }: User) => (
-    <Badge
-      label={role ? t.roles[role] : t.noRole}
-      tone={role === 'admin' ? 'brand' : role === 'teacher' ? 'accent' : 'neutral'}
-    />
-  );
+  const badgeOf = ({ role, disabled }: ManagedUser) =>
+    disabled ? (
+      <Badge label={access.disabled} tone="danger" />
+    ) : (
+      <Badge
+        label={role ? t.roles[role] : t.noRole}
+        tone={role === 'admin' ? 'brand' : role === 'teacher' ? 'accent' : 'neutral'}
+      />
+    );
 
   return (
     <Screen
@@ -87,7 +93,7 @@ export function RolesScreen() {
               title: person.name,
               caption: person.email ?? '',
               badge: badgeOf(person),
-              onPress: () => setChanging(person),
+              onPress: () => go.to('Person', { id: person.id }),
             })}
             columns={[
               { title: t.name, cell: ({ name }) => name, weight: 2 },
@@ -100,7 +106,6 @@ export function RolesScreen() {
       </Paged>
       <WaitingGrants />
       {granting && <GrantRoleDialog onClose={() => setGranting(false)} />}
-      {changing && <ChangeRoleDialog person={changing} onClose={() => setChanging(undefined)} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { commonStrings } from '../../core/i18n/common';
 import { useErrorText } from '../../core/i18n/errors';
 import { Button, Heading, Kites, Notice, space, Spinner, Stack, Text } from '../../ui';
 import { LanguageChoice } from './LanguageChoice';
+import { PrivacyPageButton } from './PrivacyPageButton';
 import { accountStrings } from './strings';
 
 export function SignInScreen() {
@@ -66,6 +67,7 @@ export function SignInScreen() {
         ) : (
           <SignInButton getClientId={getClientId} onOutcome={onOutcome} />
         )}
+        <PrivacyPageButton />
       </Stack>
     </ScrollView>
   );

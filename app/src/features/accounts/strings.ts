@@ -3,6 +3,7 @@ import { catalogue, count } from '../../core/i18n/catalogue';
 export const accountStrings = catalogue({
   en: {
     tagline: 'Live classes, notes and tests from your institute, in one place.',
+    privacyPage: 'How your data is used',
     signInFailures: {
       network: 'Could not connect. Check your internet connection.',
       play_services: 'Signing in needs Google Play services. Update them in the Play Store.',
@@ -55,6 +56,7 @@ export const accountStrings = catalogue({
   },
   hi: {
     tagline: 'आपके संस्थान की लाइव क्लास, नोट्स और टेस्ट, सब एक जगह।',
+    privacyPage: 'आपका डेटा कैसे इस्तेमाल होता है',
     signInFailures: {
       network: 'कनेक्ट नहीं हो सका। अपना इंटरनेट जाँचें।',
       play_services: 'साइन इन के लिए Google Play services चाहिए। उन्हें Play Store में अपडेट करें।',

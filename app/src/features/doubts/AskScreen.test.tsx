@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { batches, doubts, files, MINUTE, SECOND } from '@online-classes/contract';
 import { screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../test/acting';
+import { scriptedFiles } from '../../../test/files';
 import { aPhone, aUser } from '../../../test/phone';
 import { page } from '../../../test/scriptedServer';
 
@@ -46,6 +47,22 @@ test('an upload is retried three times, each on a fresh URL, and then waits for 
 
   transfers.upload.mockResolvedValue({ status: 200 });
   await press('Upload failed – Retry');
+  expect(asked).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['storage_full', files.startUpload, /storage is full/],
+  ['storage_unavailable', files.finishUpload, /storage is not answering/],
+])('on %s it says so, keeps the photo, and sends it on Retry', async (code, endpoint, explanation) => {
+  const { phone, asked, storage } = await asking();
+  phone.server.refuse(endpoint, code);
+  await sendPhoto();
+  await pass(MINUTE);
+  await sees(explanation);
+  expect(await storage.files.keys()).toHaveLength(1);
+
+  scriptedFiles(phone.server);
+  await press('Retry');
   expect(asked).toHaveBeenCalledTimes(1);
 });
 

@@ -1,4 +1,12 @@
-import { type FilePurpose, files, isRefusal, Refusal, SECOND } from '@online-classes/contract';
+import {
+  type ErrorCode,
+  errorStatus,
+  type FilePurpose,
+  files,
+  isRefusal,
+  Refusal,
+  SECOND,
+} from '@online-classes/contract';
 import { delay } from 'es-toolkit';
 import type { Account } from '../../core/account';
 import type { OutboxEntry } from '../../core/outbox';
@@ -7,8 +15,11 @@ import { absoluteUrl, succeeded, watched } from './transfer';
 
 const RETRIES = 3;
 
+/** With this status a queued write stops, says why and offers Retry, where a server's fault would be waited out in silence. */
+const givingUp = (reason: ErrorCode) => new Refusal(reason, { status: errorStatus.upload_failed });
+
 /**
- * Safe to repeat under one id, even after a crash. It throws `upload_failed` once its retries are spent, and
+ * Safe to repeat under one id, even after a crash. It throws a refusal once its retries are spent, and
  * `Unreachable` when offline: each try starts by asking our server for a fresh URL, so being offline spends none.
  */
 export async function uploadFile(
@@ -19,9 +30,14 @@ export async function uploadFile(
 ) {
   const { call, capabilities } = account;
   let arrived = false;
+  let reason: ErrorCode = 'upload_failed';
   for (let failures = 0; ; failures++) {
-    const { target } = await call(files.startUpload, { params: { id }, body: { purpose, name, size } });
-    if (failures > RETRIES || signal?.aborted) throw new Refusal('upload_failed');
+    const { target } = await call(files.startUpload, { params: { id }, body: { purpose, name, size } }).catch(
+      (error: unknown) => {
+        throw isRefusal(error, 'storage_full') ? givingUp('storage_full') : error;
+      },
+    );
+    if (failures > RETRIES || signal?.aborted) throw givingUp(reason);
     try {
       if (target && !arrived) {
         const to = { ...target, url: absoluteUrl(account, target.url) };
@@ -32,11 +48,13 @@ export async function uploadFile(
           signal,
         );
         arrived = succeeded(sent.status);
+        if (sent.status === errorStatus.storage_full) reason = 'storage_full';
       }
       if (arrived || !target) return await call(files.finishUpload, { params: { id } });
     } catch (error) {
       if (isRefusal(error, 'file_not_uploaded')) arrived = false;
       else if (error instanceof Refusal && error.status < 500) throw error;
+      else if (error instanceof Refusal && error.code.startsWith('storage_')) reason = error.code;
     }
     if (failures < RETRIES && !signal?.aborted) await delay(SECOND * 2 ** failures);
   }

@@ -57,7 +57,7 @@ function beforeClass() {
   return { phone, server, state, notify, alerts: phone.capabilities.alerts };
 }
 
-const [IN_30, IN_5] = [30, 5].map((minutes) => `Friction starts in ${minutes} min, at 10:40 am`);
+const [IN_30, IN_5] = [30, 5].map((minutes) => `Friction live in ${minutes} min, at 10:40 am`);
 
 test('each reminder shows once, though both the phone’s alarm and the server bring it', async () => {
   const { phone, notify, alerts } = beforeClass();
@@ -110,7 +110,7 @@ test('moving a class moves its alarms, and cancelling it removes them', async ()
   await pass(31 * MINUTE);
   expect(alerts.bodies()).toEqual([
     'Friction has moved to Today, 11:00 am',
-    'Friction starts in 30 min, at 11:00 am',
+    'Friction live in 30 min, at 11:00 am',
   ]);
 
   state.timetable[0].status = 'cancelled';

@@ -21,6 +21,10 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
         t.link[about.event](about.person.name),
         about.event === 'requested' ? ['LinkRequests'] : ['Student', { id: about.person.id }],
       ];
+    case 'deletion':
+      return about.event === 'requested'
+        ? [t.deletion.requested(about.person.name), ['DeletionRequests']]
+        : [t.deletion.recorded, ['Deletion']];
     case 'link_ended':
       return [t.link_ended[about.event], ['Children']];
     case 'child_result':

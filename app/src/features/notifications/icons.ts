@@ -11,6 +11,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Unlink from 'lucide-react-native/icons/unlink';
 import Users from 'lucide-react-native/icons/users';
+import UserX from 'lucide-react-native/icons/user-x';
 import Video from 'lucide-react-native/icons/video';
 import Wallet from 'lucide-react-native/icons/wallet';
 
@@ -22,6 +23,7 @@ export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
   batch: Users,
   link: Link,
   link_ended: Unlink,
+  deletion: UserX,
   child_result: ClipboardList,
   chat: MessagesSquare,
   announcement: Megaphone,

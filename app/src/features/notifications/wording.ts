@@ -16,6 +16,11 @@ export const notificationWording = catalogue({
       archived: (title: string) => `${title} has closed. Your results stay.`,
       restored: (title: string) => `${title} is running again`,
     },
+    deletion: {
+      tag: 'Privacy',
+      requested: (name: string) => `${name} has asked for their data to be deleted`,
+      recorded: 'The office has recorded a request to delete your data. You can withdraw it.',
+    },
     link: {
       tag: 'Parent link',
       requested: (parent: string) => `${parent} asks to be linked to a child`,
@@ -45,7 +50,7 @@ export const notificationWording = catalogue({
     },
     reminder: {
       tag: 'Class reminder',
-      text: (title: string, minutes: number, time: string) => `${title} starts in ${minutes} min, at ${time}`,
+      text: (title: string, minutes: number, time: string) => `${title} live in ${minutes} min, at ${time}`,
     },
     weekly: { tag: 'Summary', ready: (name: string) => `See how ${name}’s week went` },
     holiday: {
@@ -124,6 +129,11 @@ export const notificationWording = catalogue({
       teachers_changed: (title) => `${title} के शिक्षक बदल गए हैं`,
       archived: (title) => `${title} बंद हो गया है। आपके रिज़ल्ट बने रहेंगे।`,
       restored: (title) => `${title} फिर चालू हो गया है`,
+    },
+    deletion: {
+      tag: 'निजता',
+      requested: (name) => `${name} ने अपना डेटा मिटाने का अनुरोध किया है`,
+      recorded: 'ऑफ़िस ने आपका डेटा मिटाने का अनुरोध दर्ज किया है। आप उसे वापस ले सकते हैं।',
     },
     link: {
       tag: 'अभिभावक लिंक',

@@ -1,16 +1,22 @@
 import { onboarding } from '@online-classes/contract';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount, useDevice, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { Button, Card, Screen, Text } from '../../ui';
+import { commonStrings } from '../../core/i18n/common';
+import { Button, Card, FrameContext, IconButton, Screen, Text } from '../../ui';
 import { ChipsField, FormFailure, TextField, useForm } from '../../ui/form';
 import { ClaimButton } from '../accounts/ClaimButton';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
 import { parentStrings } from '../parents/strings';
+import { DeletionScreen } from '../privacy/DeletionScreen';
+import { privacyStrings } from '../privacy/strings';
 import { onboardingStrings } from './strings';
 
-export function RoleSetupScreen() {
+function RoleForm({ onLeave }: { onLeave: () => void }) {
+  const { requestDeletion } = useStrings(privacyStrings);
   const t = useStrings(onboardingStrings);
   const { roles, name, phone } = useStrings(accountStrings);
   const { childCode, childCodeHint } = useStrings(parentStrings);
@@ -65,6 +71,21 @@ export function RoleSetupScreen() {
         </Text>
       )}
       <SignOutButton />
+      <Button kind="plain" label={requestDeletion} onPress={onLeave} />
     </Screen>
+  );
+}
+
+/** Someone who signed in by mistake can ask to be forgotten without first giving a phone number. */
+export function RoleSetupScreen() {
+  const { back } = useStrings(commonStrings);
+  const [leaving, setLeaving] = useState(false);
+  if (!leaving) return <RoleForm onLeave={() => setLeaving(true)} />;
+  return (
+    <FrameContext
+      value={{ leading: <IconButton icon={ArrowLeft} label={back} onPress={() => setLeaving(false)} /> }}
+    >
+      <DeletionScreen />
+    </FrameContext>
   );
 }

@@ -28,6 +28,7 @@ import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
 import { AlertSettings } from '../notifications/AlertSettings';
 import { parentStrings } from '../parents/strings';
+import { PrivacyLinks } from '../privacy/PrivacyLinks';
 
 export function ProfileScreen() {
   const t = useStrings(accountStrings);
@@ -99,6 +100,7 @@ export function ProfileScreen() {
         </Card>
       )}
       <AlertSettings />
+      <PrivacyLinks />
       {!isStaff(user) && <ClaimButton />}
       <SignOutButton />
     </Screen>

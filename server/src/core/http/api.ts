@@ -8,7 +8,7 @@ import type * as z from 'zod';
 import { type Caller, type Context, newContext, type Runtime } from '../context';
 import type { Route } from '../route';
 import { type Authentication, createAuthentication } from './authentication';
-import { sendError } from './errors';
+import type { Rates } from './limits';
 import { schemaOf, serveOpenApi } from './openapi';
 
 declare module 'fastify' {
@@ -24,7 +24,7 @@ const COMPRESS_FROM_BYTES = 4096;
 
 const inputOf = ({ params, query, body }: FastifyRequest) => ({ params, query, body }) as never;
 
-function addRoute(api: FastifyInstance, authentication: Authentication, route: Route) {
+function addRoute(api: FastifyInstance, authentication: Authentication, rates: Rates, route: Route) {
   const { endpoint } = route;
   const address = { method: endpoint.method, url: endpoint.path, schema: schemaOf(endpoint) };
   const replyWith = (result: unknown) => (endpoint.reply === Done ? {} : result);
@@ -32,16 +32,23 @@ function addRoute(api: FastifyInstance, authentication: Authentication, route: R
   // It runs before the body is read, so a caller with no session learns nothing else.
   async function onRequest(request: FastifyRequest) {
     request.caller = { ...request.ctx, user: await authentication.identify(request.ctx, request, endpoint) };
+    rates.countRequest(request.caller.user, route.kind === 'socket');
   }
 
   switch (route.kind) {
     case 'public':
       return api.route({
         ...address,
+        ...rates.forVisitors,
         async handler(request, reply) {
           const keepSessionInCookie = (token: string) =>
             authentication.keepInCookie(request.ctx, reply, token);
-          return replyWith(await route.run({ ...request.ctx, keepSessionInCookie }, inputOf(request)));
+          const visitor = {
+            ...request.ctx,
+            keepSessionInCookie,
+            userAgent: request.headers['user-agent'] ?? '',
+          };
+          return replyWith(await route.run(visitor, inputOf(request)));
         },
       });
     case 'guarded':
@@ -57,7 +64,10 @@ function addRoute(api: FastifyInstance, authentication: Authentication, route: R
         async preHandler(request) {
           request.openSocket = await route.admit(request.caller, inputOf(request));
         },
-        wsHandler: (socket, request) => request.openSocket(socket),
+        wsHandler(socket, request) {
+          socket.on('close', rates.holdSocket(request.caller.user));
+          request.openSocket(socket);
+        },
         handler: () => Promise.reject(new Refusal('invalid_input')),
       });
   }
@@ -65,7 +75,12 @@ function addRoute(api: FastifyInstance, authentication: Authentication, route: R
 
 export async function serveApi(
   api: FastifyInstance,
-  { runtime, routes, publicOrigin }: { runtime: Runtime; routes: Route[]; publicOrigin?: string },
+  {
+    runtime,
+    routes,
+    rates,
+    publicOrigin,
+  }: { runtime: Runtime; routes: Route[]; rates: Rates; publicOrigin?: string },
 ) {
   await api.register(cookie);
   await api.register(compress, {
@@ -82,7 +97,6 @@ export async function serveApi(
       (reply) =>
         JSON.stringify(schema.parse(reply)),
   );
-  api.setErrorHandler(sendError);
   api.setNotFoundHandler(() => Promise.reject(new Refusal('no_such_endpoint')));
 
   for (const field of ['ctx', 'caller', 'openSocket']) api.decorateRequest(field);
@@ -93,5 +107,5 @@ export async function serveApi(
   });
 
   const authentication = createAuthentication(publicOrigin);
-  for (const route of routes) addRoute(api, authentication, route);
+  for (const route of routes) addRoute(api, authentication, rates, route);
 }

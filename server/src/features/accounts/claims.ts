@@ -1,6 +1,7 @@
 import { accounts, DAY, EVERYTHING, isStaff, plus, Refusal } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { audience } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import { adminOnly, bareRoute, found, ownRows, route } from '../../core/route';
@@ -42,6 +43,7 @@ async function claim(tx: Caller & Tx, code: string) {
     .where('code', '=', code)
     .where('expiresAt', '>', now)
     .where('userId', '<>', user.id)
+    .where('userId', 'not in', db.selectFrom('users').select('id').where('disabled', 'is', true))
     .returning('userId')
     .executeTakeFirst();
   if (!claimed) throw new Refusal('unknown_claim_code');
@@ -64,6 +66,10 @@ async function claim(tx: Caller & Tx, code: string) {
     .where('id', '<>', user.sessionId)
     .execute();
   await db.updateTable('sessions').set(claimed).where('id', '=', user.sessionId).execute();
+  await db.deleteFrom('deletionRequests').where('userId', '=', user.id).execute();
+  await audit({ ...tx, user: { id: claimed.userId } }, { type: 'account', event: 'claimed' }, [
+    claimed.userId,
+  ]);
   publish(tx, [user.id, claimed.userId, ...(await audience(tx, 'admins'))], EVERYTHING);
   return db
     .updateTable('users')
@@ -86,6 +92,7 @@ export const claimRoutes = [
           .executeTakeFirst(),
       );
       await tx.db.deleteFrom('claimCodes').where('userId', '=', id).execute();
+      await audit(tx, { type: 'account', event: 'code_issued' }, [id]);
       return found((await claimCodesFor(tx, [id]))[0]);
     },
   }),

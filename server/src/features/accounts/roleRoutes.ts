@@ -1,19 +1,19 @@
 import { accounts, STAFF } from '@online-classes/contract';
 import { audience } from '../../core/access';
+import { audit } from '../../core/audit';
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
-import { adminOnly, found, route } from '../../core/route';
+import { adminOnly, route } from '../../core/route';
 import { publish } from '../../core/transaction';
 import { changeRole, grantRole } from './roles';
-import { personMatches, userColumns } from './users';
+import { managedPeople, managedPerson, personMatches, userColumns } from './users';
 
 export const roleRoutes = [
   route(accounts.list, {
-    authorize: adminOnly,
-    handle({ db }, _, { query }) {
-      let people = db
-        .selectFrom('users')
-        .select(userColumns)
+    authorize: managedPeople,
+    handle(_, everyone, { query }) {
+      let people = everyone
+        .select([...userColumns, 'disabled'])
         .where(personMatches(query.search))
         // With neither, it is the husk of an account that was given up.
         .where((eb) => eb('role', 'is not', null).or('googleSub', 'is not', null));
@@ -22,12 +22,11 @@ export const roleRoutes = [
     },
   }),
 
+  route(accounts.get, { authorize: managedPerson, handle: (_, person) => person }),
+
   route(accounts.setRole, {
-    authorize: adminOnly,
-    async handle(tx, _, { params, body }) {
-      const person = tx.db.selectFrom('users').select(['id', 'role']).where('id', '=', params.id);
-      await changeRole(tx, await found(person.executeTakeFirst()), body.role);
-    },
+    authorize: managedPerson,
+    handle: (tx, person, { body }) => changeRole(tx, person, body.role),
   }),
 
   route(accounts.grantRole, {
@@ -43,7 +42,12 @@ export const roleRoutes = [
   route(accounts.withdrawGrant, {
     authorize: adminOnly,
     async handle(tx, _, { params }) {
-      await tx.db.deleteFrom('roleGrants').where('id', '=', params.id).execute();
+      const grant = await tx.db
+        .deleteFrom('roleGrants')
+        .where('id', '=', params.id)
+        .returningAll()
+        .executeTakeFirst();
+      if (grant) await audit(tx, { type: 'role', event: 'withdrawn', role: grant.role }, [grant]);
       publish(tx, await audience(tx, 'admins'), accounts.waitingGrants);
     },
   }),

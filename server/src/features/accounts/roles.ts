@@ -1,9 +1,10 @@
 import { accounts, EVERYTHING, isStaff, Refusal, type Role, type RoleGrant } from '@online-classes/contract';
 import { audience } from '../../core/access';
+import { audit } from '../../core/audit';
 import { publish, type Tx } from '../../core/transaction';
 
 /** The places that a person held through their old role do not carry over to the new one. */
-async function leaveBatchesAndLinks(tx: Tx, userId: string) {
+export async function leaveBatchesAndLinks(tx: Tx, userId: string) {
   const { db, now } = tx;
   await db.deleteFrom('batchTeachers').where('teacherId', '=', userId).execute();
   await db
@@ -26,21 +27,28 @@ async function leaveBatchesAndLinks(tx: Tx, userId: string) {
   );
 }
 
-export async function changeRole(tx: Tx, user: { id: string; role: Role | null }, role: Role) {
-  if (user.role === role) return;
+/** Call it before taking someone's role or access away. */
+export async function requireAnotherAdmin({ db }: Tx, userId: string) {
   // Locked, so that two admins who demote each other at once cannot both succeed.
-  const admins = await tx.db
+  const admins = await db
     .selectFrom('users')
     .select('id')
     .where('role', '=', 'admin')
+    .where('disabled', 'is', false)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  if (admins.length === 1 && admins[0]?.id === user.id) throw new Refusal('last_admin');
+  if (admins.length === 1 && admins[0]?.id === userId) throw new Refusal('last_admin');
+}
+
+export async function changeRole(tx: Tx, user: { id: string; role: Role | null }, role: Role) {
+  if (user.role === role) return;
+  await requireAnotherAdmin(tx, user.id);
+  const concerned = [user.id, ...(await audience(tx, 'admins'))];
 
   await tx.db.updateTable('users').set({ role }).where('id', '=', user.id).execute();
   if (!(isStaff(user) && isStaff({ role }))) await leaveBatchesAndLinks(tx, user.id);
-  const concerned = [user.id, ...admins.map(({ id }) => id)];
+  await audit(tx, { type: 'role', event: 'given', role }, [user.id]);
   publish(tx, concerned, EVERYTHING);
 }
 
@@ -60,6 +68,7 @@ export async function grantRole(tx: Tx, { email, role }: RoleGrant) {
     .values({ email, role })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ role }))
     .execute();
+  await audit(tx, { type: 'role', event: 'promised', role }, [{ email }]);
   publish(tx, await audience(tx, 'admins'), accounts.waitingGrants);
   return 'waiting';
 }

@@ -7,7 +7,9 @@ import { ownRows, publicRoute, route } from '../../core/route';
 import { createSession, renewSession } from '../../core/sessions';
 import { publish, transact, type Tx } from '../../core/transaction';
 import { claimRoutes } from './claims';
+import { deviceOf } from './devices';
 import { roleRoutes } from './roleRoutes';
+import { sessionRoutes } from './sessionRoutes';
 import { accountFor } from './signIn';
 import { newEnrolmentCode, userColumns } from './users';
 
@@ -30,7 +32,7 @@ export const accountsFeature: Feature = {
     publicRoute(accounts.signIn, async (ctx, { body }) => {
       const identity = await ctx.services.identity.verify(body.idToken);
       const user = await transact(ctx, (tx) => accountFor(tx, identity));
-      const token = await createSession(ctx, user.id);
+      const token = await createSession(ctx, user.id, deviceOf(ctx.userAgent));
       if (body.keepIn === 'token') return { user, token };
       await ctx.keepSessionInCookie(token);
       return { user, token: null };
@@ -64,6 +66,7 @@ export const accountsFeature: Feature = {
     }),
 
     ...roleRoutes,
+    ...sessionRoutes,
     ...claimRoutes,
   ],
 };

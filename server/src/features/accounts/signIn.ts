@@ -1,4 +1,4 @@
-import type { User } from '@online-classes/contract';
+import { Refusal, type User } from '@online-classes/contract';
 import type { Identity } from '../../core/services';
 import type { Tx } from '../../core/transaction';
 import { changeRole } from './roles';
@@ -26,12 +26,13 @@ export async function accountFor(tx: Tx, { sub, name, email, emailVouched }: Ide
       .where('googleSub', 'is distinct from', sub)
       .execute();
   }
-  const user = await db
+  const { disabled, ...user } = await db
     .insertInto('users')
     .values({ googleSub: sub, name, email, emailVouched, enrolmentCode: newEnrolmentCode(), createdAt: now })
     .onConflict((conflict) => conflict.column('googleSub').doUpdateSet({ email, emailVouched }))
-    .returning(userColumns)
+    .returning([...userColumns, 'disabled'])
     .executeTakeFirstOrThrow();
+  if (disabled) throw new Refusal('account_disabled');
   if (!emailVouched) return user;
 
   const grant = await db
@@ -39,6 +40,12 @@ export async function accountFor(tx: Tx, { sub, name, email, emailVouched }: Ide
     .where('email', '=', email)
     .returning('role')
     .executeTakeFirst();
-  if (grant) await changeRole(tx, user, grant.role);
+  if (!grant) return user;
+  await changeRole(tx, user, grant.role);
+  await db
+    .updateTable('auditEntries')
+    .set({ subjectId: user.id, email: null })
+    .where('email', '=', email)
+    .execute();
   return { ...user, ...grant };
 }

@@ -21,6 +21,18 @@ export const userColumns = [
   'users.enrolmentCode',
 ] as const;
 
+/** The accounts that the caller may manage: their own or, for an admin, all that have not been deleted. */
+export function managedPeople({ db, user }: Caller) {
+  const people = db.selectFrom('users').where('users.erasedAt', 'is', null);
+  return user.role === 'admin' ? people : people.where('users.id', '=', user.id);
+}
+
+export const managedPerson = (ctx: Caller, { params }: { params: { id: string } }) =>
+  managedPeople(ctx)
+    .select([...userColumns, 'disabled'])
+    .where('id', '=', params.id)
+    .executeTakeFirst();
+
 export const personMatches = (search: string | undefined) =>
   matches(Phone.safeParse(search).data ?? search, [
     'users.name',

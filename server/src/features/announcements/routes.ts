@@ -2,6 +2,7 @@ import { announcements, Refusal } from '@online-classes/contract';
 import { difference, isEqual, pick, union, uniq, without } from 'es-toolkit';
 import { sql } from 'kysely';
 import { audience, taughtBatches } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
@@ -114,8 +115,9 @@ const postingRoutes = [
 
   route(announcements.remove, {
     authorize: (ctx, { params }) => editableAnnouncement(ctx, params.id),
-    async handle(tx, { id, batchIds }) {
+    async handle(tx, { id, batchIds, title }) {
       await tx.db.deleteFrom('announcements').where('id', '=', id).execute();
+      await audit(tx, { type: 'removal', what: 'announcement', title });
       const readers = await readersIn(tx, batchIds);
       await withdraw(tx, readers, { type: 'announcement', announcementId: id });
       publish(tx, [...readers, ...(await audience(tx, 'admins'))], announcements);

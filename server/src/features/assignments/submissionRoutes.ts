@@ -1,6 +1,7 @@
 import { assignments, Refusal } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
 import { audience } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
@@ -50,6 +51,8 @@ async function judge(
     .executeTakeFirst();
   if (!judged) throw new Refusal('submission_changed');
   if (before.state === state && before.marks === marks && before.feedback === feedback) return;
+  if (before.marks !== marks)
+    await audit(tx, { type: 'grade', title, from: before.marks, to: marks }, [studentId]);
   await tellOfWork(tx, batchId, studentId);
   notify(tx, [studentId], { type: 'assignment', event: state, assignmentId, title });
 }

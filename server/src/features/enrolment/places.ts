@@ -1,6 +1,7 @@
 import { EVERYTHING } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { audience } from '../../core/access';
+import { audit } from '../../core/audit';
 import { isAnyOf } from '../../core/db/expressions';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { issueBatchPlans } from '../fees/issuing';
@@ -18,6 +19,7 @@ async function tell(tx: Tx, batch: Batch, studentIds: string[], event: 'enrolled
     .where(isAnyOf('studentId', studentIds))
     .where('status', '=', 'approved')
     .execute();
+  await audit(tx, { type: 'enrolment', event, title: batch.name }, studentIds);
   notify(tx, studentIds, { type: 'batch', event, batchId: batch.id, title: batch.name });
   publish(tx, [...studentIds, ...links.map(({ parentId }) => parentId)], EVERYTHING);
   publish(tx, await audience(tx, 'staff', [batch.id]), EVERYTHING);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dayInIndia, type Instalment } from '@online-classes/contract';
 import { chunk, sum } from 'es-toolkit';
 import { sql } from 'kysely';
+import { audit } from '../../core/audit';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Tx } from '../../core/transaction';
 import { applyOpeningBalances } from './openingBalances';
@@ -73,6 +74,11 @@ export async function issuePlan(
   }
 
   const invoiced = students.map(({ studentId }) => studentId);
+  await audit(
+    tx,
+    { type: 'plan', title: name, amountMinor: sum(amounts), concessionMinor: sum(waived) },
+    invoiced,
+  );
   await applyOpeningBalances(tx, invoiced);
 
   // A plan is one event, so a family hears only of the first invoice that it has to pay.

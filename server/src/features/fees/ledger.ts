@@ -6,6 +6,7 @@ import {
   Refusal,
 } from '@online-classes/contract';
 import { type Insertable, sql } from 'kysely';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import type { Schema } from '../../core/db/schema';
 import { found } from '../../core/route';
@@ -17,7 +18,12 @@ import { tellFamilies } from './telling';
 
 type NewEntry = Omit<Insertable<Schema['ledgerEntries']>, 'invoiceId' | 'recordedAt'>;
 
-async function append({ db, now }: Tx, invoice: LockedInvoice, entry: NewEntry) {
+async function append(tx: Tx, invoice: LockedInvoice, entry: NewEntry) {
+  const { db, now } = tx;
+  const amountMinor = Math.abs(entry.creditMinor);
+  await audit(tx, { type: 'ledger', kind: entry.kind, title: invoice.title, amountMinor }, [
+    invoice.studentId,
+  ]);
   // The balance is about to change, so an open order is for the wrong amount.
   await db
     .updateTable('paymentOrders')

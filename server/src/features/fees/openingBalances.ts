@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
+import { audit } from '../../core/audit';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Tx } from '../../core/transaction';
 
@@ -7,7 +8,8 @@ import type { Tx } from '../../core/transaction';
  * Sets what students were waived or had paid elsewhere against their invoices: a payment against the earliest,
  * and a concession against the latest. What no invoice takes up waits for their next ones.
  */
-export async function applyOpeningBalances({ db, now }: Tx, studentIds: string[]) {
+export async function applyOpeningBalances(tx: Tx, studentIds: string[]) {
+  const { db, now } = tx;
   const balances = await db
     .selectFrom('openingBalances')
     .selectAll()
@@ -20,7 +22,7 @@ export async function applyOpeningBalances({ db, now }: Tx, studentIds: string[]
   if (balances.length === 0) return;
   const unpaid = await db
     .selectFrom('invoices')
-    .select(['id', 'studentId', 'balanceMinor'])
+    .select(['id', 'studentId', 'title', 'balanceMinor'])
     .where(isAnyOf('studentId', studentIds))
     .where('balanceMinor', '>', 0)
     .orderBy('dueOn')
@@ -36,12 +38,29 @@ export async function applyOpeningBalances({ db, now }: Tx, studentIds: string[]
     for (const invoice of kind === 'concession' ? invoices.toReversed() : invoices) {
       const credit = Math.min(left, invoice.balanceMinor);
       if (credit > 0)
-        entries.push({ invoice: invoice.id, student: studentId, kind, credit, recorder: givenBy });
+        entries.push({
+          invoice: invoice.id,
+          title: invoice.title,
+          student: studentId,
+          kind,
+          credit,
+          recorder: givenBy,
+        });
       invoice.balanceMinor -= credit;
       left -= credit;
     }
   }
 
+  for (const alike of Object.values(
+    groupBy(entries, ({ kind, title, credit }) => [kind, credit, title].join()),
+  )) {
+    const [{ kind, title, credit }] = alike as [(typeof alike)[number]];
+    await audit(
+      tx,
+      { type: 'ledger', kind, title, amountMinor: credit },
+      alike.map(({ student }) => student),
+    );
+  }
   await sql`
     with entry as (
       select * from jsonb_to_recordset(${JSON.stringify(entries)}) as entry(invoice uuid, student uuid, kind text, credit int, recorder uuid)

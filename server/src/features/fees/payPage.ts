@@ -2,23 +2,12 @@ import { Language, rupees } from '@online-classes/contract';
 import { escape } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { newContext, type Runtime } from '../../core/context';
+import { plainPage } from '../../core/http/plainPage';
 import type { PaymentGateway } from '../../core/payments';
 import { newToken } from '../../core/sessions';
 import { requireInstituteDetails } from '../institute/details';
 import { findLinkedInvoice } from './links';
 import { type PayPageStrings, payPageStrings } from './strings';
-
-const STYLE = /* css */ `
-  html { color-scheme: light dark; font: 16px/1.45 system-ui, sans-serif; color: light-dark(#211A3A, #F4F2FF); background: light-dark(#F1F8FA, #13122A) }
-  body { margin: 0; padding: 10vh 16px }
-  main { max-width: 380px; margin: auto; padding: 24px; border-radius: 24px; overflow-wrap: anywhere; background: light-dark(#FFF, #201F3D) }
-  h1 { margin: 0 0 16px; font-size: 22px }
-  p { margin: 8px 0 }
-  strong { font-size: 40px }
-  a { display: block; margin-top: 12px; padding: 12px; text-align: center; color: light-dark(#AD0F60, #FF9CCB) }
-  button { width: 100%; min-height: 48px; margin-top: 12px; border: 0; border-radius: 24px; font: inherit; font-weight: 600; cursor: pointer;
-    color: light-dark(#FFF, #3A0020); background: light-dark(#C0126B, #FF8AC2) }
-  button:disabled { opacity: 0.5 }`;
 
 /** The page never decides that a payment worked. It waits until the server has heard, and then loads again. */
 const script = ({ open }: PaymentGateway['checkout'], t: PayPageStrings) => /* js */ `
@@ -50,13 +39,11 @@ const script = ({ open }: PaymentGateway['checkout'], t: PayPageStrings) => /* j
     }
   };`;
 
-const page = (
-  nonce: string,
-  language: Language,
-  content: string,
-) => `<!doctype html><html lang="${language}"><meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1"><title>${payPageStrings[language].title}</title><link rel="icon" href="/icon.svg">
-  <style>${STYLE}</style><main>${content.replaceAll('<script', `<script nonce="${nonce}"`)}</main></html>`;
+const page = (nonce: string, language: Language, content: string) =>
+  plainPage(
+    { language, title: payPageStrings[language].title, width: 380 },
+    content.replaceAll('<script', `<script nonce="${nonce}"`),
+  );
 
 /** The one page that loads the gateway's code. The app and a parent's link both open it, and it needs no sign-in. */
 export function servePayPage(http: FastifyInstance, runtime: Runtime) {

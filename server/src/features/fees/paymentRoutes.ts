@@ -40,6 +40,7 @@ export function serveWebhook(api: FastifyInstance, runtime: Runtime) {
       const payment = gatewayOf(ctx).readWebhook(body, headers);
       // A genuine event gets a 200 even when it is of no use, or the gateway would switch the webhook off.
       if (payment) await hearOfPayment(ctx, payment, 'webhook');
+      await ctx.db.updateTable('installation').set({ lastWebhookAt: ctx.now }).execute();
       return {};
     },
   );

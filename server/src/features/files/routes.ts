@@ -1,4 +1,13 @@
-import { DAY, files, isStaff, plus, Refusal, UPLOAD_RULES, uploadProblem } from '@online-classes/contract';
+import {
+  DAY,
+  files,
+  isStaff,
+  MEGABYTE,
+  plus,
+  Refusal,
+  UPLOAD_RULES,
+  uploadProblem,
+} from '@online-classes/contract';
 import { Semaphore } from 'es-toolkit';
 import type { Caller } from '../../core/context';
 import type { Feature } from '../../core/feature';
@@ -14,6 +23,9 @@ const MAX_UNUSED_UPLOADS = 50;
 
 /** A photo is decoded in memory, so this bounds what a rush before a deadline can take. */
 const CONCURRENT_CHECKS = 3;
+
+/** Uploads stop this far short of a full disk, so that a database on the same disk can go on saving answers. */
+const DISK_RESERVE_BYTES = 256 * MEGABYTE;
 
 const ownFile = ({ db, user }: Caller, id: string) =>
   db.selectFrom('files').selectAll().where('id', '=', id).where('ownerId', '=', user.id).executeTakeFirst();
@@ -51,8 +63,12 @@ const startUpload = bareRoute(files.startUpload, {
         .returning('folder')
         .executeTakeFirst(),
     );
-    const key = contentKey(stagingFolder(id));
-    return { target: folder ? null : await ctx.services.files.uploadTarget(key, body.size, ctx.now) };
+    if (folder) return { target: null };
+
+    const store = ctx.services.files;
+    if (body.size + DISK_RESERVE_BYTES > ((await store.freeBytes?.()) ?? Infinity))
+      throw new Refusal('storage_full');
+    return { target: await store.uploadTarget(contentKey(stagingFolder(id)), body.size, ctx.now) };
   },
 });
 

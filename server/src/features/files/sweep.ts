@@ -1,7 +1,8 @@
 import { DAY, MINUTE, plus } from '@online-classes/contract';
 import type { Db } from '../../core/db/database';
+import { isAnyOf } from '../../core/db/expressions';
 import { enqueue, type Job, type Sweep } from '../../core/jobs';
-import { transact } from '../../core/transaction';
+import { transact, type Tx } from '../../core/transaction';
 import { homeFolder, stagingFolder } from './keys';
 
 /** Longer than the largest upload takes on a slow line. */
@@ -28,6 +29,17 @@ export const eraseFile: Job<{ id: string; folder: string | null }> = {
     for (const each of folders) if (each) await files.removeFolder(each);
   },
 };
+
+/** Removes files at once, whatever holds them. */
+export async function eraseFiles(tx: Tx, ids: string[]) {
+  await tx.db.deleteFrom('attachments').where(isAnyOf('fileId', ids)).execute();
+  const gone = tx.db.deleteFrom('files').where(isAnyOf('id', ids)).returning(['id', 'folder', 'staged']);
+  for (const { staged, ...file } of await gone.execute()) {
+    await enqueue(tx, eraseFile, file);
+    // An upload URL that was given out can still put bytes in the staging area.
+    if (staged) await enqueue(tx, eraseFile, file, { delayMs: STAGED_FOR_MS });
+  }
+}
 
 export const sweepUnattached: Sweep = {
   name: 'files.sweepUnattached',

@@ -2,6 +2,7 @@ import { type LinkRequest, parents, Refusal } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { visibleStudents } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { matches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
@@ -62,6 +63,7 @@ const parentRoutes = [
     authorize: (ctx, { params }) => ownLinks(ctx).where('link.id', '=', params.id).executeTakeFirst(),
     async handle(tx, link) {
       await tx.db.deleteFrom('parentLinks').where('id', '=', link.id).execute();
+      if (link.status === 'approved') await audit(tx, { type: 'link', event: 'revoked' }, [link]);
       await publishLink(tx, link);
     },
   }),
@@ -86,6 +88,7 @@ const officeRoutes = [
       if (link.parentRole !== 'parent' || link.childRole !== 'student')
         throw new Refusal('link_roles_changed');
       await tx.db.updateTable('parentLinks').set({ status: 'approved' }).where('id', '=', link.id).execute();
+      await audit(tx, { type: 'link', event: 'approved' }, [link]);
       const person = { id: link.studentId, name: link.childName };
       notify(tx, [link.parentId], { type: 'link', event: 'approved', person });
       await publishLink(tx, link);
@@ -98,6 +101,7 @@ const officeRoutes = [
       if (link.status === 'rejected' || link.status === 'revoked') return;
       const status = link.status === 'pending' ? 'rejected' : 'revoked';
       await tx.db.updateTable('parentLinks').set({ status }).where('id', '=', link.id).execute();
+      await audit(tx, { type: 'link', event: status }, [link]);
       notify(tx, [link.parentId], { type: 'link_ended', event: status });
       await publishLink(tx, link);
     },

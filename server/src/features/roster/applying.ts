@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EVERYTHING } from '@online-classes/contract';
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { publish, type Tx } from '../../core/transaction';
 import { newEnrolmentCode } from '../accounts/users';
@@ -47,12 +48,13 @@ async function savePeople(tx: Tx, steps: Step[], sharedAddresses: string[]) {
   );
 }
 
-async function linkParents({ db, now }: Tx, steps: Step[]) {
+async function linkParents(tx: Tx, steps: Step[]) {
+  const { db, now } = tx;
   const links = steps.flatMap(({ student, parent }) =>
     parent ? { parentId: parent.id, studentId: student.id, status: 'approved' as const, createdAt: now } : [],
   );
   if (links.length === 0) return;
-  await db
+  const approved = await db
     .insertInto('parentLinks')
     .values(uniqBy(links, ({ parentId, studentId }) => parentId + studentId))
     .onConflict((conflict) =>
@@ -61,7 +63,9 @@ async function linkParents({ db, now }: Tx, steps: Step[]) {
         .doUpdateSet({ status: 'approved' })
         .where('parentLinks.status', '=', 'pending'),
     )
+    .returning(['parentId', 'studentId'])
     .execute();
+  await audit(tx, { type: 'link', event: 'approved' }, approved);
 }
 
 async function noteBalances({ db, user }: Caller & Tx, steps: Step[]) {

@@ -1,4 +1,5 @@
 import { study } from '@online-classes/contract';
+import { audit } from '../../core/audit';
 import { found, route } from '../../core/route';
 import { attach } from '../files/attachments';
 import { move, removeMaterials, tellCourse } from './outline';
@@ -34,7 +35,8 @@ export const editingRoutes = [
 
   route(study.removeChapter, {
     authorize: (ctx, { params }) => lockedChapter(ctx, params.id),
-    async handle(tx, { id, courseId }) {
+    async handle(tx, { id, courseId, title }) {
+      await audit(tx, { type: 'removal', what: 'chapter', title });
       await removeMaterials(tx, 'chapterId', id);
       await tx.db.deleteFrom('chapters').where('id', '=', id).execute();
       await tellCourse(tx, courseId);
@@ -85,7 +87,8 @@ export const editingRoutes = [
 
   route(study.removeMaterial, {
     authorize: (ctx, { params }) => lockedMaterial(ctx, params.id),
-    async handle(tx, { id, courseId }) {
+    async handle(tx, { id, courseId, title }) {
+      await audit(tx, { type: 'removal', what: 'material', title });
       await removeMaterials(tx, 'id', id);
       await tellCourse(tx, courseId);
     },

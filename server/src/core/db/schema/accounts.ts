@@ -12,12 +12,16 @@ export interface AccountTables {
     rollNumber: string | null;
     role: Role | null;
     enrolmentCode: string;
+    disabled: Generated<boolean>;
     createdAt: string;
+    erasedAt: string | null;
   };
   sessions: {
     id: Generated<string>;
     tokenHash: Buffer;
     userId: string;
+    system: string | null;
+    browser: string | null;
     createdAt: string;
     expiresAt: string;
   };

@@ -10,6 +10,7 @@ import type { ExamTables } from './exams';
 import type { FeeTables } from './fees';
 import type { FileTables } from './files';
 import type { MovingInTables } from './movingIn';
+import type { PrivacyTables } from './privacy';
 import type { StudyTables } from './study';
 import type { NotificationTables } from './notifications';
 
@@ -29,4 +30,5 @@ export interface Schema
     DoubtTables,
     NotificationTables,
     AnnouncementTables,
+    PrivacyTables,
     ChatTables {}

@@ -1,0 +1,38 @@
+import { DAY, privacy, system } from '@online-classes/contract';
+import { screen } from '@testing-library/react-native';
+import { press, sees } from '../../../test/acting';
+import { aPhone, aUser } from '../../../test/phone';
+
+test('someone with no role yet can ask for deletion, is told what stays, and can withdraw', async () => {
+  const { server, signIn } = aPhone(aUser(null));
+  const standing = { deletionDueAt: null, copy: null };
+  server.on(privacy.mine, () => standing);
+  server.on(privacy.requestDeletion, () => void (standing.deletionDueAt = server.in(28 * DAY)));
+  server.on(privacy.withdrawDeletion, () => void (standing.deletionDueAt = null));
+  await signIn();
+
+  await press('Request data deletion');
+  await sees(/GST tax invoices/);
+  await press('Request data deletion');
+  await press('Request deletion');
+  await sees('Your data will be deleted by 8 Feb 2027.');
+  await press('Withdraw request');
+  await sees('The request is withdrawn.');
+  expect(screen.queryByText(/will be deleted by/)).toBeNull();
+});
+
+test('the monitor’s address outlasts a restart with no network, and a pseudonym does not outlast its session', async () => {
+  const phone = aPhone(aUser(null));
+  const { configure } = phone.capabilities.monitor;
+  const monitoring = { dsn: 'https://key@sentry.invalid/1', pseudonym: 'f00d' };
+  phone.server.on(system.monitoring, () => ({ monitoring }));
+  await phone.signIn();
+  expect(configure.mock.calls).toEqual([[null], [monitoring]]);
+
+  await phone.kill();
+  configure.mockClear();
+  phone.server.online = false;
+  await phone.launch();
+  await press('Sign out');
+  expect(configure.mock.calls).toEqual([[monitoring], [{ dsn: monitoring.dsn }]]);
+});
