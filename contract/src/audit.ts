@@ -20,6 +20,8 @@ export const AuditFacts = z.discriminatedUnion('type', [
     type: z.literal('exam'),
     event: z.enum(['key_changed', 'released', 'late_counted', 'late_refused']),
     title,
+    /** The numbers of the corrected questions. */
+    questions: z.array(z.int()).optional(),
   }),
   z.object({ type: z.literal('ledger'), kind: LedgerEntry.shape.kind, title, amountMinor: z.int() }),
   z.object({ type: z.literal('plan'), title, amountMinor: z.int(), concessionMinor: z.int() }),

@@ -17,6 +17,9 @@ const native = (NativeModules.RNSentry = new Proxy(
   },
   { get: (module, name) => (module[name] ??= jest.fn(async () => null)) },
 ));
+// On any engine but Hermes, Sentry would replace Promise.
+globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: jest.fn() };
+
 const settle = () => jest.advanceTimersByTimeAsync(1000);
 
 test('Sentry is not loaded until it has an address, and then sends a fault with nothing of the person', async () => {

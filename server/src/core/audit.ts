@@ -10,17 +10,26 @@ function columnsOf(subject: Subject) {
   return 'email' in subject ? subject : { person: subject.parentId, child: subject.studentId };
 }
 
-/** Records a change within its transaction, as the caller's doing: an entry for each subject, or one about nobody. */
-export async function audit(
-  { db, now, user }: Tx & { user?: { id: string } },
-  facts: AuditFacts,
-  subjects?: Subject[],
+type Acting = Tx & { user?: { id: string } };
+
+/** Records changes within their transaction, as the caller's doing. */
+export async function auditEach(
+  { db, now, user }: Acting,
+  changes: { facts: AuditFacts; subject?: Subject }[],
 ) {
-  const rows = subjects?.map(columnsOf) ?? [{}];
-  if (rows.length === 0) return;
+  if (changes.length === 0) return;
+  const rows = changes.map(({ facts, subject }) => ({
+    topic: AUDIT_TOPIC_OF[facts.type],
+    facts,
+    ...(subject && columnsOf(subject)),
+  }));
   await sql`
-    insert into audit_entries (at, topic, facts, actor_id, subject_id, child_id, email)
-    select ${now}, ${AUDIT_TOPIC_OF[facts.type]}, ${JSON.stringify(facts)}, ${user?.id ?? null}, *
-    from jsonb_to_recordset(${JSON.stringify(rows)}) as subject(person uuid, child uuid, email text)
+    insert into audit_entries (at, actor_id, topic, facts, subject_id, child_id, email)
+    select ${now}, ${user?.id ?? null}, *
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as entry(topic text, facts jsonb, person uuid, child uuid, email text)
   `.execute(db);
 }
+
+/** The same facts about each subject or, with no list, about nobody. */
+export const audit = (tx: Acting, facts: AuditFacts, subjects?: Subject[]) =>
+  auditEach(tx, subjects?.map((subject) => ({ facts, subject })) ?? [{ facts }]);

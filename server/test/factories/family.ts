@@ -4,6 +4,7 @@ import {
   announcements,
   classes,
   doubts,
+  exams,
   fees,
   files,
   notifications,
@@ -64,6 +65,10 @@ async function learn(institute, batch, student, mark) {
   });
 
   const exam = await anExam(institute, batch);
+  await teacher.call(exams.giveExtraTime, {
+    params: { id: exam.id, studentId: student.id },
+    body: { minutes: 20 },
+  });
   await aGroup(institute, batch, 'Alpha', [student, ...batch.students]);
   await aFinishedSitting(institute, student, exam, [RIGHT, RIGHT]);
   const classmatesSitting = await aFinishedSitting(institute, batch.student, exam, [RIGHT, WRONG]);

@@ -51,13 +51,14 @@ export const auditStrings = catalogue({
     },
     graded: (title: string, marks: string) => `${title}: marks set to ${marks}`,
     regraded: (title: string, from: string, to: string) => `${title}: marks changed from ${from} to ${to}`,
-    ungraded: (title: string) => `${title}: marks withdrawn, and the work returned`,
+    ungraded: (title: string) => `${title}: marks withdrawn`,
     exam: {
       key_changed: (title: string) => `${title}: key or marking corrected`,
       released: (title: string) => `${title}: results released`,
       late_counted: (title: string) => `${title}: late answers counted`,
       late_refused: (title: string) => `${title}: late answers refused`,
     },
+    questions: (numbers: string) => `Questions: ${numbers}`,
     ledger: (kind: string, amount: string) => `${kind}: ${amount}`,
     invoiced: (amount: string) => `Invoiced: ${amount}`,
     deletion: {

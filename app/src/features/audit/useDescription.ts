@@ -27,7 +27,10 @@ export function useDescription() {
         if (about.from === null) return t.graded(about.title, number(about.to));
         return t.regraded(about.title, number(about.from), number(about.to));
       case 'exam':
-        return t.exam[about.event](about.title);
+        return facts(
+          t.exam[about.event](about.title),
+          about.questions?.length ? t.questions(about.questions.join(', ')) : null,
+        );
       case 'ledger':
         return facts(t.ledger(kinds[about.kind], money(about.amountMinor)), about.title);
       case 'plan':

@@ -31,6 +31,8 @@ export const statusStrings = catalogue({
       material: 'Study material',
       recording: 'Class recordings',
       question: 'Test pictures',
+      solution: 'Solution pictures',
+      paper: 'Question papers',
       assignment: 'Assignment briefs',
       submission: 'Submitted work',
       doubt: 'Doubt photos',

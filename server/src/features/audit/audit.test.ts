@@ -1,7 +1,8 @@
-import { accounts, assignments, audit, DAY, dayInIndia, parents } from '@online-classes/contract';
+import { accounts, assignments, audit, DAY, dayInIndia, markSheets, parents } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { anAssignment, aSubmission, grade } from '../../../test/factories/assignments';
 import { aBatch, aParent, byId, enrol, unenrol } from '../../../test/factories/batches';
+import { aFinishedSitting, anExam, closeAndRelease, RIGHT, WRONG } from '../../../test/factories/exams';
 import { signIn } from '../../../test/factories/family';
 import { anInvoice } from '../../../test/factories/fees';
 import { sharedInstitute } from '../../../test/harness';
@@ -75,6 +76,30 @@ test('a changed mark shows both values, a deletion its title, and a refused chan
     { from: null, to: 12 },
     { from: 12, to: 15.5 },
     { type: 'removal', title: 'Draft' },
+  ]);
+});
+
+test('a corrected key names its question, and marks on paper show what they were before', async () => {
+  const batch = await aBatch(institute);
+  const { teacher, student } = batch;
+  const exam = await anExam(institute, batch);
+  await aFinishedSitting(institute, student, exam, [RIGHT]);
+  exam.questions[1].key = { options: [WRONG] };
+  await exam.save();
+  await closeAndRelease(batch, exam);
+
+  const params = { id: crypto.randomUUID() };
+  await teacher.call(markSheets.save, {
+    params,
+    body: { title: 'Unit test', batchIds: [batch.id], heldAt: institute.clock.in(0), maxScore: 50 },
+  });
+  for (const score of [30, 35])
+    await teacher.call(markSheets.enter, { params, body: { entries: [{ studentId: student.id, score }] } });
+  expect(await factsAbout(teacher, 'marks')).toMatchObject([
+    { event: 'key_changed', questions: [2] },
+    { event: 'released' },
+    { to: 30 },
+    { from: 30, to: 35 },
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { exams, examWindow, type ParsedInputOf, plus, Refusal } from '@online-classes/contract';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { bareRoute, route } from '../../core/route';
 import { transact, type Tx } from '../../core/transaction';
@@ -72,6 +73,7 @@ export const authoringRoutes = [
       await tx.db.deleteFrom('scoreTallies').where('examId', '=', exam.id).execute();
       await tx.db.deleteFrom('exams').where('id', '=', exam.id).execute();
       await detachFiles(tx, exam.id);
+      await audit(tx, { type: 'removal', what: 'exam', title: exam.title });
       await tellBatches(tx, exam);
     },
   }),
@@ -111,6 +113,7 @@ export const authoringRoutes = [
         .executeTakeFirst();
       if (stillWriting || examWindow(exam, tx.now) !== 'closed') throw new Refusal('exam_still_running');
       await tx.db.updateTable('exams').set({ released: true }).where('id', '=', exam.id).execute();
+      await audit(tx, { type: 'exam', event: 'released', title: exam.title });
       await tellOfRelease(tx, exam);
     },
   }),

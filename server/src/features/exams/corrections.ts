@@ -6,8 +6,9 @@ import {
   type RescorePreview,
   scorePaper,
 } from '@online-classes/contract';
-import { isEqual, xor } from 'es-toolkit';
+import { isEqual, uniq, xor } from 'es-toolkit';
 import type { NotNull, Selectable } from 'kysely';
+import { audit } from '../../core/audit';
 import type { Db } from '../../core/db/database';
 import type { Schema } from '../../core/db/schema';
 import { notify, type Tx } from '../../core/transaction';
@@ -58,6 +59,8 @@ export async function applyCorrection(tx: Tx, exam: StoredExam, details: ExamDet
     .set({ rescorings: JSON.stringify([...exam.rescorings, rescoring]) })
     .where('id', '=', exam.id)
     .execute();
+  const questions = uniq(rescoring.corrections.flatMap(({ number }) => number ?? []));
+  await audit(tx, { type: 'exam', event: 'key_changed', title: details.title, questions });
   await publishScores(tx, exam.batchIds);
   // Everyone is told, since telling only those whose score moved would hint at the key.
   notify(

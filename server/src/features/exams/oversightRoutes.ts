@@ -1,5 +1,6 @@
 import { exams, summarise } from '@online-classes/contract';
 import { taughtBatches } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { paginate } from '../../core/db/paging';
 import { route } from '../../core/route';
@@ -74,6 +75,7 @@ export const oversightRoutes = [
       const { examId } = attempt;
       await tx.db.updateTable('lateDeliveries').set(body).where('id', '=', params.id).execute();
       await scoreAttempts(tx, await latestPaper(tx, examId), [attempt]);
+      await audit(tx, { type: 'exam', event: `late_${body.status}`, title }, [attempt.studentId]);
       notify(tx, [attempt.studentId], { type: 'exam', event: `late_${body.status}`, examId, title });
       await publishScores(tx, [attempt.batchId]);
     },

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { audit } from '../../core/audit';
+import { auditEach } from '../../core/audit';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Tx } from '../../core/transaction';
 
@@ -51,16 +51,13 @@ export async function applyOpeningBalances(tx: Tx, studentIds: string[]) {
     }
   }
 
-  for (const alike of Object.values(
-    groupBy(entries, ({ kind, title, credit }) => [kind, credit, title].join()),
-  )) {
-    const [{ kind, title, credit }] = alike as [(typeof alike)[number]];
-    await audit(
-      tx,
-      { type: 'ledger', kind, title, amountMinor: credit },
-      alike.map(({ student }) => student),
-    );
-  }
+  await auditEach(
+    tx,
+    entries.map(({ student, kind, title, credit }) => ({
+      facts: { type: 'ledger', kind, title, amountMinor: credit },
+      subject: student,
+    })),
+  );
   await sql`
     with entry as (
       select * from jsonb_to_recordset(${JSON.stringify(entries)}) as entry(invoice uuid, student uuid, kind text, credit int, recorder uuid)

@@ -1,6 +1,7 @@
 import { markSheets, Refusal } from '@online-classes/contract';
 import { xor } from 'es-toolkit';
 import { sql } from 'kysely';
+import { auditEach } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
 import { alphabetical, isAnyOf } from '../../core/db/expressions';
@@ -136,10 +137,17 @@ export const markSheetsFeature: Feature = {
           throw new Refusal('marks_above_maximum');
         const changed = named
           .filter(({ id, score }) => entered.get(id) !== score)
-          .map(({ id, batchId }) => ({ id, batchId, score: entered.get(id) ?? null }));
+          .map(({ id, batchId, score: from }) => ({ id, batchId, from, score: entered.get(id) ?? null }));
         if (changed.length === 0) return;
 
         await storeMarks(tx, sheet, changed);
+        await auditEach(
+          tx,
+          changed.map(({ id, from, score }) => ({
+            facts: { type: 'grade', title: sheet.title, from, to: score },
+            subject: id,
+          })),
+        );
         if (sheet.released) {
           await publishScores(tx, sheet.batchIds);
           notify(

@@ -61,7 +61,7 @@ function learning(ctx: Caller) {
     attendance: db
       .selectFrom('attendance')
       .innerJoin('classes', 'classes.id', 'classId')
-      .select(['title', 'startAt', 'mode', sql`seconds_in(spans) / 60`.as('minutes')])
+      .select(['title', 'startAt', 'mode', sql`seconds / 60`.as('minutes')])
       .where('studentId', '=', user.id)
       .orderBy('startAt'),
     raisedHands: db
@@ -91,6 +91,11 @@ function learning(ctx: Caller) {
         jsonArrayFrom(answers).as('answers'),
       ])
       .orderBy('startedAt'),
+    extraTime: db
+      .selectFrom('extraTimes')
+      .innerJoin('exams', 'exams.id', 'examId')
+      .select(['title', 'minutes'])
+      .where('studentId', '=', user.id),
     assignments: db
       .selectFrom('submissions')
       .innerJoin('assignments', 'assignments.id', 'assignmentId')

@@ -25,6 +25,8 @@ const IS_PERSONAL: Record<FilePurpose, boolean> = {
   material: false,
   recording: false,
   question: false,
+  solution: false,
+  paper: false,
   assignment: false,
   import: false,
   logo: false,
@@ -175,6 +177,7 @@ export const DELETION_RULES: Partial<Record<Column, Rule>> = {
   'attendance.studentId': 'keep',
 
   'attempts.studentId': 'keep',
+  'extraTimes.studentId': 'delete',
   'submissions.studentId': keepOnlyMarks,
   'doubts.studentId': eraseDoubts,
   'doubtReplies.authorId': eraseReplies,
