@@ -1,4 +1,5 @@
 import { accounts } from '@online-classes/contract';
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
@@ -18,7 +19,7 @@ import { attemptSteps } from './features/exams/attempt/answerQueue';
 import { playbackPositions } from './features/files/player/positions';
 import { lazyScreen } from './navigation/lazyScreen';
 import { Navigation } from './navigation/Navigation';
-import { palettes, ThemeContext, WIDE_FROM } from './ui';
+import { palettes, Spinner, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
 /** Every kind of write that waits for the network. */
@@ -52,6 +53,8 @@ function SignedInApp({ startAtHome }: { startAtHome: boolean }) {
   const { role } = useUser();
   const { data: me } = useRead(accounts.me, {}, { gcTime: 0 });
   useEffect(() => me && sessions.updateUser(me), [sessions, me]);
+  // Drawing Home once, with what is stored, is quicker than drawing it empty and then again.
+  if (useIsRestoring()) return <Spinner />;
   return role ? <Navigation key={role} startAtHome={startAtHome} /> : <RoleSetupScreen />;
 }
 

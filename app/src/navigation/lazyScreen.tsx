@@ -25,8 +25,8 @@ export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
+  loaded?: { View: ComponentType<Props> },
 ): LazyScreen<Props> {
-  let loaded: { View: ComponentType<Props> } | undefined;
   const preload = async () => (loaded ??= { View: await load() });
 
   function Loader(props: Props) {

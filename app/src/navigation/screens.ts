@@ -5,7 +5,7 @@ import { type LazyScreen, lazyScreen } from './lazyScreen';
 
 export const SECTIONS: Record<SectionName, { path: string; View: LazyScreen<object> }> = {
   // Home comes with the first download, since it is what most visits open on.
-  Home: { path: '', View: lazyScreen(() => Promise.resolve(HomeScreen)) },
+  Home: { path: '', View: lazyScreen(() => Promise.resolve(HomeScreen), { View: HomeScreen }) },
   Classes: {
     path: 'classes',
     View: lazyScreen(async () => (await import('../features/classes/ClassesScreen')).ClassesScreen),

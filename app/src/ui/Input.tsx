@@ -28,7 +28,7 @@ export const Input = ({ invalid, style, ...props }: InputProps) => (
     style={[
       useInputStyle(invalid),
       props.multiline && { minHeight: 92, paddingVertical: space.md, verticalAlign: 'top' },
-      props.readOnly && { opacity: 0.6 },
+      props.readOnly && { opacity: 0.75, borderStyle: 'dashed' },
       style,
     ]}
     {...props}

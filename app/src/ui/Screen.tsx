@@ -124,6 +124,8 @@ export function Screen({
       ) : (
         <ScrollView
           ref={scroller}
+          // A page with nothing to press must still scroll by keyboard.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && (

@@ -84,7 +84,7 @@ export const examStrings = catalogue({
     },
     window: 'कब',
     paper: 'पेपर',
-    opens: (when) => `खुलेगा: ${when}`,
+    opens: (when) => `शुरू: ${when}`,
     closes: (when) => `बंद होगा: ${when}`,
     closed: (when) => `बंद हुआ: ${when}`,
     questions: (amount) => `${amount} प्रश्न`,

@@ -79,7 +79,7 @@ export const resultStrings = catalogue({
   hi: {
     result: 'रिज़ल्ट',
     score: 'स्कोर',
-    outOf: (max) => `पूर्णांक ${max}`,
+    outOf: (max) => `/ ${max}`,
     rank: (rank, outOf) => `${outOf} में रैंक ${rank}`,
     provisional: 'रिज़ल्ट जारी होने तक बैच में आपकी रैंक बदल सकती है।',
     final: 'बैच में आपकी रैंक।',
