@@ -74,7 +74,7 @@ test('a wrong key is doubted at release and corrected after it, and the student 
   await parent.sees(/Rank 2 of 3/);
 
   await teacher.press('Analysis');
-  await teacher.press('Correct question 1');
+  await teacher.press('Correct the key of question 1');
   await teacher.fill('Answer', 'b');
   await teacher.press('See what changes');
   await teacher.sees('Rank 1 → 3 · Score 8 → 3');

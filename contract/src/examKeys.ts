@@ -19,10 +19,10 @@ export function spellKey({ options, range }: AnswerKey) {
 export const spellKeys = (question: Pick<KeyedQuestion, 'key' | 'otherKeys'>) =>
   keysOf(question).map(spellKey).join(' or ');
 
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+const OTHER_DIGITS = '०१२३४५६७८९０１２３４５６７８９';
 
 export const plainNumerals = (typed: string) =>
-  typed.replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit))).replace(/[−–—]/g, '-');
+  typed.replace(/[०-९０-９]/g, (digit) => String(OTHER_DIGITS.indexOf(digit) % 10)).replace(/[−–—]/g, '-');
 
 /** A comma may group thousands or lakhs. "2,5" is no number, since it could mean two things. */
 const NUMBER = String.raw`[+-]?(?:(?:[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}|\d+)(?:\.\d*)?|\.\d+)(?:e[+-]?\d{1,2})?`;

@@ -47,7 +47,7 @@ const DELIMITED = [
   String.raw`\\\$`,
   String.raw`\$\$([^$]+)\$\$`,
   String.raw`\\\[((?:[^\\]|\\[^[\]])+)\\\]`,
-  String.raw`(\\begin\{((?:equation|align|gather|array|cases|[pbv]?matrix)(?:ed|\*)?)\}[^$]{0,4000}?\\end\{\4\})`,
+  String.raw`(\\begin\{((?:equation|align|gather|array|cases|[pbv]?matrix)(?:ed|\*)?)\}(?:(?!\\begin\{\4\})[^$])*?\\end\{\4\})`,
   String.raw`\\\(((?:[^\\]|\\[^()])+)\\\)`,
   String.raw`(\\ce\{(?:[^{}]|\{[^{}]*\})*\})`,
   String.raw`\$((?:[^$\\]|\\[^])+)\$`,

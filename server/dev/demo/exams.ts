@@ -42,8 +42,9 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
       const byStudy = index < known ? right : null;
       return { questionId, response: student === demoStudent ? byStudy : byChance, counter: 1, stampedAt };
     });
+    const times = questions.map(({ id }) => ({ questionId: id, seconds: stage.roll(15, 40) }));
     stage.travelTo(stampedAt);
-    await student.call(exams.submit, { params: { id: attemptId }, body: { deviceId, answers } });
+    await student.call(exams.submit, { params: { id: attemptId }, body: { deviceId, answers, times } });
   }
 
   async function hold({ teacher, title, days: [opens, closes], sitters = [], status, ...paper }: DemoExam) {
@@ -118,7 +119,7 @@ export async function seedExams(stage: Stage, { teachers, jeeMorning, student: d
       days: [-1, 6],
       sitters: students.slice(2, 13),
     },
-    { teacher: Physics, title: 'JEE Advanced pattern retest', sections: advancedPaper, days: [0, 7] },
+    { teacher: Physics, title: 'JEE Advanced pattern retest', sections: advancedPaper, days: [-1, 7] },
     {
       teacher: Physics,
       title: 'Mid-term mock test',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accounts, DAY, exams, HOUR, MINUTE, SECOND } from '@online-classes/contract';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../../test/acting';
 import { aPhone, aUser } from '../../../../test/phone';
 import { page } from '../../../../test/scriptedServer';
@@ -21,7 +21,7 @@ async function openTest(button) {
   await press(button);
 }
 
-async function writingATest() {
+async function writingATest(sitting) {
   const phone = aPhone();
   const { server } = phone;
   const attempt = { id: randomUUID(), state: 'in_progress', score: null };
@@ -56,6 +56,7 @@ async function writingATest() {
       attemptId: attempt.id,
       sections: [{ id: randomUUID(), title: '', marking, questions }],
       answers: [],
+      ...sitting,
     };
   });
   server.on(exams.result, () => ({
@@ -95,6 +96,50 @@ test('shows one question at a time, saves each tap, and submits from the palette
   await press('Submit');
   await sees('Your test is submitted');
   expect(sent(submits)).toEqual([[]]);
+});
+
+test('the palette has five states, and the time on each question goes with the next answer', async () => {
+  const { saves } = await writingATest();
+  await press('Mark for Review');
+  await pass(20 * SECOND);
+  await press('Next');
+  await press('All questions');
+  for (const name of ['1, marked for review', '2, not answered', '3, not visited'])
+    expect(screen.getByRole('button', { name: `Question ${name}` })).toBeOnTheScreen();
+  expect(saves).not.toHaveBeenCalled();
+
+  await pass(9 * SECOND);
+  await press('Question 1, marked for review');
+  await tap('radio', 'A. w');
+  expect(saves.mock.calls[0][0].body.times).toEqual([
+    { questionId: questions[0].id, seconds: expect.closeTo(20, -1) },
+    { questionId: questions[1].id, seconds: expect.closeTo(9, -1) },
+  ]);
+  await press('All questions');
+  await press('Question 1, answered and marked for review');
+});
+
+test('formulas are drawn from the paper, and a number is saved only while it is one', async () => {
+  const formulas = {
+    outlines: [{ id: 'x', path: 'M0 0H9V9Z' }],
+    drawings: [{ tex: 'x', pieces: [{ width: 500, ascent: 700, depth: 0, glyphs: 'x 0 0' }] }],
+  };
+  const numeric = { ...questions[1], kind: 'numeric', text: 'Find $x$.', options: [] };
+  const { saves } = await writingATest({
+    formulas,
+    sections: [{ id: randomUUID(), title: '', marking, questions: [questions[0], numeric] }],
+  });
+  await press('Next');
+  expect(screen.getByLabelText('x')).toBeOnTheScreen();
+
+  const lastSaved = () => saves.mock.lastCall[0].body.answers.at(-1).response;
+  await fireEvent.changeText(screen.getByLabelText('Your answer'), '2.50');
+  await press('Change the sign');
+  expect(lastSaved()).toEqual({ value: -2.5 });
+  await fireEvent.changeText(screen.getByLabelText('Your answer'), '2,5');
+  await pass(SECOND);
+  await sees(/This is not saved/);
+  expect(lastSaved()).toBeNull();
 });
 
 test('killed and reopened four minutes later with no network, it has the paper, the answers and six minutes', async () => {

@@ -1,6 +1,6 @@
 import {
   allTexts,
-  FinishedQuestion,
+  isBlank,
   type KeyedQuestion,
   type KeyedSection,
   MAX_QUESTIONS,
@@ -31,7 +31,7 @@ const PAGE_SIZE = 25;
 
 export const needsAttention = (question: KeyedQuestion, warnings?: PaperWarning[]) =>
   unanswered(question, warnings).length > 0 ||
-  (isWritten(question) && !FinishedQuestion.safeParse(question).success);
+  (isWritten(question) && (!hasKey(question) || [question, ...question.options].some(isBlank)));
 
 // The form hands out fresh copies at every keystroke, so they are compared by value.
 const Folded = memo(function Folded({ question }: { question: KeyedQuestion }) {

@@ -81,36 +81,47 @@ export function inOneSection(sections: KeyedSection[]): KeyedSection[] {
     .map((first) => ({ ...first, title: '', questions: written.length > 0 ? written : [blankQuestion()] }));
 }
 
-/** An empty test takes the file's own sections. Otherwise the questions join the section in view, in place of its blanks. */
+/**
+ * An empty test takes the file's own sections, or its pattern's. Otherwise the questions join the section in view,
+ * in place of its blanks. A pattern's other sections stay, since each subject often has a file of its own.
+ */
 export function withImported(
   sections: KeyedSection[],
   into: KeyedSection,
   imported: ImportedQuestion[],
   preset?: Preset,
 ) {
-  const marks = into.questions.at(-1)?.marks ?? 4;
+  const { marks = 4, subject } = into.questions.at(-1) ?? {};
   const questionsFrom = (some: ImportedQuestion[]) =>
     some.map((each) => ({ ...omit(each, ['section', 'warnings']), marks: each.marks ?? marks }));
-
-  if (questionsOf(sections).some(isWritten))
-    return sections.map((section) =>
-      section.id === into.id
-        ? { ...section, questions: [...section.questions.filter(isWritten), ...questionsFrom(imported)] }
-        : section,
-    );
-
+  const questions = questionsFrom(imported);
   const titles = uniq(imported.map(({ section }) => section));
-  const parts =
-    titles.length > 1 && titles.length <= MAX_SECTIONS
-      ? titles.map((title) => [title, imported.filter(({ section }) => section === title)] as const)
-      : [['', imported] as const];
-  const own = parts.map(([title, some]) => ({
+  const divided = titles.length > 1 && titles.length <= MAX_SECTIONS;
+  const sorted = preset && homesOf(preset, questions);
+  const fillsOneSection =
+    sections.length > 1 && !divided && !sorted && imported.length <= into.questions.length;
+
+  if (fillsOneSection || questionsOf(sections).some(isWritten)) {
+    const written = into.questions.filter(isWritten);
+    const added = questions.map((each) => (written.length > 0 || each.subject ? each : { ...each, subject }));
+    return sections.map((section) =>
+      section.id === into.id ? { ...section, questions: [...written, ...added] } : section,
+    );
+  }
+
+  const own = (divided ? titles : ['']).map((title) => ({
     id: newId(),
     title,
     marking: into.marking,
-    questions: questionsFrom(some),
+    questions: divided ? questionsFrom(imported.filter(({ section }) => section === title)) : questions,
   }));
-  return preset ? inPattern(preset, own) : own;
+  if (!preset) return own;
+  const laidOut = inPattern(preset, own);
+  return sorted
+    ? preset.sections.flatMap(
+        ({ title }) => [...laidOut, ...sections].find((each) => each.title === title) ?? [],
+      )
+    : laidOut;
 }
 
 /** How many questions come before a section. */

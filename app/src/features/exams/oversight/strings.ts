@@ -42,8 +42,8 @@ export const oversightStrings = catalogue({
     choseIt: (students: number) => `${students} chose it`,
     doubt: (gaveIt: number, of: number, answer: string) =>
       `Check the key: ${gaveIt} of the ${of} strongest students who answered gave ${answer}.`,
-    correct: 'Correct',
-    correctQuestion: (number: number) => `Correct question ${number}`,
+    correct: 'Correct the key',
+    correctQuestion: (number: number) => `Correct the key of question ${number}`,
     remedies: {
       key: { label: 'Change the key', hint: 'Only the new answer is right.' },
       second_answer: { label: 'Accept a second answer', hint: 'Both answers earn the marks.' },
@@ -133,8 +133,8 @@ export const oversightStrings = catalogue({
     choseIt: (students) => `${students} ने चुना`,
     doubt: (gaveIt, of, answer) =>
       `कुंजी जाँचें: उत्तर देने वाले ${of} सबसे अच्छे विद्यार्थियों में से ${gaveIt} ने ${answer} चुना।`,
-    correct: 'सुधारें',
-    correctQuestion: (number) => `प्रश्न ${number} सुधारें`,
+    correct: 'उत्तर सुधारें',
+    correctQuestion: (number) => `प्रश्न ${number} का उत्तर सुधारें`,
     remedies: {
       key: { label: 'कुंजी बदलें', hint: 'सिर्फ़ नया उत्तर सही होगा।' },
       second_answer: { label: 'दूसरा उत्तर भी मानें', hint: 'दोनों उत्तरों पर अंक मिलेंगे।' },

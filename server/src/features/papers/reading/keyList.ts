@@ -59,7 +59,7 @@ function entriesIn(lines: Line[]) {
       (isRowOfNumbers(cells) || shortLastRow) &&
       !field &&
       !line.heading &&
-      !numbered?.style &&
+      (!numbered?.style || (numbered.style === 'Q' && cells.length > 2)) &&
       cellsIn(rest[0]).length === cells.length
     ) {
       across = true;

@@ -35,12 +35,15 @@ const SECTION = new RegExp(
   'iu',
 );
 export const KEYS_HEADING =
-  /^(?:answers?[\s-]*(?:keys?|sheet)|answers|keys?(?=\W*$)|(?:(?:hints?|answers?(?: key)?) (?:and|&|with) |detailed )?(?:solutions|explanations)|उत्तर\s*(?:माला|कुंजी|तालिका))(?![\p{L}\p{M}])\s*[:–—-]?/iu;
+  /^(?:.{0,50}\banswer key(?=\W*$)|answers?[\s-]*(?:keys?|sheet)|answers|keys?(?=\W*$)|(?:(?:hints?|answers?(?: key)?) (?:and|&|with) |detailed )?(?:solutions|explanations)|उत्तर\s*(?:माला|कुंजी|तालिका))(?![\p{L}\p{M}])\s*[:–—-]?/iu;
 const PASSAGE =
   /^(?:directions?\b|passage\b|paragraph\b|comprehension\b|read the (?:following|passage)|निर्देश|गद्यांश)/i;
 /** A key that was typed at the end of an option's line. */
 const TRAILING_KEY =
   /(?<=\S)[ \t]+(?=[[(]?(?:Ans(?:wer)?|ANS(?:WER)?|उत्तर)\s*[.:]+-?\s*\(?\S{1,7}\)?[\])]?[ \t]*$)(?<!(?:[Cc]orrect|CORRECT|[Rr]ight|सही)\s+)/gm;
+
+const TRAILING_SOLUTION = /^((?:ans|correct).{1,30}?)[ \t]+(?=(?:explanation|solution)\s*:)/gim;
+const SPELT_OPTION = /^[ \t]*option[ \t]*\(?([a-f1-6])\)?[ \t]*[:.)-]/gim;
 
 function numberOf(text: string): Line['numbered'] {
   const plain = plainNumerals(text);
@@ -82,7 +85,11 @@ function headingOf(text: string): Line['heading'] {
 }
 
 export function linesOf(paper: string) {
-  const whole = paper.replace(TRAILING_KEY, '\n');
+  const whole = paper
+    .replaceAll('\u200b', '')
+    .replace(SPELT_OPTION, '($1) ')
+    .replace(TRAILING_KEY, '\n')
+    .replace(TRAILING_SOLUTION, '$1\n');
   const lines: (Line & { styled: boolean })[] = [];
   let [offset, afterBlank] = [0, false];
   for (const { length } of withoutFormulas(whole).split('\n')) {

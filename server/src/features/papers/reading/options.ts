@@ -19,6 +19,8 @@ const ALPHABETS = [
   ['i', 'ii', 'iii', 'iv', 'v', 'vi'],
 ];
 const [NUMBERS, ROMAN] = [2, ALPHABETS.length - 1];
+/** Word changes a letter's case by itself, so the two cases can share a list. */
+const isLatin = (alphabet: number) => alphabet < NUMBERS;
 const LETTER = `[${OPTION_ALPHABETS.join('')}]|i{1,3}|iv|vi?`;
 const LABEL = new RegExp(
   String.raw`(?<![^\s?:])(?:([([]) ?(${LETTER}) ?([)\]])\.?|(${LETTER})(\)|\.\)|(?<=\D)[.:]|\.(?!\d)))`,
@@ -50,7 +52,10 @@ export function leadingLetter(line: string) {
 function runFrom(first: Label, labels: Label[], text: string) {
   const later = labels.filter(
     ({ start, alphabet, brackets, leads }) =>
-      start > first.start && alphabet === first.alphabet && (leads || brackets === first.brackets),
+      start > first.start &&
+      (alphabet === first.alphabet
+        ? leads || brackets === first.brackets
+        : leads && brackets === first.brackets && isLatin(alphabet) && isLatin(first.alphabet)),
   );
   // Two columns that are read downwards.
   if (
@@ -108,7 +113,8 @@ export function splitOptions(body: string): Pick<Draft, 'text' | 'options' | 'nu
       ({ run }) => run.length,
     ) ??
     leading.at(-1);
-  if (!chosen) return { text: body, options: [], warnings: [] };
+  const whole = { text: body, options: [], warnings: [] };
+  if (!chosen) return whole;
 
   const { first, run } = chosen;
   const before = body.slice(0, first.start);
@@ -124,8 +130,10 @@ export function splitOptions(body: string): Pick<Draft, 'text' | 'options' | 'nu
   if (leading.some((other) => isAlike(other.first))) warnings.push(warning('options_repeated'));
   const runsOn = options.map((option) => withoutFormulas(option).indexOf('\n'));
   const [tail = -1] = runsOn.splice(-1);
-  if (tail >= 0 && runsOn.every((at) => at < 0))
-    warnings.push(warning('text_after_options', options.at(-1)?.slice(tail)));
+  const after = tail >= 0 && runsOn.every((at) => at < 0) ? options.at(-1)?.slice(tail) : undefined;
+  // Numbered steps, with the question itself after them.
+  if (after?.includes('?') && [NUMBERS, ROMAN].includes(first.alphabet)) return whole;
+  if (after) warnings.push(warning('text_after_options', after));
 
   return {
     text: inTable ? before.replace(/\|[ |]+$/, '') : before,

@@ -10,6 +10,20 @@ const TWO_READ = ['First? | p, q | B', 'Second? | r, s | A'];
 test.each([
   ['Aiken', 'First?\nA. p\nB. q\nANSWER: B\nSecond?\nA)r\nB)s\nANSWER: A', TWO_READ],
   ['keys on the options’ line', 'Q1 First? a) p b) q Ans: b\nQ.2: Second?\n[A] r [B] s [Ans. A]', TWO_READ],
+  [
+    'steps before a numerical question',
+    '1. Do this.\n(i) Add\n(ii) Halve\nWhat is left?\nAns: 2',
+    ['Do this.\n(i) Add\n(ii) Halve\nWhat is left? | 2'],
+  ],
+  [
+    'labels in words',
+    'Question: First?\nOption A: p\nOption B: q\nCorrect Answer: B Explanation: so\n\nQ: Second?\nOption 1: r\nOption 2: s\nAns: 1',
+    TWO_READ,
+  ],
+  ['bare numbers and mixed case', '1 First?\nA) p\nb) q\nAns B\n2 Second?\nA) r\nB) s\nAns A', TWO_READ],
+  ['starred keys', '1. First?\na) p\n*b) q\n2. Second?\n*a) r\nb) s', TWO_READ],
+  ['a key with a title', `${TWO}Unit Test 3 - Answer Key\n1. B) q\n2. A) r`, TWO_READ],
+  ['a key that runs across', `${TWO}Answer Key:\nQ.No\t1\t2\nAns\tB\tA`, TWO_READ],
   ['a key on one line', `${TWO}Answers: 1-b, 2-a`, TWO_READ],
   ['a key with no heading', `${TWO}\n1. (b) 2. (a)`, TWO_READ],
   ['a key in columns', `${TWO}ANSWER KEY\n| Q | Ans |\n| 1 | B |\n| 2 | A |`, TWO_READ],

@@ -10,6 +10,8 @@ import { numberedStarts, unnumberedStarts } from './starts';
 /** What the headings and notes so far say of the questions under them. */
 type Setting = Pick<Draft, 'section' | 'subject' | 'chapter' | 'statedKind'>;
 
+const STARRED_OPTION = /^\*(?=\(?([a-f])[.)])/gim;
+
 function draftOf(lines: Line[], setting: Setting): Draft {
   const parts = { body: '', solution: '' };
   const facts: Partial<Draft> = {};
@@ -32,14 +34,21 @@ function draftOf(lines: Line[], setting: Setting): Draft {
   const opening = /^\([a-f1-6](?:, ?[a-f1-6])*\)(?=\s)(?! (?:is|and)\b)/i.exec(parts.solution)?.[0];
   if (opening && keys.length === 0) keys.push(opening);
 
-  const split = splitOptions(parts.body);
+  const starred = Array.from(parts.body.matchAll(STARRED_OPTION), ([, letter]) => letter);
+  if (starred.length > 0) keys.push(starred.join());
+
+  const split = splitOptions(parts.body.replace(STARRED_OPTION, ''));
+  // "Ans: B. It is the only metal."
+  const reasons = keys.filter(
+    (key) => /\p{L}{2}\s\p{L}{2}/u.test(key) && !split.options.some((option) => key.endsWith(option)),
+  );
   const hasPartsOnly = setting.statedKind === 'numeric' && !keys.some((key) => /^\W*[a-f]\b/i.test(key));
   return {
     ...setting,
     ...facts,
     ...(hasPartsOnly ? { text: parts.body, options: [], warnings: [] } : split),
     keys,
-    solution: parts.solution,
+    solution: [...reasons, parts.solution].join('\n'),
   };
 }
 
@@ -87,6 +96,13 @@ function groupsOf(lines: Line[], starts: Set<Line>) {
   return groups;
 }
 
+/** What remains of a question's heading where it was not taken for one: "Question:", or "7" with nothing after it. */
+function withoutHeadings(drafts: Draft[]) {
+  const counted = drafts.length > 1 && drafts.every(({ text }, index) => parseInt(text) === index + 1);
+  const heading = counted ? /^\d+[.)]?/ : /^(?:q(?:ues(?:tion)?)?|प्रश्न)\s*[.:)]/i;
+  return drafts.map((draft) => ({ ...draft, text: draft.text.replace(heading, '') }));
+}
+
 const textOf = (lines: Line[]) => lines.map(({ text }) => text).join('\n');
 
 function questionsIn(lines: Line[], numbered: boolean): Drafts {
@@ -115,7 +131,7 @@ function questionsIn(lines: Line[], numbered: boolean): Drafts {
     if (before < drafts.length) addPassage(text, drafts.slice(before));
     else warnings.push(warning('text_left_out', text));
   }
-  return { drafts, warnings };
+  return { drafts: numbered ? drafts : withoutHeadings(drafts), warnings };
 }
 
 const looksWhole = ({ text, options, keys }: Draft) =>

@@ -101,7 +101,9 @@ export function readSheets(tables: Table[]): Drafts {
   return {
     drafts: tables.flatMap(({ headings, rows, sheet }) => {
       const columns = dropRightWhile(headings, (heading) => heading === '').map(columnOf);
-      return rows.map(({ cells }) => draftOf(columns, cells, tables.length > 1 ? sheet : ''));
+      return rows
+        .filter(({ cells }) => /[\p{L}\p{N}]/u.test(cells.join()))
+        .map(({ cells }) => draftOf(columns, cells, tables.length > 1 ? sheet : ''));
     }),
     warnings: unused.size > 0 ? [warning('columns_left_out', [...unused].join(', '))] : [],
   };

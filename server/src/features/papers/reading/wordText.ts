@@ -1,5 +1,6 @@
 import type { Table } from '../../../core/tables';
 import { HEADING_MARK, tableRow } from './draft';
+import { fieldOf } from './lines';
 import { leadingLetter } from './options';
 import type { Block, Inline, Numbering } from './pandocTree';
 import { surelyHeadings } from './sheet';
@@ -128,7 +129,7 @@ export function textOfDocument(document: Block[], markOfPicture: (path: string) 
       case 'BulletList':
         return node.c
           .map(blocks)
-          .map((item) => (leadingLetter(item) === undefined ? `• ${item}` : item))
+          .map((item) => (leadingLetter(item) === undefined && !fieldOf(item) ? `• ${item}` : item))
           .join('\n');
       case 'DefinitionList':
         return node.c.map(([term, meanings]) => `${inlines(term)}\n${blocks(meanings.flat())}`).join('\n');
