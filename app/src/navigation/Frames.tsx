@@ -10,7 +10,8 @@ import { type ScreenName, type SectionName, useGo } from '../core/routes';
 import { useUnreadCount } from '../features/notifications/queries';
 import { Avatar, Count, FrameContext, IconButton, NoAccess, Row, Screen, space, Touchable } from '../ui';
 import { useMenu } from './menus';
-import { type ScreenEntry, SCREENS, SECTIONS } from './screens';
+import { type ScreenEntry, SCREENS } from './screens';
+import { SECTIONS } from './sections';
 import { UpdateBar } from './UpdateBar';
 
 function BellAndAvatar() {

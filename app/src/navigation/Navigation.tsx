@@ -21,7 +21,8 @@ import { palettes, useColors, useWide } from '../ui';
 import { Alerting } from './Alerting';
 import { OpenSection, ScreenFrame, SectionFrame } from './Frames';
 import { useMenu } from './menus';
-import { SCREENS, SECTIONS } from './screens';
+import { SCREENS } from './screens';
+import { SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 

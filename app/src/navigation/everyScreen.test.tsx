@@ -8,7 +8,8 @@ import { pass, press } from '../../test/acting';
 import { aClassClient } from '../../test/classClient';
 import { aPhone } from '../../test/phone';
 import { createApp } from '../app';
-import { SCREENS, SECTIONS } from './screens';
+import { SCREENS } from './screens';
+import { SECTIONS } from './sections';
 
 // The phone app opens no links, so this test gives it a scheme by which to reach each screen.
 jest.mock('@react-navigation/native', () => {
