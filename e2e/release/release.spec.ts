@@ -38,7 +38,7 @@ test('the release, installed outside the checkout, runs a test, and its backup r
     await execa('npm', ['run', 'build']);
     await runDocumented('install', { RELEASE });
     const inRelease = execa({ cwd: RELEASE, env: settings, reject: false });
-    expect((await inRelease`ls node_modules`).stdout).not.toMatch(/^(react|tsx|typescript|vite)$/m);
+    expect((await inRelease`ls node_modules`).stdout).not.toMatch(/^(eslint|react|vite|vitest)$/m);
     expect(await inRelease`grep -rl --include=*.js stand-in: app/dist server/dist`).toMatchObject({
       exitCode: 1,
     });

@@ -9,6 +9,7 @@ import { Brand } from '../features/institute/Brand';
 import { useUnreadCount } from '../features/notifications/queries';
 import {
   Badge,
+  Divider,
   radius,
   Row,
   space,
@@ -59,29 +60,33 @@ export function Sidebar({ current }: { current: string }) {
   const unread = useUnreadCount();
   const unreadBehind = useUnreadBehind();
   return (
-    <ScrollView
+    <Stack
       role="navigation"
-      style={{ flexGrow: 0, width: 248, backgroundColor: useColors().surface }}
-      contentContainerStyle={{ flexGrow: 1, padding: space.md }}
+      gap="none"
+      padding="md"
+      style={{ width: 248, backgroundColor: useColors().surface }}
     >
       <Stack padding="sm" style={{ marginBottom: space.sm }}>
         <Brand />
       </Stack>
-      <Stack role="tablist" aria-label={t.mainMenu} gap="none" style={{ flexGrow: 1 }}>
-        {useMenu().all.map((name) => (
-          <Item
-            key={name}
-            role="tab"
-            aria-selected={name === current}
-            icon={SECTION_ICONS[name]}
-            label={t.sections[name]}
-            aria-label={t.withUnread(t.sections[name], unreadBehind(name))}
-            count={unreadBehind(name)}
-            selected={name === current}
-            onPress={() => go.section(name)}
-          />
-        ))}
-      </Stack>
+      <ScrollView>
+        <Stack role="tablist" aria-label={t.mainMenu} gap="none">
+          {useMenu().all.map((name) => (
+            <Item
+              key={name}
+              role="tab"
+              aria-selected={name === current}
+              icon={SECTION_ICONS[name]}
+              label={t.sections[name]}
+              aria-label={t.withUnread(t.sections[name], unreadBehind(name))}
+              count={unreadBehind(name)}
+              selected={name === current}
+              onPress={() => go.section(name)}
+            />
+          ))}
+        </Stack>
+      </ScrollView>
+      <Divider />
       <Item
         icon={Bell}
         label={common.notifications}
@@ -96,6 +101,6 @@ export function Sidebar({ current }: { current: string }) {
         selected={current === 'Profile'}
         onPress={() => go.to('Profile')}
       />
-    </ScrollView>
+    </Stack>
   );
 }

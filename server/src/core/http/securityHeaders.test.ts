@@ -37,4 +37,7 @@ test('the privacy page opens with no session, and names the institute and only t
   const page = await (await fetch(`${institute.url}/privacy`)).text();
   expect(page).toMatch(/&lt;b&gt;Udaan[^]*Razorpay[^]*Request data deletion[^]*12 Station Road/);
   expect(page).not.toMatch(/<b>|<script|Sentry/);
+  expect(await (await fetch(`${institute.url}/privacy?lang=hi`)).text()).toMatch(
+    /<html lang="hi">[^]*आपकी निजता/,
+  );
 });

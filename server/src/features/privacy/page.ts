@@ -40,7 +40,7 @@ export function servePrivacyPage(http: FastifyInstance, { services }: Runtime) {
         details ? compact([details.name, details.address, details.contact]).join(', ') : t.askAtOffice,
       ],
     ];
-    const content = `<h1>${t.title}</h1><p>${escape(t.lead(details?.name))}</p>${otherLanguages(language)}
+    const content = `<h1>${t.title}</h1><p>${escape(t.lead(details?.name ?? t.yourInstitute))}</p>${otherLanguages(language)}
       ${sections.map(section).join('')}<a href="/profile">${t.openApp}</a>`;
     return reply.type('text/html').send(plainPage({ language, title: t.title, width: 640 }, content));
   });

@@ -3,7 +3,8 @@ import { DELETION_WAIT_DAYS, type Language } from '@online-classes/contract';
 /** A list is a heading and its paragraphs. */
 const en = {
   title: 'Your privacy',
-  lead: (institute = 'Your institute') =>
+  yourInstitute: 'Your institute',
+  lead: (institute: string) =>
     `${institute} runs this app on its own server, to teach you. It shows no ads and has no trackers. Your data is never sold, and never used for advertising.`,
   held: [
     'What is kept',
@@ -49,7 +50,8 @@ export const privacyPageStrings: Record<Language, typeof en> = {
   en,
   hi: {
     title: 'आपकी निजता',
-    lead: (institute = 'आपका संस्थान') =>
+    yourInstitute: 'आपका संस्थान',
+    lead: (institute) =>
       `${institute} आपको पढ़ाने के लिए यह ऐप अपने सर्वर पर चलाता है। इसमें न विज्ञापन हैं, न ट्रैकर। आपका डेटा कभी बेचा नहीं जाता, और विज्ञापन के लिए इस्तेमाल नहीं होता।`,
     held: [
       'क्या रखा जाता है',
