@@ -17,6 +17,8 @@ export interface ApiRequest {
   body?: string;
 }
 
+type ApiResponse = Pick<Response, 'ok' | 'status' | 'json'> & { headers: Pick<Headers, 'has'> };
+
 interface AnyInput {
   params?: Record<string, string>;
   query?: Record<string, string | number | boolean | undefined>;
@@ -36,7 +38,7 @@ function unreachable(cause?: unknown): never {
 }
 
 /** A typed caller of endpoints. `send` adds the server's address and the session. */
-export function createClient(send: (path: string, request: ApiRequest) => Promise<Response>): Client {
+export function createClient(send: (path: string, request: ApiRequest) => Promise<ApiResponse>): Client {
   return async <E extends Endpoint>(endpoint: E, ...[given]: InputArgument<E>) => {
     const input = (given ?? {}) as AnyInput;
     const content =

@@ -1,7 +1,7 @@
 import { enrolment } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { audience, currentEnrolments, visibleStudents } from '../../core/access';
+import { currentEnrolments, visibleStudents } from '../../core/access';
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';

@@ -31,13 +31,13 @@ async function savePeople(tx: Tx, steps: Step[], sharedAddresses: string[]) {
       })),
     )
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(({ ref }) => ({
-        role: ref('excluded.role'),
-        name: ref('excluded.name'),
-        phone: ref('excluded.phone'),
-        rollNumber: ref('excluded.rollNumber'),
-        email: ref('excluded.email'),
-        emailVouched: ref('excluded.emailVouched'),
+      conflict.column('id').doUpdateSet((eb) => ({
+        role: eb.ref('excluded.role'),
+        name: eb.ref('excluded.name'),
+        phone: eb.ref('excluded.phone'),
+        rollNumber: eb.ref('excluded.rollNumber'),
+        email: eb.ref('excluded.email'),
+        emailVouched: eb.ref('excluded.emailVouched'),
       })),
     )
     .execute();
