@@ -16,6 +16,7 @@ export const PaperWarning = z.object({
     'text_cut',
     'options_missing',
     'option_empty',
+    'option_is_date',
     'options_too_many',
     'options_repeated',
     'text_after_options',

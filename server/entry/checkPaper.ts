@@ -16,6 +16,7 @@ const WARNINGS: Record<PaperWarning['code'], string> = {
   text_cut: 'Text was too long, and its end was cut off',
   options_missing: 'No options were found',
   option_empty: 'An option is empty',
+  option_is_date: 'An option is a date, which a spreadsheet may have made of a fraction or a ratio',
   options_too_many: 'Options after the sixth were left out',
   options_repeated: 'Two questions may have run together',
   text_after_options: 'Text after the last option was kept in it',

@@ -1,6 +1,6 @@
 import { MEGABYTE, Refusal } from '@online-classes/contract';
 import { maxBy } from 'es-toolkit';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import { decode } from 'whatwg-encoding';
@@ -39,11 +39,43 @@ export interface Table {
   rows: { number: number; cells: string[] }[];
 }
 
+/** Excel keeps 15 digits, so its 0.1 + 0.2 is 0.3. */
+const asExcelShowsIt = (stored: string | number) => Number(Number(stored).toPrecision(15));
+
+const BUILT_IN_PERCENT_FORMATS = ['9', '10'];
+
+/** Excel stores a typed "25%" as 0.25 with a format, and the library gives only the number. */
+function withPercentsAsText(workbook: Buffer) {
+  const parts = unzipSync(workbook);
+  const styles = strFromU8(parts['xl/styles.xml'] ?? new Uint8Array());
+  const formatIdOf = (tag: string) => /numFmtId="(\d+)"/.exec(tag)?.[1];
+  const own = styles.match(/<numFmt [^<>]*[0#] ?%[^<>]*>/g)?.map(formatIdOf) ?? [];
+  const formats = new Set([...BUILT_IN_PERCENT_FORMATS, ...own]);
+  const isPercent = (styles.split('cellXfs')[1]?.match(/<xf\b[^<>]*>/g) ?? []).map((tag) =>
+    formats.has(formatIdOf(tag)),
+  );
+  if (!isPercent.includes(true)) return workbook;
+
+  for (const [path, bytes] of Object.entries(parts)) {
+    if (!/^xl\/worksheets\/[^/]+\.xml$/.test(path)) continue;
+    const xml = strFromU8(bytes).replace(
+      /<c ([^<>]*)>(?:<f[^<>]*>(?:[^<]*<\/f>)?)?<v>([^<]+)<\/v>/g,
+      (cell, attributes: string, value: string) => {
+        const untyped = attributes.replace('t="n"', '');
+        const wanted = isPercent[Number(/\bs="(\d+)"/.exec(attributes)?.[1])] && !/\bt="/.test(untyped);
+        return wanted ? `<c ${untyped} t="str"><v>${asExcelShowsIt(100 * Number(value))}%</v>` : cell;
+      },
+    );
+    parts[path] = strToU8(xml);
+  }
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
 async function sheetsOf(bytes: Uint8Array) {
   const { default: readExcelFile } = await import('read-excel-file/node');
-  const sheets = await readExcelFile(boundedZip(bytes)).catch((cause: unknown) =>
-    Promise.reject(new Refusal('file_not_a_table', { cause })),
-  );
+  const sheets = await readExcelFile(withPercentsAsText(boundedZip(bytes)), {
+    parseNumber: asExcelShowsIt,
+  }).catch((cause: unknown) => Promise.reject(new Refusal('file_not_a_table', { cause })));
   const shown = (cell: unknown) =>
     cell instanceof Date ? cell.toISOString().slice(0, 10) : String((cell as string | number | null) ?? '');
   return sheets.map(({ sheet, data }) => ({

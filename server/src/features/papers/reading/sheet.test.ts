@@ -2,6 +2,7 @@ import { MAX_READ_QUESTIONS } from '@online-classes/contract';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 import { outlineOf } from '../../../../test/papers';
 
 const read = (text) => outlineOf(text, 'paper.csv');
@@ -41,6 +42,18 @@ test.each([
     ['See\n| $x$ | y |\n| 1 | 2 | | 3'],
   ],
 ])('reads %s', async (_, text, outline) => expect(await read(text)).toEqual(outline));
+
+test('a workbook’s percentages and sums read as Excel shows them, and a fraction that became a date is flagged', async () => {
+  const rows = [
+    ['Question', 'A', 'B', 'Key'],
+    ['Profit?', { value: 0.07, format: '0%' }, { value: 0.125, format: '0.0%' }, 'A'],
+    ['Half?', 0.1 + 0.2, { value: new Date('2027-02-01'), format: 'd-mmm' }, 'B'],
+  ];
+  expect(await outlineOf(await writeExcelFile(rows).toBuffer())).toEqual([
+    'Profit? | 7%, 12.5% | A',
+    'Half? | 0.3, 2027-02-01 | B | option_is_date',
+  ]);
+});
 
 test('a sheet reads the same under any usual headings, separator and order of columns', async () => {
   const cell = fc

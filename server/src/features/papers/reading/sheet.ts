@@ -24,6 +24,9 @@ const HEADINGS = {
 const OPTION_HEADING =
   /^(?:(?:answer)?(?:option|opt|op|choice)|answer|ans|विकल्प)?([a-h1-8कखगघ])(?:option|text)?$/;
 
+/** What Excel makes of "1/2": the first form in a workbook, and the second when that is saved as CSV. */
+const SPREADSHEET_DATE = /^(\d{4}-\d\d-\d\d|\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))$/;
+
 type Column = keyof typeof HEADINGS | number | undefined;
 
 /** A field's name, or an option's position. */
@@ -85,6 +88,9 @@ function draftOf(columns: Column[], typed: string[], sheet: string): Draft {
     section: all('section')[0] ?? sheet,
     warnings: [
       ...parts.warnings,
+      ...options
+        .filter((option) => SPREADSHEET_DATE.test(option))
+        .map((date) => warning('option_is_date', date)),
       ...all('picture').map((link) => warning('picture_left_out', link)),
       ...(beyond.length > 0 ? [warning('cells_beyond_headings', beyond.join(', '))] : []),
     ],
