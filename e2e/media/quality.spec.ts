@@ -28,7 +28,9 @@ async function soundMissedOver(seconds, user) {
   return (await growthOver(seconds, user, madeUp)) / seconds;
 }
 
-test('quality follows a student’s line down to sound alone, and back up', async ({ room }) => {
+test('quality follows a student’s line down to sound alone, and back up', async ({ institute, room }) => {
+  // Without the server's heartbeat, the teacher takes a quiet socket for lost and rejoins, which breaks the sound.
+  await institute.background.start();
   const line = aLine();
   const teacher = await room.enter(room.teacher);
   const slides = await shareSlides(teacher.page);
