@@ -11,6 +11,29 @@ test.use({ setup: { entry: 'next' } });
 const inBuilds = (path) => join(process.env.WEB_APPS, path);
 test.beforeAll(() => cp(inBuilds('dev'), inBuilds('next'), { recursive: true }));
 
+test('a first visit offers no update, even when the worker is slow to start', async ({ institute, open }) => {
+  const student = await open(await institute.person('student'), {
+    ...INSTALLABLE,
+    // The page hears nothing of the worker after it has been installed.
+    before: (page) =>
+      page.addInitScript(() => {
+        let installed = null;
+        Object.defineProperty(ServiceWorkerRegistration.prototype, 'waiting', { get: () => installed });
+        ServiceWorker.prototype.addEventListener = function (type, listener) {
+          EventTarget.prototype.addEventListener.call(this, type, (event) => {
+            if (installed) return;
+            installed = event.target;
+            listener(event);
+            setTimeout(() => (window.hasWaited = true), 500);
+          });
+        };
+      }),
+  });
+  await student.page.waitForFunction(() => window.hasWaited);
+  await student.sees('You are not enrolled yet');
+  await student.seesNo('A new version is ready');
+});
+
 test('a test keeps its pictures offline, and a new version waits until it is over', async ({
   institute,
   open,

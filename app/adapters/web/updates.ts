@@ -5,8 +5,15 @@ import type { Updates } from '../../src/capabilities';
 /** Installs the service worker, which then fetches each new version in the background. */
 export function createUpdates(): Updates {
   const ready = createStore(() => false);
+
+  /** On a slow device the very first worker is reported as waiting too, though there is none for it to replace. */
+  async function offerIfNewer() {
+    const { waiting, active } = await navigator.serviceWorker.ready;
+    if (waiting && waiting !== active) ready.setState(true);
+  }
+
   registerSW({
-    onNeedRefresh: () => ready.setState(true),
+    onNeedRefresh: () => void offerIfNewer(),
     // A browser looks for a new version only when a page loads, and an installed app stays open for days.
     onRegisteredSW: (_, registration) =>
       document.addEventListener('visibilitychange', () => void Promise.allSettled([registration?.update()])),
