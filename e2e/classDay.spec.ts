@@ -17,7 +17,7 @@ test('a class day, from an empty institute to a reviewed test, through the scree
   await teacher.sees('You teach no batch yet');
 
   await admin.goTo('Batches');
-  await admin.press('New course');
+  await admin.role('button', 'New course').last().dblclick({ delay: 100 });
   await admin.fill('Course title', 'JEE Main');
   await admin.fill('Subjects', 'Physics, Chemistry');
   await admin.press('Save');
@@ -49,6 +49,8 @@ test('a class day, from an empty institute to a reviewed test, through the scree
   await student.press('Join class');
   await expectMovingPicture(student);
   await student.press('Raise Hand');
+  // The second half of a double tap finds Lower Hand in that place.
+  await student.role('button', 'Lower Hand').dispatchEvent('click', { detail: 2 });
   await teacher.press('Accept Asha');
   await student.sees('Your microphone is on');
   institute.clock.advance(10 * MINUTE);

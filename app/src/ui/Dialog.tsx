@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { Card, Row } from './Layout';
 import { Heading } from './Text';
 import { space, useColors, useWide } from './theme';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -63,7 +64,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
             </Row>
           )}
         </Card>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable role="none" aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>
   );

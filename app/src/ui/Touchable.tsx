@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -17,10 +18,20 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
       onPress();
     },
   };
+  // The second half of a double click must not hit what the first half brought into that place, such as
+  // Mute after Accept. Only a browser counts clicks.
+  const wasPressed = useRef(false);
+  function press(event?: { nativeEvent: object }) {
+    const { detail: clicks }: { detail?: number } = event?.nativeEvent ?? {};
+    if (clicks === 2 && !wasPressed.current) return;
+    wasPressed.current = true;
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         { opacity: props.disabled ? 0.5 : pressed ? 0.65 : hovered ? 0.92 : 1 },
         style,
