@@ -1,3 +1,4 @@
+import { parseNumber } from '@online-classes/contract';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Field, type FieldProps, useField } from './Field';
@@ -67,7 +68,7 @@ export const NumberField = <Values extends FieldValues>({
   <ParsedField<Values, number>
     inputMode="decimal"
     toText={(value) => (Number.isFinite(value) ? String(value) : '')}
-    fromText={(text) => (text.trim() === '' ? NaN : Number(ignoreSign ? text.replace(/^\s*[-−]/, '') : text))}
+    fromText={(text) => parseNumber(ignoreSign ? text.replace(/^\s*[-−]/, '') : text) ?? NaN}
     {...props}
   />
 );
