@@ -16,6 +16,8 @@ test('check 7: late work, queued offline and killed in mid-upload, arrives once;
   await student.press(/^Worksheet 1/);
   await pickFiles(student, 'Gallery', await aPage('1.jpg'), await aPage('2.jpg'));
   await seesPicture(student, '2.jpg');
+  const asking = student.page.waitForEvent('dialog').then((question) => question.dismiss());
+  await Promise.all([asking, student.page.evaluate(() => location.reload())]);
   await student.setOffline(true);
   await student.press('Submit');
   await student.sees('Waiting to send');
@@ -42,7 +44,7 @@ test('check 7: late work, queued offline and killed in mid-upload, arrives once;
   await teacher.fill('Feedback', 'Neat work');
   for (const [index, { name }] of [first, second, third].entries()) {
     await expect(teacher.role('heading', name)).toBeVisible();
-    await teacher.fill('Marks out of 20', String(18 - index));
+    await teacher.fill('Marks out of 20', ['18', '१७', '16'][index]);
     await teacher.page.keyboard.press('Enter');
   }
   await teacher.sees('Nothing left to grade');
@@ -89,6 +91,10 @@ test('check 8: with the camera denied, a doubt goes from the gallery and by past
   await teacher.press('Close');
   await teacher.fill('Your answer', 'Use the second law.');
   await pickFiles(teacher, 'Gallery', await aPage('working.jpg'));
+  await seesPicture(teacher, 'working.jpg');
+  await teacher.choose('Closed');
+  await expect(teacher.field('Your answer')).toHaveCount(0);
+  await teacher.choose('Open');
   await seesPicture(teacher, 'working.jpg');
   await teacher.press('Send');
 

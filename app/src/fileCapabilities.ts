@@ -72,6 +72,8 @@ export interface Transfers {
   ) => Promise<{ status: number; bytes: Bytes }>;
   /** Hands a download to the user's own folders, or to another app. Cancelling is no failure. */
   handOver: (bytes: Bytes, as: { name: string; type: string }, how: 'save' | 'share') => Promise<void>;
+  /** Has a browser ask before it reloads or closes the app. It returns the way to stop asking. */
+  askBeforeClosing?: () => () => void;
 }
 
 /** It brings the platform's own controls for playing, seeking and full screen. Times are in seconds. */

@@ -20,14 +20,15 @@ function transfer(
   });
 }
 
+function askBeforeClosing() {
+  const ask = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}
+
 export const transfers: Transfers = {
-  upload(target, bytes, watch) {
-    const askBeforeClosing = (event: Event) => event.preventDefault();
-    addEventListener('beforeunload', askBeforeClosing);
-    return transfer(target, watch, blobOf(bytes)).finally(() =>
-      removeEventListener('beforeunload', askBeforeClosing),
-    );
-  },
+  askBeforeClosing,
+  upload: (target, bytes, watch) => transfer(target, watch, blobOf(bytes)).finally(askBeforeClosing()),
   async download(from, watch) {
     const request = await transfer(from, watch);
     return { status: request.status, bytes: bytesOf(request.response as Blob) };

@@ -8,6 +8,7 @@ import {
 import { useState } from 'react';
 import { useAccount, useFromClock } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
+import { commonStrings } from '../../core/i18n/common';
 import { useFormat } from '../../core/i18n/format';
 import { useQueued } from '../../core/queries';
 import type { LocalFile } from '../../fileCapabilities';
@@ -51,12 +52,14 @@ function Verdict({
 export function StudentPage({ assignment }: { assignment: Assignment }) {
   const t = useStrings(assignmentStrings);
   const format = useFormat();
+  const { cancel } = useStrings(commonStrings);
   const { outbox, clock } = useAccount();
   const { toast } = useFeedback();
   const { id, submission, dueAt } = assignment;
   const queued = useQueued(queuedSubmissions, laneOf(id));
   const overdue = useFromClock(MINUTE, (now) => now > Date.parse(dueAt));
   const [files, setFiles] = useState<LocalFile[]>([]);
+  const [preparing, setPreparing] = useState(false);
   const [replacing, setReplacing] = useState(false);
   useAskBeforeLeaving(files.length > 0, 'unsent');
 
@@ -79,7 +82,12 @@ export function StudentPage({ assignment }: { assignment: Assignment }) {
   }
 
   const action = gathering ? (
-    <Button label={t.submit} onPress={submit} />
+    <>
+      {replacing && files.length === 0 && (
+        <Button kind="quiet" label={cancel} disabled={preparing} onPress={() => setReplacing(false)} />
+      )}
+      <Button label={t.submit} disabled={preparing} onPress={submit} />
+    </>
   ) : (
     <Button kind="secondary" label={t.replaceWork} onPress={() => setReplacing(true)} />
   );
@@ -98,6 +106,7 @@ export function StudentPage({ assignment }: { assignment: Assignment }) {
               max={MAX_SUBMISSION_FILES}
               files={files}
               setFiles={setFiles}
+              onPreparing={setPreparing}
             />
             {overdue && <Notice text={t.willBeLate} />}
           </Card>

@@ -7,6 +7,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import type { LocalFile } from '../../fileCapabilities';
 import { IconButton, Input, radius, Row, Stack, TOUCH_TARGET, useAction, useColors, useWide } from '../../ui';
 import { FilePicker } from '../files/FilePicker';
+import { useAskBeforeLeaving } from '../files/useAskBeforeLeaving';
 import { laneOf, queuedMessages } from './messageQueue';
 import { chatStrings } from './strings';
 
@@ -26,7 +27,9 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
   const [height, setHeight] = useState(TOUCH_TARGET);
   const [photos, setPhotos] = useState<LocalFile[]>([]);
   const [picking, setPicking] = useState(false);
-  const empty = text.trim() === '' && photos.length === 0;
+  const [preparing, setPreparing] = useState(false);
+  const canSend = !preparing && (text.trim() !== '' || photos.length > 0);
+  useAskBeforeLeaving(photos.length > 0, 'unsent');
 
   function type(typed: string) {
     setText(typed);
@@ -35,7 +38,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
   }
 
   const send = useAction(async () => {
-    if (empty) return;
+    if (!canSend) return;
     await outbox.addWithFiles(queuedMessages, laneOf(threadId), { threadId, text: text.trim() }, photos);
     type('');
     setPhotos([]);
@@ -54,7 +57,14 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
   return (
     <Stack padding="sm" gap="sm" style={{ backgroundColor: useColors().surface }}>
       {(picking || photos.length > 0) && (
-        <FilePicker takesPaste purpose="chat" max={MAX_MESSAGE_PHOTOS} files={photos} setFiles={setPhotos} />
+        <FilePicker
+          takesPaste
+          purpose="chat"
+          max={MAX_MESSAGE_PHOTOS}
+          files={photos}
+          setFiles={setPhotos}
+          onPreparing={setPreparing}
+        />
       )}
       <Row gap="sm" style={{ alignItems: 'flex-end' }}>
         <IconButton icon={ImagePlus} label={t.addPhoto} onPress={() => setPicking(!picking)} />
@@ -76,7 +86,13 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
             borderRadius: radius.card,
           }}
         />
-        <IconButton kind="primary" icon={SendHorizontal} label={t.send} disabled={empty} onPress={send.run} />
+        <IconButton
+          kind="primary"
+          icon={SendHorizontal}
+          label={t.send}
+          disabled={!canSend}
+          onPress={send.run}
+        />
       </Row>
     </Stack>
   );

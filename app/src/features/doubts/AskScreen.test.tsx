@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { batches, doubts, files, MINUTE, SECOND } from '@online-classes/contract';
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { pass, press, sees, tap } from '../../../test/acting';
 import { scriptedFiles } from '../../../test/files';
 import { aPhone, aUser } from '../../../test/phone';
@@ -36,6 +37,19 @@ test('check 8: with the camera denied, it explains and offers the gallery', asyn
   expect(pickers.camera).not.toHaveBeenCalled();
   expect([transfers.upload.mock.calls.length, asked.mock.calls.length]).toEqual([1, 1]);
   expect(await storage.files.keys()).toEqual([]);
+});
+
+test('Send waits for a photo that is still being compressed', async () => {
+  const { asked, photos, transfers } = await asking();
+  await press('Gallery');
+  const { toJpeg } = photos;
+  photos.toJpeg = (photo) => delay(3 * SECOND).then(() => toJpeg(photo));
+  await sendPhoto();
+  expect(asked).not.toHaveBeenCalled();
+
+  await pass(3 * SECOND);
+  await press('Send');
+  expect([transfers.upload.mock.calls.length, asked.mock.calls.length]).toEqual([2, 1]);
 });
 
 test('an upload is retried three times, each on a fresh URL, and then waits for Retry', async () => {

@@ -31,6 +31,7 @@ function AskForm({ batches, draft }: { batches: Batch[]; draft: Draft<DoubtDetai
   const { outbox } = useAccount();
   const id = useIdOf();
   const [files, setFiles] = useState<LocalFile[]>([]);
+  const [preparing, setPreparing] = useState(false);
   const [stage, setStage] = useState<'writing' | 'tried' | 'queued'>('writing');
   const subjectsOf = (batchId: string) =>
     batches.find((batch) => batch.id === batchId)?.course.subjects ?? [];
@@ -68,14 +69,21 @@ function AskForm({ batches, draft }: { batches: Batch[]; draft: Draft<DoubtDetai
       footer={
         <>
           <FormFailure form={form} />
-          <Button icon={Send} label={t.send} onPress={send} />
+          <Button icon={Send} label={t.send} disabled={preparing} onPress={send} />
         </>
       }
     >
       <DraftKeeper form={form} draft={draft} worthKeeping={({ text }) => text !== ''} />
       <Card gap="lg">
         <Field label={t.photo} error={stage === 'tried' && files.length === 0 ? t.photoNeeded : undefined}>
-          <FilePicker purpose="doubt" takesPaste max={MAX_DOUBT_PHOTOS} files={files} setFiles={setFiles} />
+          <FilePicker
+            purpose="doubt"
+            takesPaste
+            max={MAX_DOUBT_PHOTOS}
+            files={files}
+            setFiles={setFiles}
+            onPreparing={setPreparing}
+          />
         </Field>
         {batches.length > 1 && <BatchField form={form} name="batchId" />}
         <ChipsField

@@ -5,9 +5,11 @@ import { LoadedScreen, Screen } from '../../ui';
 import { DoubtBadge } from './DoubtRow';
 import { doubtStrings } from './strings';
 import { Thread } from './Thread';
+import { useReplyPhotos } from './useReplyPhotos';
 
 export function DoubtScreen({ id }: { id: string }) {
   const t = useStrings(doubtStrings);
+  const photos = useReplyPhotos(id);
   return (
     <LoadedScreen title={t.one} reading={useRead(doubts.get, { params: { id } })}>
       {(doubt) => (
@@ -17,7 +19,7 @@ export function DoubtScreen({ id }: { id: string }) {
           status={<DoubtBadge doubt={doubt} />}
           width="form"
         >
-          <Thread doubt={doubt} />
+          <Thread doubt={doubt} photos={photos} />
         </Screen>
       )}
     </LoadedScreen>

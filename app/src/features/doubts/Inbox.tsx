@@ -10,9 +10,12 @@ import { useMyBatches } from '../batches/queries';
 import { DoubtRow } from './DoubtRow';
 import { doubtStrings } from './strings';
 import { Thread } from './Thread';
+import { type ReplyPhotos, useReplyPhotos } from './useReplyPhotos';
 
-const ThreadBeside = ({ id }: { id: string }) => (
-  <Loaded reading={useRead(doubts.get, { params: { id } })}>{(doubt) => <Thread doubt={doubt} />}</Loaded>
+const ThreadBeside = ({ id, photos }: { id: string; photos: ReplyPhotos }) => (
+  <Loaded reading={useRead(doubts.get, { params: { id } })}>
+    {(doubt) => <Thread doubt={doubt} photos={photos} />}
+  </Loaded>
 );
 
 export function Inbox() {
@@ -31,6 +34,7 @@ export function Inbox() {
   const openId = opened?.filter === filter ? opened.id : undefined;
   const first = listed.data?.[0];
   if (!openId && first) setOpened({ id: first.id, filter });
+  const photos = useReplyPhotos(openId);
 
   return (
     <Screen title={t.inbox} page={wide ? openId : undefined}>
@@ -64,7 +68,7 @@ export function Inbox() {
             </List>
           )}
         </Paged>
-        {wide && openId && <ThreadBeside key={openId} id={openId} />}
+        {wide && openId && <ThreadBeside key={openId} id={openId} photos={photos} />}
       </Columns>
     </Screen>
   );

@@ -3,27 +3,26 @@ import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import type { LocalFile } from '../../fileCapabilities';
 import { Button, Card, Row } from '../../ui';
 import { type Draft, DraftKeeper, FormFailure, TextField, useForm } from '../../ui/form';
 import { FilePicker } from '../files/FilePicker';
-import { useAskBeforeLeaving } from '../files/useAskBeforeLeaving';
 import { laneOf, queuedReplies } from './queue';
 import { doubtStrings } from './strings';
+import type { ReplyPhotos } from './useReplyPhotos';
 
 interface Props {
   doubtId: string;
   label: string;
   draft: Draft<{ text: string }>;
+  photos: ReplyPhotos;
   /** Buttons beside Send. */
   children: ReactNode;
 }
 
-export function ReplyForm({ doubtId, label, draft, children }: Props) {
+export function ReplyForm({ doubtId, label, draft, photos: { files, setFiles }, children }: Props) {
   const t = useStrings(doubtStrings);
   const { outbox } = useAccount();
-  const [files, setFiles] = useState<LocalFile[]>([]);
-  useAskBeforeLeaving(files.length > 0, 'unsent');
+  const [preparing, setPreparing] = useState(false);
 
   const form = useForm({
     schema: DoubtText,
@@ -41,11 +40,18 @@ export function ReplyForm({ doubtId, label, draft, children }: Props) {
     <Card>
       <DraftKeeper form={form} draft={draft} worthKeeping={({ text }) => text !== ''} />
       <TextField form={form} name="text" label={label} multiline />
-      <FilePicker purpose="doubtReply" takesPaste max={MAX_DOUBT_PHOTOS} files={files} setFiles={setFiles} />
+      <FilePicker
+        purpose="doubtReply"
+        takesPaste
+        max={MAX_DOUBT_PHOTOS}
+        files={files}
+        setFiles={setFiles}
+        onPreparing={setPreparing}
+      />
       <FormFailure form={form} />
       <Row wrap justify="end" gap="sm">
         {children}
-        <Button icon={Send} label={t.send} onPress={form.submit} />
+        <Button icon={Send} label={t.send} disabled={preparing} onPress={form.submit} />
       </Row>
     </Card>
   );

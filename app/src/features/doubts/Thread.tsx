@@ -12,6 +12,7 @@ import { QueuedFiles, QueuedStatus } from '../files/QueuedFiles';
 import { laneOf, queuedReplies } from './queue';
 import { ReplyForm } from './ReplyForm';
 import { doubtStrings } from './strings';
+import type { ReplyPhotos } from './useReplyPhotos';
 
 interface MessageProps {
   authorName: string;
@@ -38,7 +39,7 @@ function Message({ authorName, byStudent, createdAt, text, children }: MessagePr
   );
 }
 
-export function Thread({ doubt }: { doubt: Doubt }) {
+export function Thread({ doubt, photos }: { doubt: Doubt; photos: ReplyPhotos }) {
   const t = useStrings(doubtStrings);
   const user = useUser();
   const staff = isStaff(user);
@@ -72,7 +73,7 @@ export function Thread({ doubt }: { doubt: Doubt }) {
       ))}
       <WithDraft<{ text: string }> name={laneOf(doubt.id)}>
         {(draft) => (
-          <ReplyForm doubtId={doubt.id} label={staff ? t.answer : t.followUp} draft={draft}>
+          <ReplyForm doubtId={doubt.id} label={staff ? t.answer : t.followUp} draft={draft} photos={photos}>
             {mayClose && (
               <Button
                 kind="quiet"

@@ -30,6 +30,8 @@ export function AddFiles(options: PickingOptions) {
 
   return (
     <>
+      {/* Under the buttons, a phone's footer would hide that a page was left out. */}
+      <PickingProblems picking={picking} />
       {options.room > 0 && (
         <Row wrap gap="sm">
           <ButtonsFill value={!wide}>
@@ -42,7 +44,6 @@ export function AddFiles(options: PickingOptions) {
           {wide && options.takesPaste && onPaste && <Text variant="caption">{t.pasteHint}</Text>}
         </Row>
       )}
-      <PickingProblems picking={picking} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { AddFiles } from './AddFiles';
 import { LocalThumbnail, Removable } from './Thumbnails';
 import type { PickingOptions } from './usePicking';
 
-interface Props extends Pick<PickingOptions, 'purpose' | 'takesPaste'> {
+interface Props extends Pick<PickingOptions, 'purpose' | 'takesPaste' | 'onPreparing'> {
   max: number;
   files: LocalFile[];
   setFiles: Dispatch<SetStateAction<LocalFile[]>>;

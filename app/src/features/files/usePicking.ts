@@ -16,12 +16,14 @@ export interface PickingOptions {
   /** Takes what is pasted anywhere on the screen, so give it to one picker of a screen at most. */
   takesPaste?: boolean;
   onPicked: (files: LocalFile[]) => void;
+  /** A cheap phone takes seconds over a photo, and whatever is sent meanwhile would go without it. */
+  onPreparing?: (preparing: boolean) => void;
 }
 
 export type Picking = ReturnType<typeof usePicking>;
 
 /** Each way of picking. Good files come out compressed and checked, and each of the rest leaves a sentence in `problems`. */
-export function usePicking({ purpose, room, takesPaste, onPicked }: PickingOptions) {
+export function usePicking({ purpose, room, takesPaste, onPicked, onPreparing }: PickingOptions) {
   const t = useStrings(fileStrings);
   const errorText = useErrorText();
   const { toast } = useFeedback();
@@ -39,6 +41,7 @@ export function usePicking({ purpose, room, takesPaste, onPicked }: PickingOptio
     if (picked.length === 0) return;
     const good: LocalFile[] = [];
     const found = picked.length > room ? [t.leftOut(picked.length - room)] : [];
+    onPreparing?.(true);
     // One at a time, since a cheap phone has the memory for only one decoded photo.
     for (const file of picked.slice(0, room)) {
       try {
@@ -47,6 +50,7 @@ export function usePicking({ purpose, room, takesPaste, onPicked }: PickingOptio
         found.push(explain(file, error));
       }
     }
+    onPreparing?.(false);
     setCameraDenied(false);
     setProblems(found);
     if (good.length > 0) onPicked(good);
