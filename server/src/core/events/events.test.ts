@@ -22,7 +22,9 @@ test('a socket on another server and polling hear the same change, at the same c
 
   await aClass(institute, batch);
 
-  await expect.poll(() => topicsIn(socket.messages).sort()).toEqual(['classes', 'notifications']);
+  await expect
+    .poll(() => topicsIn(socket.messages).sort())
+    .toEqual(['classes', 'notifications', 'timetable']);
   expect(socket.messages).toContainEqual(await poll(batch.student, cursor));
 });
 

@@ -86,6 +86,8 @@ export async function serveApi(
   await api.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['gzip'],
+    // A paper with formulas is compressed for every student. The default level takes twice as long to save a tenth.
+    zlibOptions: { level: 1 },
     globalDecompression: false,
   });
   await serveOpenApi(api);
