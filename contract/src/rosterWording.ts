@@ -22,5 +22,5 @@ export const rosterProblemsInEnglish: Record<RosterProblem['code'], (value: stri
   group_without_batch: (value) => `The group “${value}” is left out, since there is no batch.`,
   no_fee_plan: () => 'There is no fee plan yet. The amounts are kept, and set against the first invoices.',
   amount_already_used: () =>
-    'A larger amount is already set against invoices, and stays. Reverse it on the invoice.',
+    'A larger amount is already set against invoices, and stays. Reverse it on the invoice, then import again.',
 };

@@ -5,6 +5,7 @@ import {
   type PaymentMethod,
   Refusal,
 } from '@online-classes/contract';
+import { sumBy } from 'es-toolkit';
 import { type Insertable, sql } from 'kysely';
 import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
@@ -12,6 +13,7 @@ import type { Schema } from '../../core/db/schema';
 import { found } from '../../core/route';
 import type { Tx } from '../../core/transaction';
 import { requireInstituteDetails } from '../institute/details';
+import { applyOpeningBalances, importedCredits } from './openingBalances';
 import { describedEntries, type LockedInvoice } from './queries';
 import { financialYear } from './rules';
 import { tellFamilies } from './telling';
@@ -78,6 +80,29 @@ export async function takePayment(
   await tellFamilies(tx, [{ invoice, alert: { event: 'received', amountMinor: payment.creditMinor } }]);
 }
 
+/** What a roster said was paid or waived is the student's, so it passes from a cancelled invoice to their others. */
+async function cancel(tx: Tx, invoice: LockedInvoice, signed: Omit<NewEntry, 'creditMinor'>) {
+  const imported = await importedCredits(tx.db)
+    .select(['entry.id', 'entry.kind', 'entry.creditMinor'])
+    .where('invoices.id', '=', invoice.id)
+    .execute();
+  for (const { id, kind, creditMinor } of imported) {
+    await append(tx, invoice, {
+      ...signed,
+      id: undefined,
+      kind: 'reversal',
+      creditMinor: -creditMinor,
+      reversesId: id,
+    });
+    await sql`
+      update opening_balances set used_minor = used_minor - ${creditMinor} where student_id = ${invoice.studentId} and kind = ${kind}
+    `.execute(tx.db);
+  }
+  const freedMinor = sumBy(imported, ({ creditMinor }) => creditMinor);
+  await append(tx, invoice, { ...signed, creditMinor: invoice.balanceMinor + freedMinor });
+  if (freedMinor > 0) await applyOpeningBalances(tx, [invoice.studentId]);
+}
+
 export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice, entry: OfficeEntry) {
   const ledger = await describedEntries(tx.db).where('entry.invoiceId', '=', invoice.id).execute();
   const earlier = ledger.find(({ id }) => id === entry.id);
@@ -116,7 +141,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
     case 'cancellation':
       if (cancelled) return;
       if (heldMinor > 0) throw new Refusal('invoice_has_payments');
-      await append(tx, invoice, { ...signed, creditMinor: balanceMinor });
+      await cancel(tx, invoice, signed);
       break;
 
     case 'refund': {
@@ -153,6 +178,13 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
         method,
         reversesId: entry.reversesId,
       });
+      // The roster's figure was wrong, so the rest of it must not pay the next invoice.
+      if (kind === 'opening')
+        await tx.db
+          .updateTable('openingBalances')
+          .set((eb) => ({ usedMinor: eb.ref('amountMinor') }))
+          .where((eb) => eb.and({ studentId: invoice.studentId, kind }))
+          .execute();
     }
   }
   await tellFamilies(tx, [{ invoice }]);

@@ -1,8 +1,27 @@
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { auditEach } from '../../core/audit';
+import type { Db } from '../../core/db/database';
 import { isAnyOf } from '../../core/db/expressions';
 import type { Tx } from '../../core/transaction';
+
+/** What a roster has set against invoices, and nobody has reversed. Every other concession has a reason. */
+export const importedCredits = (db: Db) =>
+  db
+    .selectFrom('ledgerEntries as entry')
+    .innerJoin('invoices', 'invoices.id', 'entry.invoiceId')
+    .leftJoin('ledgerEntries as reversal', 'reversal.reversesId', 'entry.id')
+    .where('entry.kind', 'in', ['opening', 'concession'])
+    .where('entry.note', '=', '')
+    .where('reversal.id', 'is', null);
+
+/** How much of the `opening_balances` row in scope stands against invoices now. */
+export const standingMinor = (db: Db) =>
+  sql<number>`${importedCredits(db)
+    .select(sql`coalesce(sum(entry.credit_minor), 0)::int`.as('total'))
+    .where(
+      sql<boolean>`invoices.student_id = opening_balances.student_id and entry.kind = opening_balances.kind`,
+    )}`;
 
 /**
  * Sets what students were waived or had paid elsewhere against their invoices: a payment against the earliest,

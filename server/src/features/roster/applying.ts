@@ -7,7 +7,7 @@ import type { Caller } from '../../core/context';
 import { publish, type Tx } from '../../core/transaction';
 import { newEnrolmentCode } from '../accounts/users';
 import { enrolStudents } from '../enrolment/places';
-import { applyOpeningBalances } from '../fees/openingBalances';
+import { applyOpeningBalances, standingMinor } from '../fees/openingBalances';
 import type { Step } from './planning';
 
 async function savePeople(tx: Tx, steps: Step[], sharedAddresses: string[]) {
@@ -83,8 +83,14 @@ async function noteBalances({ db, user }: Caller & Tx, steps: Step[]) {
     .onConflict((conflict) =>
       conflict
         .columns(['studentId', 'kind'])
-        .doUpdateSet({ amountMinor: sql`excluded.amount_minor`, givenBy: user.id })
-        .whereRef('excluded.amountMinor', '>=', 'openingBalances.usedMinor'),
+        .doUpdateSet({
+          amountMinor: sql`excluded.amount_minor`,
+          usedMinor: standingMinor(db),
+          givenBy: user.id,
+        })
+        // An unchanged figure does not bring back what the office has reversed.
+        .whereRef('excluded.amountMinor', '<>', 'openingBalances.amountMinor')
+        .where('excluded.amountMinor', '>=', standingMinor(db)),
     )
     .execute();
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { accounts, batches, enrolment, fees, parents, roster, study } from '@online-classes/contract';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
@@ -96,6 +97,45 @@ test.each(['before', 'after'])(
     ).toEqual([]);
   },
 );
+
+const ashaPaid = (rupees, waived = '') =>
+  `Name,Phone,Batch,Paid,Concession\nAsha,9876543210,Morning,${rupees},${waived}`;
+const owed = async () =>
+  (await itemsOf(institute.admin, fees.invoices)).reduce(
+    (total, { balanceMinor }) => total + balanceMinor,
+    0,
+  );
+const record = (invoice, entry) =>
+  institute.admin.call(fees.record, {
+    ...byId(invoice),
+    body: { id: randomUUID(), note: 'A mistake', ...entry },
+  });
+
+test('a mistyped amount is reversed, pays nothing more, and can be imported again corrected', async () => {
+  await givePlan();
+  await imported(ashaPaid(15_000));
+  for (const invoice of await itemsOf(institute.admin, fees.invoices)) {
+    const { entries } = await institute.admin.call(fees.invoice, byId(invoice));
+    await record(invoice, { kind: 'reversal', reversesId: entries[0].id });
+  }
+  await givePlan();
+  await imported(ashaPaid(15_000, 100));
+  expect(await owed()).toBe(1_190_000);
+
+  await imported(ashaPaid(1500, 100));
+  expect(await owed()).toBe(1_040_000);
+});
+
+test('what a family had paid and was waived outlives the cancelling of a wrong plan', async () => {
+  await givePlan();
+  await imported(ashaPaid(3500, 1000));
+  for (const invoice of await itemsOf(institute.admin, fees.invoices))
+    await record(invoice, { kind: 'cancellation' });
+  expect(await owed()).toBe(0);
+
+  await givePlan();
+  expect(await owed()).toBe(150_000);
+});
 
 test('an address given for two people matches nobody, and each gets in once by their slip', async () => {
   expect((await previewOf(FILE)).problems).toContainEqual({

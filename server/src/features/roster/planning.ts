@@ -3,6 +3,7 @@ import type { RosterChange, RosterProblem } from '@online-classes/contract';
 import { groupBy, isEqual, keyBy } from 'es-toolkit';
 import { currentEnrolments } from '../../core/access';
 import type { Db } from '../../core/db/database';
+import { standingMinor } from '../fees/openingBalances';
 import { type Directory, folded, type Known, loadDirectory } from './directory';
 import type { Contact, Roster, RosterRow } from './reading';
 
@@ -35,7 +36,10 @@ async function loadPlaces(db: Db) {
     .select(['studentId', 'enrolments.batchId', 'groups.name as group'])
     .execute();
   const links = await db.selectFrom('parentLinks').select(['parentId', 'studentId', 'status']).execute();
-  const balances = await db.selectFrom('openingBalances').selectAll().execute();
+  const balances = await db
+    .selectFrom('openingBalances')
+    .select(['studentId', 'kind', 'amountMinor', standingMinor(db).as('usedMinor')])
+    .execute();
   const charged = await db
     .selectFrom('batchFeePlans')
     .select('batchId as id')
