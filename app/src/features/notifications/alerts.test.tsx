@@ -154,6 +154,7 @@ test('alarms that are still being set at sign-out are removed too', async () => 
   const { set } = alerts.alarms;
   alerts.alarms.set = jest.fn((...alarm) => delay(MINUTE).then(() => set(...alarm)));
   await phone.signIn();
+  await pass(SECOND);
   await press('Profile');
   await press('Sign out');
   await pass(HOUR);
