@@ -122,6 +122,28 @@ test('pasted questions get their keys from the grid, and bad LaTeX is named befo
   await publish(teacher);
 });
 
+test('a printed key is typed under the paper’s own numbers after a pattern has sorted the questions', async ({
+  open,
+  institute,
+}) => {
+  const teacher = await open((await aBatch(institute)).teacher, { path: '/tests/new' });
+  await teacher.choose('JEE Advanced');
+  await teacher.press('Import a paper');
+  await teacher.fill(
+    'Or paste the questions',
+    '1. How many?\n2. Which ones?\n(a) p (b) q\n3. Which one?\n(a) r (b) s',
+  );
+  await teacher.press('Read the pasted text');
+  await teacher.sees('3 questions added');
+  await teacher.press('Answer key');
+  for (const [index, key] of ['2', 'AB', 'A'].entries())
+    await teacher.fill(`Key of question ${index + 1}`, key);
+  await teacher.press('Done');
+  await publish(teacher);
+  await teacher.sees('3 questions · 11 marks');
+  await teacher.sees('One or more correct: A wrong answer loses 2 marks');
+});
+
 test('a PDF with an answer grid is a test', async ({ open, institute }) => {
   const batch = await aBatch(institute);
   const pdf = await PDFDocument.create();

@@ -1,26 +1,29 @@
-import type { KeyedQuestion } from '@online-classes/contract';
+import { type KeyedQuestion, PRESETS } from '@online-classes/contract';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { commonStrings } from '../../../core/i18n/common';
-import { Button, Dialog, Row, Stack, Text } from '../../../ui';
+import { Button, Chips, Dialog, Row, Stack, Text } from '../../../ui';
 import { KeyInput, type Keys } from '../question/KeyInput';
 import { importStrings } from './importStrings';
+import { asInFile, withKindsSorted } from './layout';
 import { type Editing, paperEdits } from './usePaper';
 
 /** It keeps its own state, so that a keystroke redraws one cell of hundreds. */
 function Cell({
   initial,
+  typed,
   number,
   locked,
   onChange,
 }: {
   initial: KeyedQuestion;
+  typed: Partial<KeyedQuestion> | undefined;
   number: number;
   locked: boolean;
   onChange: (changes: Partial<KeyedQuestion>) => void;
 }) {
   const t = useStrings(importStrings);
-  const [question, setQuestion] = useState(initial);
+  const [question, setQuestion] = useState({ ...initial, ...typed });
   function change(keys: Keys) {
     const changes = {
       ...keys,
@@ -51,8 +54,22 @@ export function KeyGrid({
 }: Editing & { questions: KeyedQuestion[]; onClose: () => void }) {
   const t = useStrings(importStrings);
   const [typed] = useState(() => new Map<string, Partial<KeyedQuestion>>());
+  const [numbering, setNumbering] = useState<'file' | 'test'>('file');
+  const { preset, fileOrder, details } = form.fields.getValues();
+  // The teacher copies from the paper's printed key, and a pattern may have renumbered the questions.
+  const ofFile = asInFile(questions, fileOrder);
+  const cells =
+    ofFile && numbering === 'file'
+      ? ofFile
+      : questions.map((question, index) => ({ question, number: index + 1 }));
+
   function finish() {
-    paperEdits(form).changeEach(({ id }) => typed.get(id));
+    const { change, changeEach } = paperEdits(form);
+    const ofNewKind = questions
+      .filter(({ id, kind }) => (typed.get(id)?.kind ?? kind) !== kind)
+      .map(({ id }) => id);
+    changeEach(({ id }) => typed.get(id));
+    if (preset && !details.pdfId) change((sections) => withKindsSorted(PRESETS[preset], sections, ofNewKind));
     onClose();
   }
   return (
@@ -62,12 +79,19 @@ export function KeyGrid({
       actions={<Button label={useStrings(commonStrings).done} onPress={finish} />}
     >
       <Text variant="caption">{t.keyGridHint}</Text>
+      {ofFile && (
+        <>
+          <Text>{t.reordered}</Text>
+          <Chips label={t.reordered} choices={t.numbering} value={numbering} onChange={setNumbering} />
+        </>
+      )}
       <Row wrap gap="sm">
-        {questions.map((question, index) => (
+        {cells.map(({ question, number }) => (
           <Cell
             key={question.id}
             initial={question}
-            number={index + 1}
+            typed={typed.get(question.id)}
+            number={number}
             locked={locked}
             onChange={(changes) => typed.set(question.id, changes)}
           />

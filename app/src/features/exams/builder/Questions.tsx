@@ -61,6 +61,13 @@ export function Questions({ openId, onOpen, ...editing }: Props) {
     toast(tools.added(imported.questions.length));
     close();
   };
+  const takeFile = (imported: ImportedPaper) => {
+    form.fields.setValue(
+      'fileOrder',
+      imported.questions.map(({ id }) => id),
+    );
+    take(imported);
+  };
   const addSection = () => {
     const question = blankQuestion({ marks: open.marks });
     change((all) => [...all, { id: newId(), title: '', marking: section.marking, questions: [question] }]);
@@ -121,7 +128,7 @@ export function Questions({ openId, onOpen, ...editing }: Props) {
       <UploadRows uploads={uploads.question} />
       <UploadRows uploads={uploads.solution} />
       {dialog === 'import' && (
-        <ImportDialog room={room} onRead={take} onUsePdf={() => setDialog('pdf')} onClose={close} />
+        <ImportDialog room={room} onRead={takeFile} onUsePdf={() => setDialog('pdf')} onClose={close} />
       )}
       {dialog === 'reuse' && <ReuseDialog room={room} onChosen={take} onClose={close} />}
       {dialog === 'pdf' && <PdfDialog {...editing} onReady={() => setDialog('keys')} onClose={close} />}

@@ -45,7 +45,8 @@ function Scheme({ form, locked }: Editing) {
   async function choose(name: PresetName | 'simple') {
     if (name === chosen || (questions.some(isWritten) && !(await confirm(t.applyPattern)))) return;
     const preset = name === 'simple' ? undefined : name;
-    change((all) => (preset ? inPattern(PRESETS[preset], all) : inOneSection(all)));
+    const keepsOrder = Boolean(form.fields.getValues('details.pdfId'));
+    change((all) => (preset ? inPattern(PRESETS[preset], all, { keepsOrder }) : inOneSection(all)));
     setValue('preset', preset);
     if (preset) setValue('details.durationMin', PRESETS[preset].durationMin);
   }

@@ -21,6 +21,8 @@ export const importStrings = catalogue({
     addChosen: (amount: number) => `Add ${count(amount, 'question')}`,
 
     keyGrid: 'Answer key',
+    reordered: 'The test has these questions in another order than your paper had.',
+    numbering: { file: 'Your paper’s numbers', test: 'The test’s numbers' },
     keyGridHint: 'Type B (or 2) for one option, BD for several, and 2.35 or 2.3 to 2.4 for a number.',
     keyOf: (number: number) => `Key of question ${number}`,
 
@@ -84,6 +86,8 @@ export const importStrings = catalogue({
     addChosen: (amount) => `${amount} प्रश्न जोड़ें`,
 
     keyGrid: 'उत्तर कुंजी',
+    reordered: 'टेस्ट में इन प्रश्नों का क्रम आपके पेपर से अलग है।',
+    numbering: { file: 'आपके पेपर के नंबर', test: 'टेस्ट के नंबर' },
     keyGridHint: 'एक विकल्प के लिए B (या 2), कई के लिए BD, और संख्या के लिए 2.35 या 2.3 to 2.4 लिखें।',
     keyOf: (number) => `प्रश्न ${number} की कुंजी`,
     usePdf: 'PDF और उत्तर ग्रिड लें',

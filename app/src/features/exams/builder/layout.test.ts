@@ -43,3 +43,10 @@ test.each([
   const sections = blank(PRESETS.jeeMain);
   expect(outline(withImported(sections, sections[1], questions, PRESETS.jeeMain))).toEqual(expected);
 });
+
+test('a pattern never renumbers the answer grid of a PDF', () => {
+  const questions = ['numeric', 'multiple', 'single'].flatMap((kind) => imported(1, { kind }));
+  const sections = [{ ...blankExam(0).details.sections[0], questions }];
+  const laidOut = inPattern(PRESETS.jeeAdvanced, sections, { keepsOrder: true });
+  expect(questionsOf(laidOut).map(({ id }) => id)).toEqual(questions.map(({ id }) => id));
+});

@@ -35,8 +35,17 @@ function homesOf({ dividedBy, sections }: Preset, questions: KeyedQuestion[]) {
   return inOrder.length === questions.length ? inOrder : undefined;
 }
 
-/** A paper in a preset's sections and marking. With nothing written yet, it is the whole pattern, blank. */
-export function inPattern(preset: Preset, sections: KeyedSection[]): KeyedSection[] {
+const isAscending = (places: number[]) => places.every((place, index) => place >= (places[index - 1] ?? 0));
+
+/**
+ * A paper in a preset's sections and marking. With nothing written yet, it is the whole pattern, blank.
+ * The answer grid of a PDF needs `keepsOrder`, since the PDF's numbers cannot change.
+ */
+export function inPattern(
+  preset: Preset,
+  sections: KeyedSection[],
+  { keepsOrder = false } = {},
+): KeyedSection[] {
   const written = questionsOf(sections).filter(isWritten);
   const questions =
     written.length > 0 ? written : preset.sections.flatMap(kindsIn).map((kind) => blankQuestion({ kind }));
@@ -50,21 +59,28 @@ export function inPattern(preset: Preset, sections: KeyedSection[]): KeyedSectio
   });
 
   const homes = homesOf(preset, questions);
-  const laidOut = homes
-    ? preset.sections.map((home) => ({
-        id: newId(),
-        title: home.title,
-        ...markedAs(
-          home,
-          questions.filter((_, index) => homes[index] === home),
-          preset.dividedBy === 'subject' ? home.title : undefined,
-        ),
-      }))
-    : preset.sections
-        .slice(0, 1)
-        .flatMap((home) =>
-          sections.map((section) => ({ ...section, ...markedAs(home, section.questions.filter(isWritten)) })),
-        );
+  const reorders = !isAscending(
+    (homes ?? []).map((home) => preset.sections.findIndex((each) => each === home)),
+  );
+  const laidOut =
+    homes && !(keepsOrder && reorders)
+      ? preset.sections.map((home) => ({
+          id: newId(),
+          title: home.title,
+          ...markedAs(
+            home,
+            questions.filter((_, index) => homes[index] === home),
+            preset.dividedBy === 'subject' ? home.title : undefined,
+          ),
+        }))
+      : preset.sections
+          .slice(0, 1)
+          .flatMap((home) =>
+            sections.map((section) => ({
+              ...section,
+              ...markedAs(home, section.questions.filter(isWritten)),
+            })),
+          );
   return laidOut.filter((section) => section.questions.length > 0);
 }
 
@@ -122,6 +138,40 @@ export function withImported(
         ({ title }) => [...laidOut, ...sections].find((each) => each.title === title) ?? [],
       )
     : laidOut;
+}
+
+/** A file's questions under the file's own numbers, if they stand in another order now. */
+export function asInFile(questions: KeyedQuestion[], fileOrder: string[] = []) {
+  const numbers = new Map(fileOrder.map((id, index) => [id, index + 1]));
+  const numbered = questions.flatMap((question) => {
+    const number = numbers.get(question.id);
+    return number ? { question, number } : [];
+  });
+  if (isAscending(numbered.map(({ number }) => number))) return undefined;
+  return numbered.sort((one, other) => one.number - other.number);
+}
+
+/** A key can show that a question is of another kind. Where a pattern marks by kind, it moves to that kind's section. */
+export function withKindsSorted(preset: Preset, sections: KeyedSection[], changedIds: string[]) {
+  if (preset.dividedBy !== 'kind') return sections;
+  return preset.sections.reduce((paper, { title, marking, marks, kinds }, place) => {
+    const moving = questionsOf(paper.filter((section) => section.title !== title)).filter(
+      ({ id, kind }) => kind in kinds && changedIds.includes(id),
+    );
+    if (moving.length === 0) return paper;
+    const withHome = [...paper];
+    if (!paper.some((section) => section.title === title))
+      withHome.splice(place, 0, { id: newId(), title, marking, questions: [] });
+    return withHome
+      .map((section) => ({
+        ...section,
+        questions:
+          section.title === title
+            ? [...section.questions.filter(isWritten), ...moving.map((each) => ({ ...each, marks }))]
+            : section.questions.filter((each) => !moving.includes(each)),
+      }))
+      .filter(({ questions }) => questions.length > 0);
+  }, sections);
 }
 
 /** How many questions come before a section. */
