@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import { ScrollView } from 'react-native';
+import { type ComponentRef, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { useGo } from '../core/routes';
@@ -59,6 +60,15 @@ export function Sidebar({ current }: { current: string }) {
   const go = useGo();
   const unread = useUnreadCount();
   const unreadBehind = useUnreadBehind();
+  const { all } = useMenu();
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  // The admin's menu is taller than a laptop's screen, so a reload would hide where they are.
+  function showCurrent({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const halfPastIt = (all.findIndex((name) => name === current) + 1.5) * TOUCH_TARGET;
+    list.current?.scrollTo({ y: Math.max(0, halfPastIt - layout.height), animated: false });
+  }
+
   return (
     <Stack
       role="navigation"
@@ -69,9 +79,9 @@ export function Sidebar({ current }: { current: string }) {
       <Stack padding="sm" style={{ marginBottom: space.sm }}>
         <Brand />
       </Stack>
-      <ScrollView>
+      <ScrollView ref={list} onLayout={showCurrent}>
         <Stack role="tablist" aria-label={t.mainMenu} gap="none">
-          {useMenu().all.map((name) => (
+          {all.map((name) => (
             <Item
               key={name}
               role="tab"

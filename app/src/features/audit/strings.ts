@@ -58,7 +58,7 @@ export const auditStrings = catalogue({
       late_counted: (title: string) => `${title}: late answers counted`,
       late_refused: (title: string) => `${title}: late answers refused`,
     },
-    questions: (numbers: string) => `Questions: ${numbers}`,
+    questions: (numbers: string) => `Question no. ${numbers}`,
     ledger: (kind: string, amount: string) => `${kind}: ${amount}`,
     invoiced: (amount: string) => `Invoiced: ${amount}`,
     deletion: {
@@ -126,7 +126,7 @@ export const auditStrings = catalogue({
       late_counted: (title) => `${title}: देर से आए जवाब गिने गए`,
       late_refused: (title) => `${title}: देर से आए जवाब नहीं गिने गए`,
     },
-    questions: (numbers) => `सवाल: ${numbers}`,
+    questions: (numbers) => `प्रश्न संख्या ${numbers}`,
     ledger: (kind, amount) => `${kind}: ${amount}`,
     invoiced: (amount) => `बिल बना: ${amount}`,
     deletion: {

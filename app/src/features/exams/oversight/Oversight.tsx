@@ -75,7 +75,7 @@ export function Oversight({ exam }: { exam: Exam }) {
             <>
               <Row>
                 <Stat label={t.sat} value={String(progress.sat)} />
-                <Stat label={t.writing} value={String(writing)} />
+                {!exam.onPaper && <Stat label={t.writing} value={String(writing)} />}
               </Row>
               <Row>
                 <Stat label={t.average} value={format.number(progress.average)} />

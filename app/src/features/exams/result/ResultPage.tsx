@@ -87,12 +87,27 @@ function Scorecard({
         </Card>
         {!exam.onPaper && (
           <Row wrap gap="sm">
-            <Stat tone="success" label={t.verdicts.correct} value={String(counts.correct)} />
+            <Stat
+              roomy={counts.partial > 0}
+              tone="success"
+              label={t.verdicts.correct}
+              value={String(counts.correct)}
+            />
             {counts.partial > 0 && (
-              <Stat tone="warning" label={t.verdicts.partial} value={String(counts.partial)} />
+              <Stat roomy tone="warning" label={t.verdicts.partial} value={String(counts.partial)} />
             )}
-            <Stat tone="danger" label={t.verdicts.wrong} value={String(counts.wrong)} />
-            <Stat tone="neutral" label={t.verdicts.unanswered} value={String(counts.unanswered)} />
+            <Stat
+              roomy={counts.partial > 0}
+              tone="danger"
+              label={t.verdicts.wrong}
+              value={String(counts.wrong)}
+            />
+            <Stat
+              roomy={counts.partial > 0}
+              tone="neutral"
+              label={t.verdicts.unanswered}
+              value={String(counts.unanswered)}
+            />
           </Row>
         )}
       </Stack>
