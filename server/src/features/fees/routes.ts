@@ -64,9 +64,11 @@ const invoiceRoutes = [
         .selectFrom('invoices')
         .select(['id', 'balanceMinor', 'dueOn'])
         .select(
-          sql<number>`(select coalesce(sum(credit_minor), 0) from ledger_entries where invoice_id = invoices.id and method is not null)`.as(
-            'paidMinor',
-          ),
+          sql<number>`(
+            select coalesce(sum(entry.credit_minor), 0) from ledger_entries as entry
+            left join ledger_entries as reversed on reversed.id = entry.reverses_id
+            where entry.invoice_id = invoices.id and (entry.method is not null or 'opening' in (entry.kind, reversed.kind))
+          )`.as('paidMinor'),
         )
         .where('studentId', '=', student.id)
         .orderBy('dueOn')
