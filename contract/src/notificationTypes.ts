@@ -45,6 +45,8 @@ export const NotificationContent = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('fee'),
     event: z.enum(['issued', 'due_soon', 'overdue', 'received']),
+    /** The child, in a parent's copy. */
+    person: Person.optional(),
     invoiceId: Id,
     title: z.string(),
     amountMinor: z.int(),

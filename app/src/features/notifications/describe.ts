@@ -44,7 +44,8 @@ function textAndDestination(about: NotificationContent, t: Wording, format: Form
       return [t.holiday[about.event](about.title, format.days(about.firstDay, about.lastDay)), ['Timetable']];
     case 'fee':
       return [
-        t.fee[about.event](about.title, format.money(about.amountMinor), format.date(about.dueOn)),
+        (about.person ? `${about.person.name} · ` : '') +
+          t.fee[about.event](about.title, format.money(about.amountMinor), format.date(about.dueOn)),
         [about.event === 'received' ? 'Invoice' : 'PayInvoice', { id: about.invoiceId }],
       ];
     case 'class':

@@ -17,7 +17,8 @@ export async function tellFamilies(tx: Tx, news: News[]) {
   if (news.length === 0) return;
   const links = await tx.db
     .selectFrom('parentLinks')
-    .select(['studentId', 'parentId'])
+    .innerJoin('users as child', 'child.id', 'studentId')
+    .select(['studentId', 'parentId', 'child.name'])
     .where(
       isAnyOf(
         'studentId',
@@ -33,8 +34,12 @@ export async function tellFamilies(tx: Tx, news: News[]) {
     invoice: { id, studentId, title, dueOn },
     alert,
   } of news) {
-    const family = [studentId, ...(parentsOf[studentId] ?? []).map(({ parentId }) => parentId)];
-    publish(tx, family, fees);
-    if (alert) notify(tx, family, { type: 'fee', invoiceId: id, title, dueOn, ...alert });
+    const parents = parentsOf[studentId] ?? [];
+    publish(tx, [studentId, ...parents.map(({ parentId }) => parentId)], fees);
+    if (!alert) continue;
+    const about = { type: 'fee' as const, invoiceId: id, title, dueOn, ...alert };
+    notify(tx, [studentId], about);
+    for (const { parentId, name } of parents)
+      notify(tx, [parentId], { ...about, person: { id: studentId, name } });
   }
 }
