@@ -81,7 +81,7 @@ export const feeStrings = catalogue({
     },
     settled: { office: 'ऑफ़िस में जमा', concession: 'छूट से चुकता', gateway: 'ऑनलाइन जमा' },
     refundDue: (amount) => `वापस मिलेंगे: ${amount}`,
-    dueBy: (day) => `${day} तक भरें`,
+    dueBy: (day) => `आखिरी तारीख ${day}`,
     leftOf: (balance, amount) => `${amount} में से ${balance} बाकी`,
     totals: { owed: 'भरना है', paid: 'अब तक जमा' },
     noInvoices: 'अभी कोई फ़ीस नहीं',

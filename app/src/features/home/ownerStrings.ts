@@ -64,6 +64,6 @@ export const ownerStrings = catalogue({
       down: (before) => `पिछले हफ़्तों के ${before}% से नीचे`,
       level: (before) => `पिछले हफ़्तों के ${before}% के बराबर`,
     },
-    nothingMissing: 'कोई असाइनमेंट बाकी नहीं',
+    nothingMissing: 'कोई असाइनमेंट नहीं छूटा',
   },
 });
