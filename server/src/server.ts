@@ -91,7 +91,7 @@ export async function createServer(
     trustProxy: trustedProxies,
   });
   const signals = listenForSignals(services.database.url, http.log);
-  const runtime = { services, signals, memo: createMemo(), log: http.log };
+  const runtime = { services, signals, memo: createMemo(), log: http.log, publicOrigin };
 
   const draining = createDraining(http);
   const rates = createRates(limits);

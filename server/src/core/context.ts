@@ -11,6 +11,7 @@ export interface Runtime {
   signals: Signals;
   memo: Memo;
   log: FastifyBaseLogger;
+  publicOrigin?: string;
 }
 
 /** One request, job or sweep. It reads the clock once. */
@@ -29,11 +30,12 @@ export interface Caller extends Context {
   user: SessionUser;
 }
 
-export const newContext = ({ services, signals, memo, log }: Runtime): Context => ({
+export const newContext = ({ services, signals, memo, log, publicOrigin }: Runtime): Context => ({
   services,
   signals,
   memo,
   log,
+  publicOrigin,
   db: services.database.db,
   now: toInstant(services.clock.now()),
 });

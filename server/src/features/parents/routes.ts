@@ -1,4 +1,4 @@
-import { type LinkRequest, parents, Refusal } from '@online-classes/contract';
+import { type LinkRequest, parents, Phone, Refusal } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { visibleStudents } from '../../core/access';
@@ -76,7 +76,14 @@ const officeRoutes = [
       const rows = links
         .select([contact('parent'), contact('child')])
         .where('link.status', 'in', STATUSES[query.show])
-        .where(matches(query.search, ['parent.name', 'parent.phone', 'parent.email', 'child.name']));
+        .where(
+          matches(Phone.safeParse(query.search).data ?? query.search, [
+            'parent.name',
+            'parent.phone',
+            'parent.email',
+            'child.name',
+          ]),
+        );
       return paginate(rows, query, ['link.createdAt', 'link.id'], query.show === 'pending' ? 'asc' : 'desc');
     },
   }),

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { accounts, batches, enrolment, fees, parents, roster, study } from '@online-classes/contract';
+import {
+  accounts,
+  batches,
+  enrolment,
+  fees,
+  notifications,
+  parents,
+  roster,
+  study,
+} from '@online-classes/contract';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
 import { standInToken } from '../../../dev/standInIdentity';
@@ -17,7 +26,7 @@ const FILE = `Name,Phone,Email,Roll,Batch,Group,Parent name,Parent phone,Parent 
 
 let institute, batch;
 beforeEach(async () => {
-  institute = await startInstitute();
+  institute = await startInstitute({ publicOrigin: 'https://classes.example.in' });
   batch = await aBatch(institute, { students: 0 });
   return institute.stop;
 });
@@ -91,6 +100,13 @@ test.each(['before', 'after'])(
       { student: { name: 'आशा राव' }, balanceMinor: 150_000, status: 'due' },
     ]);
     expect(await feedOf(parent, 'fee')).toEqual(['issued']);
+    const [
+      {
+        content: { person },
+      },
+    ] = await itemsOf(parent, notifications.list);
+    expect(person.name).toBe('आशा राव');
+    expect((await parent.call(fees.account, byId(person))).paidMinor).toBe(350_000);
     expect(
       (await institute.admin.call(fees.collections, { query: { from: '2027-01-01', to: '2027-12-31' } }))
         .days,
@@ -151,6 +167,7 @@ test('an address given for two people matches nobody, and each gets in once by t
   const { text } = await extractText(
     new Uint8Array(await bytesOf(institute, await institute.admin.call(roster.slips))),
   );
+  expect(text.join()).toContain('https://classes.example.in');
   const body = { code: /Leela\n.*\n(\w{8})/.exec(text.join())[1].toLowerCase() };
   await leela.call(accounts.claim, { body });
   expect(await itemsOf(leela, parents.myLinks)).toMatchObject([{ child: { name: '=1+1' } }]);
@@ -193,6 +210,12 @@ test('students are found by roll number or any spelling of their phone, and move
   expect([(await find({ batchId: batch.id })).length, (await find({ batchId: next.id })).length]).toEqual([
     0, 2,
   ]);
+});
+
+test('a parent is found by any spelling of their phone', async () => {
+  await imported();
+  const query = { show: 'approved', search: '+91 91234 56780' };
+  expect(await itemsOf(institute.admin, parents.links, { query })).toHaveLength(2);
 });
 
 test('a course’s material is copied to the next year once, and outlives the original', async () => {

@@ -180,7 +180,7 @@ export const rosterFeature: Feature = {
           ctx,
           'Sign-in slips.pdf',
           'application/pdf',
-          await drawSlips((await instituteDetails(ctx.db))?.name ?? '', slips),
+          await drawSlips((await instituteDetails(ctx.db))?.name ?? '', slips, ctx.publicOrigin),
         );
       },
     }),

@@ -11,11 +11,11 @@ export interface Slip {
   expiresAt: string;
 }
 
-const [COLUMNS, ROWS, MARGIN] = [2, 4, 22];
+const [COLUMNS, ROWS, MARGIN] = [2, 4, 18];
 const dayOf = new Intl.DateTimeFormat('en-IN', { dateStyle: 'medium', timeZone: 'Asia/Kolkata' });
 
 /** Eight to an A4 page, to be cut apart. */
-export async function drawSlips(institute: string, slips: Slip[]) {
+export async function drawSlips(institute: string, slips: Slip[], webAddress = '') {
   const pdf = new PDFDocument({ size: 'A4', autoFirstPage: false });
   for (const page of chunk(slips, COLUMNS * ROWS)) {
     pdf.addPage();
@@ -32,6 +32,7 @@ export async function drawSlips(institute: string, slips: Slip[]) {
           { size: 8.5 },
         ],
         ['संस्थान का ऐप खोलें, Google से साइन इन करें और “मेरे पास वन-टाइम कोड है” चुनें।', { size: 8.5 }],
+        [webAddress, { size: 9, bold: true }],
       ];
       pdf.rect(x, y, width, height).dash(3, {}).stroke('#C9D4DB');
       lines.reduce(
