@@ -1,7 +1,8 @@
 import { type Holiday, HolidayDetails, timetable } from '@online-classes/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useAccount, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useFormat } from '../../core/i18n/format';
@@ -21,6 +22,12 @@ function HolidayDialog({ today, onClose }: { today: string; onClose: () => void 
     submitsOnEnter: false,
     onSubmit: (body) => write(timetable.addHoliday, { params: { id }, body }).then(onClose),
   });
+  const { control, getFieldState, setValue } = form.fields;
+  const firstDay = useWatch({ control, name: 'firstDay' });
+  // Most holidays are one day long, and then one date is enough.
+  useEffect(() => {
+    if (!getFieldState('lastDay').isDirty) setValue('lastDay', firstDay);
+  }, [firstDay, getFieldState, setValue]);
   return (
     <FormDialog title={t.addHoliday} form={form} onClose={onClose}>
       <TextField form={form} name="title" label={t.holidayName} hint={t.holidayHint} autoFocus />
