@@ -12,6 +12,7 @@ export const RosterRefusal = z.enum([
   'phone_rounded',
   'email_invalid',
   'amount_invalid',
+  'several_amounts',
   'extra_cells',
   'total_row',
   'repeated',

@@ -9,6 +9,8 @@ export const rosterProblemsInEnglish: Record<RosterProblem['code'], (value: stri
     `Excel has rounded a phone number to “${value}”. Format the column as Text and type it again.`,
   email_invalid: (value) => `“${value}” is not an e-mail address.`,
   amount_invalid: (value) => `“${value}” is not an amount in rupees. Write it like 12,500.`,
+  several_amounts: (value) =>
+    `What was paid or waived is in several columns (${value}). Put its total in one.`,
   extra_cells: () =>
     'The row has more cells than there are headings. A value may hold a comma that is not in quotes.',
   total_row: (value) => `“${value}” looks like a total, not a student.`,

@@ -15,7 +15,7 @@ export const RELATIVE_ORDER = Object.keys(RELATIVES) as Relative[];
 /** The first pattern that fits decides. */
 const STUDENT_COLUMNS = {
   other:
-    /emergency|alternat|teacher|school|college|\bdate\b|\buser\b|reason|status|%|percent|timing|blood|unpaid|to be paid|paid (on|by)/,
+    /emergency|alternat|teacher|school|college|\bdate\b|\buser\b|reason|status|%|percent|timing|blood|unpaid|(to be|not) paid|(paid|received|deposited) (on|by|via|through)\b|\bmode\b|discounted|(?<!paid.*)(after|before) (concession|discount|scholarship)|scholarship (test|type)|(books?|documents?|kit) received/,
   email: EMAIL,
   phone: PHONE,
   rollNumber: /\broll|रोल|अनुक्रमांक/,
@@ -25,6 +25,7 @@ const STUDENT_COLUMNS = {
   class: /^(class|course ?1?|section|कक्षा)( name)?$/,
   group: /^group ?(1|name)?$|समूह/,
   concession: /concession|discount|scholarship|छूट/,
+  totalPaid: /total.*(\bpaid\b|received|deposited)|कुल.*जमा/,
   paid: /\bpaid\b|received|deposited|जमा/,
   firstName: /^(first|given) ?name$/,
   middleName: /^middle ?name$/,

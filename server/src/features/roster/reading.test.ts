@@ -96,3 +96,21 @@ test.each([
 ])('a whole file is refused with %s', async (code, content) => {
   await expect(read(content)).toBeRefused(code);
 });
+
+test.each([
+  ['Fee after discount,Paid,Received by', '28000,5000,Meera'],
+  ['Discounted fee,Books received,Not paid,Paid', '28000,4,23000,5000'],
+  ['1st paid,2nd paid,Total paid', '3000,2000,5000'],
+  ['Cash paid,UPI paid', '0,5000'],
+])('under “%s”, only what was paid is taken as money', async (headings, cells) => {
+  expect((await read(`Name,${headings}\nAsha,${cells}`)).students).toMatchObject([
+    { concession: null, opening: 500_000 },
+  ]);
+});
+
+test('payments in several columns with no total are refused, and none is dropped', async () => {
+  expect(await read('Name,1st instalment paid,2nd instalment paid\nAsha,5000,5000')).toMatchObject({
+    students: [],
+    problems: [{ row: 2, code: 'several_amounts' }],
+  });
+});

@@ -54,8 +54,8 @@ function readRow(
     return null;
   }
 
-  /** The first of these columns that holds anything. Spreadsheets mark text as '0123 or ="0123". */
-  const cell = (...wanted: Column[]) =>
+  /** Those of these columns that hold anything. Spreadsheets mark text as '0123 or ="0123". */
+  const filled = (...wanted: Column[]) =>
     wanted
       .flatMap((column) => cells.filter((_, index) => columns[index] === column))
       .map((text) =>
@@ -65,7 +65,8 @@ function readRow(
           .replace(/[\s\u200b]+/g, ' ')
           .trim(),
       )
-      .find((text) => !STANDS_FOR_NOTHING.test(text)) ?? null;
+      .filter((text) => !STANDS_FOR_NOTHING.test(text));
+  const cell = (...wanted: Column[]) => filled(...wanted)[0] ?? null;
 
   const short = (text: string | null) => text && (ShortName.safeParse(text).data ?? report('too_long', text));
 
@@ -87,7 +88,10 @@ function readRow(
   }
 
   function paise(column: Column) {
-    const typed = cell(column);
+    const amounts = filled(column).filter((text) => paiseIn(text) !== 0);
+    // They could be instalments to add up, or one could include the other.
+    if (amounts.length > 1) return report('several_amounts', amounts.join(' · '));
+    const typed = amounts[0] ?? cell(column);
     return typed === null
       ? null
       : (Paise.safeParse(paiseIn(withDecimalPoint(typed))).data ?? report('amount_invalid', typed));
@@ -123,7 +127,7 @@ function readRow(
     group: short(cell('group')),
     parent: parent(),
     concession: paise('concession'),
-    opening: paise('paid'),
+    opening: paise(cell('totalPaid') ? 'totalPaid' : 'paid'),
   };
   return { problems, student: problems.some(isRefused) ? undefined : student };
 }
