@@ -164,7 +164,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
     }
 
     case 'reversal': {
-      const { kind, method, creditMinor, reversed } = await found(
+      const { kind, method, creditMinor, note, reversed } = await found(
         ledger.find(({ id }) => id === entry.reversesId),
       );
       if (reversed) return;
@@ -179,7 +179,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
         reversesId: entry.reversesId,
       });
       // The roster's figure was wrong, so the rest of it must not pay the next invoice.
-      if (kind === 'opening')
+      if (kind === 'opening' || (kind === 'concession' && !note))
         await tx.db
           .updateTable('openingBalances')
           .set((eb) => ({ usedMinor: eb.ref('amountMinor') }))
