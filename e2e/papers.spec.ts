@@ -109,6 +109,9 @@ test('pasted questions get their keys from the grid, and bad LaTeX is named befo
   );
   await teacher.press('Read the pasted text');
   await teacher.text('No key').waitFor();
+  await teacher.fill('Test title', 'Draft');
+  await teacher.press('Save as draft');
+  await teacher.press(/^Edit$/);
   await teacher.press('Answer key');
   await teacher.fill('Key of question 1', '2');
   await teacher.fill('Key of question 2', 'a');

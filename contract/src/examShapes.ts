@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { Id, Instant, Person, Title } from './core/fields';
 import {
   KeyedPaper,
+  keyFault,
   KeyedQuestion,
   Marking,
   MAX_QUESTIONS,
@@ -35,10 +36,24 @@ export const ExamDetails = ExamSettings.extend({
   sections: KeyedPaper,
   /** An uploaded PDF that holds the questions. The sections are then its answer grid. */
   pdfId: Id.nullish(),
-}).refine(({ opensAt, closesAt }) => opensAt <= closesAt, {
-  path: ['closesAt'],
-  error: 'closes_before_opening',
-});
+})
+  .refine(({ opensAt, closesAt }) => opensAt <= closesAt, {
+    path: ['closesAt'],
+    error: 'closes_before_opening',
+  })
+  .superRefine(({ published, sections }, context) => {
+    if (!published) return;
+    for (const [section, { questions }] of sections.entries())
+      for (const [index, question] of questions.entries()) {
+        const message = keyFault(question);
+        if (message)
+          context.addIssue({
+            code: 'custom',
+            message,
+            path: ['sections', section, 'questions', index, 'key'],
+          });
+      }
+  });
 export type ExamDetails = z.infer<typeof ExamDetails>;
 
 export const AttemptState = z.enum(['in_progress', 'submitted', 'auto_submitted']);

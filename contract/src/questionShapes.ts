@@ -92,7 +92,7 @@ export function keyFits({ options, range }: AnswerKey, question: { kind: Questio
 export const isBlank = ({ text, pictures = [] }: { text: string; pictures?: unknown[] }) =>
   text.trim() === '' && pictures.length === 0;
 
-export const FinishedQuestion = KeyedQuestion.superRefine((question, context) => {
+const WrittenQuestion = KeyedQuestion.superRefine((question, context) => {
   const fault = (message: string, ...path: (string | number)[]) =>
     context.addIssue({ code: 'custom', message, path });
   const numeric = question.kind === 'numeric';
@@ -101,9 +101,16 @@ export const FinishedQuestion = KeyedQuestion.superRefine((question, context) =>
     if (isBlank(option)) fault('required', 'options', index, 'text');
   if (numeric ? question.options.length > 0 : question.options.length < MIN_OPTIONS)
     fault('option_count', 'key');
-  else if (!keysOf(question).every((key) => keyFits(key, question)))
-    fault(numeric ? 'value_missing' : 'key_missing', 'key');
 });
+
+export function keyFault(question: KeyedQuestion) {
+  if (keysOf(question).every((key) => keyFits(key, question))) return undefined;
+  return question.kind === 'numeric' ? 'value_missing' : 'key_missing';
+}
+
+/** A draft can wait for its keys, which often come from another teacher. */
+export const isSavable = (question: KeyedQuestion, published: boolean) =>
+  WrittenQuestion.safeParse(question).success && !(published && keyFault(question));
 
 export const Marking = z.object({
   negativeMarks: Marks,
@@ -118,7 +125,7 @@ export const Section = SectionHead.extend({ questions: z.array(Question) });
 export type Section = z.infer<typeof Section>;
 
 export const KeyedSection = SectionHead.extend({
-  questions: z.array(FinishedQuestion).min(1).max(MAX_QUESTIONS),
+  questions: z.array(WrittenQuestion).min(1).max(MAX_QUESTIONS),
 });
 export type KeyedSection = z.infer<typeof KeyedSection>;
 

@@ -30,6 +30,15 @@ test('a draft is hidden from students, and comes back to its editor as it was sa
   });
 });
 
+test('a draft can wait for its keys, and cannot be published without them', async () => {
+  const batch = await aBatch(institute);
+  const exam = await anExam(institute, batch, { published: false });
+  exam.questions[1].key = { options: [] };
+  await exam.save();
+  expect((await batch.teacher.call(exams.paper, byId(exam))).details).toEqual(exam.details);
+  await expect(exam.save({ published: true })).toBeRefused('invalid_input');
+});
+
 test('a window that is backwards or over, and marks finer than hundredths, are refused', async () => {
   const batch = await aBatch(institute);
   const hoursAgo = (hours) => institute.clock.in(-hours * HOUR);

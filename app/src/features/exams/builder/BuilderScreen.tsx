@@ -2,8 +2,9 @@ import {
   allTexts,
   correctionsBetween,
   exams,
-  FinishedQuestion,
   isRefusal,
+  isSavable,
+  keyFault,
   type KeyedQuestion,
   papers,
   questionsOf,
@@ -24,7 +25,7 @@ import { Button, Columns, LoadedScreen, Notice, Screen, useFeedback } from '../.
 import { type Draft, DraftKeeper, FormFailure, useForm, WithDraft } from '../../../ui/form';
 import { fileStrings } from '../../files/strings';
 import { RescoreDialog } from '../oversight/RescoreDialog';
-import { withoutBlanks } from './layout';
+import { asInFile, withoutBlanks } from './layout';
 import { Questions } from './Questions';
 import { Settings } from './Settings';
 import { builderStrings } from './strings';
@@ -89,6 +90,9 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
       );
       if (unchecked.length > 0 && !(await confirm(t.saveUnchecked(unchecked.length))))
         return setOpenId(unchecked[0]?.id);
+      const renumbered = asInFile(questionsOf(sections), values.fileOrder);
+      if (renumbered?.some(({ question }) => keyFault(question)) && !(await confirm(t.saveRenumbered)))
+        return;
       if (!saved?.hasAttempts || correctionsBetween(saved.details.sections, sections).length === 0)
         return send(values);
       setRescore({
@@ -107,7 +111,7 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
       if (!(await confirm(t.dropBlanks(blanks)))) return;
       paperEdits(form).change(withoutBlanks);
     }
-    const unfinished = current().find((each) => !FinishedQuestion.safeParse(each).success);
+    const unfinished = current().find((each) => !isSavable(each, published));
     if (unfinished) setOpenId(unfinished.id);
     form.fields.setValue('details.published', published);
     return form.submit();

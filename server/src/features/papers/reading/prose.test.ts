@@ -1,4 +1,4 @@
-import { FinishedQuestion } from '@online-classes/contract';
+import { isSavable } from '@online-classes/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { outlineOf } from '../../../../test/papers';
@@ -187,9 +187,7 @@ test('any jumble is read or refused, and a question with no warning is fit to pu
         (error) => void expect(error.code).toBe('paper_has_no_questions'),
       );
       for (const each of paper?.questions.filter(({ warnings }) => warnings.length === 0) ?? [])
-        expect(
-          FinishedQuestion.safeParse({ ...each, id: crypto.randomUUID(), marks: 1 }).error,
-        ).toBeUndefined();
+        expect(isSavable({ ...each, id: crypto.randomUUID(), marks: 1 }, true)).toBe(true);
     }),
     { numRuns: 500 },
   );
