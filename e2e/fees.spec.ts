@@ -49,7 +49,7 @@ test('a parent’s notification opens a fresh payment link', async ({ open, inst
   const parent = await open(await aParent(institute, child), { path: '/notifications' });
   await anInvoice(institute, child);
   await parent.press(/₹5,000 is due by/);
-  await expect(parent.page).toHaveURL(/\/pay\/[\w-]{43}$/);
+  await expect(parent.page).toHaveURL(/\/pay\/[\w-]{43}\?lang=en$/);
   await parent.sees('This fee is due.');
 });
 
