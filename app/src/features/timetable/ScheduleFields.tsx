@@ -32,10 +32,13 @@ export function SubjectAndTeacher({
   );
   const subjects = [...batch.course.subjects, ...(original ? [original.subject] : [])];
 
+  // An admin has to say which of several teachers is meant.
+  const presumed = user.role === 'admin' && batch.teachers.length > 1 ? '' : (teachers[0]?.id ?? '');
+
   const { getValues, setValue } = form.fields;
   useEffect(() => {
-    if (!teachers.some(({ id }) => id === getValues('teacherId')))
-      setValue('teacherId', teachers[0]?.id ?? '');
+    const chosen = getValues('teacherId');
+    if (chosen !== presumed && !teachers.some(({ id }) => id === chosen)) setValue('teacherId', presumed);
     if (!subjects.includes(getValues('subject'))) setValue('subject', subjects[0] ?? '');
   });
 
