@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { memoize } from 'es-toolkit';
 
 const SCRIPTS = [
   'Devanagari',
@@ -23,6 +24,14 @@ const FONTS = [
   { family: 'noto-sans', subset: 'latin-ext', letters: '^\\0-\\xff' },
 ];
 
+const filesOfWeight = memoize((weight: number) =>
+  FONTS.map(({ family, subset }) =>
+    createRequire(import.meta.url).resolve(
+      `@fontsource/${family}/files/${family}-${subset}-${weight}-normal.woff`,
+    ),
+  ),
+);
+
 const RUN = new RegExp(FONTS.map(({ letters }) => `([${letters}]+)`).join('|'), 'gu');
 const LINE_HEIGHT = 1.5;
 
@@ -40,10 +49,7 @@ export function drawText(
   box: { x: number; y: number; width: number },
   { size, bold, color = '#211A3A', alignRight }: TextStyle,
 ) {
-  const { resolve } = createRequire(import.meta.url);
-  const files = FONTS.map(({ family, subset }) =>
-    resolve(`@fontsource/${family}/files/${family}-${subset}-${bold ? 700 : 400}-normal.woff`),
-  );
+  const files = filesOfWeight(bold ? 700 : 400);
   pdf.fontSize(size).fillColor(color);
 
   const runsOf = (line: string) =>
