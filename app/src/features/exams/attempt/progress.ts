@@ -37,7 +37,8 @@ export function useVisits(examId: string, questionId: string) {
     return countNow;
   }, [account, countNow]);
 
-  return { visited: (useStored(account.store, spentMs) ?? {}) as Amounts, countNow };
+  // Read and not watched, or each count would draw the paper a second time.
+  return { visited: { [questionId]: 0, ...amountsAt(account, spentMs) }, countNow };
 }
 
 /** The times that have grown since the server last heard. They go with the next answer, and never by themselves. */
