@@ -73,14 +73,12 @@ export function inPattern(
             preset.dividedBy === 'subject' ? home.title : undefined,
           ),
         }))
-      : preset.sections
-          .slice(0, 1)
-          .flatMap((home) =>
-            sections.map((section) => ({
-              ...section,
-              ...markedAs(home, section.questions.filter(isWritten)),
-            })),
-          );
+      : preset.sections.slice(0, 1).flatMap((home) =>
+          sections.map((section) => ({
+            ...section,
+            ...markedAs(home, section.questions.filter(isWritten)),
+          })),
+        );
   return laidOut.filter((section) => section.questions.length > 0);
 }
 
