@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { RosterChange, RosterProblem } from '@online-classes/contract';
-import { groupBy, isEqual, keyBy } from 'es-toolkit';
+import { groupBy, isEqual } from 'es-toolkit';
 import { currentEnrolments } from '../../core/access';
 import type { Db } from '../../core/db/database';
-import { standingMinor } from '../fees/openingBalances';
+import { importedCredits } from '../fees/openingBalances';
 import { type Directory, folded, type Known, loadDirectory } from './directory';
 import type { Contact, Roster, RosterRow } from './reading';
 
@@ -38,8 +38,18 @@ async function loadPlaces(db: Db) {
   const links = await db.selectFrom('parentLinks').select(['parentId', 'studentId', 'status']).execute();
   const balances = await db
     .selectFrom('openingBalances')
-    .select(['studentId', 'kind', 'amountMinor', standingMinor(db).as('usedMinor')])
+    .select(['studentId', 'kind', 'amountMinor'])
     .execute();
+  const used = await importedCredits(db)
+    .select([
+      'invoices.studentId',
+      'entry.kind',
+      (eb) => eb.fn.sum<number>('entry.creditMinor').as('amountMinor'),
+    ])
+    .groupBy(['invoices.studentId', 'entry.kind'])
+    .execute();
+  const amountsOf = (rows: typeof used) =>
+    new Map(rows.map((row) => [row.studentId + row.kind, row.amountMinor]));
   const charged = await db
     .selectFrom('batchFeePlans')
     .select('batchId as id')
@@ -49,7 +59,8 @@ async function loadPlaces(db: Db) {
     batchesByName: groupBy(batches, ({ name }) => folded(name)),
     placesOf: groupBy(enrolments, ({ studentId }) => studentId),
     links: new Map(links.map((link) => [link.parentId + link.studentId, link.status])),
-    balances: keyBy(balances, ({ studentId, kind }) => studentId + kind),
+    balances: amountsOf(balances),
+    used: amountsOf(used),
     charged: new Set(charged.map(({ id }) => id)),
   };
 }
@@ -74,7 +85,7 @@ function update(
 /** Works out, without writing anything, what a roster would change. The preview and the import share it. */
 export async function planImport(db: Db, roster: Roster, courseId: string | undefined) {
   const directory = await loadDirectory(db);
-  const { batchesByName, placesOf, links, balances, charged } = await loadPlaces(db);
+  const { batchesByName, placesOf, links, balances, used, charged } = await loadPlaces(db);
   const problems = [...roster.problems];
   const created = new Set<Known>();
   const described = new Set<Known>();
@@ -125,7 +136,7 @@ export async function planImport(db: Db, roster: Roster, courseId: string | unde
 
   function planFees({ row, student, batch, changes }: Step) {
     for (const kind of ['concession', 'opening'] as const) {
-      const { amountMinor = 0, usedMinor = 0 } = balances[student.id + kind] ?? {};
+      const [amountMinor = 0, usedMinor = 0] = [balances, used].map((each) => each.get(student.id + kind));
       if (row[kind] === null || row[kind] === amountMinor) continue;
       if (row[kind] < usedMinor) report(row, 'amount_already_used');
       else changes.add('fees');
