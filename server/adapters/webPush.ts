@@ -1,4 +1,5 @@
 import { SECOND } from '@online-classes/contract';
+import { omit } from 'es-toolkit';
 import { generateRequestDetails, generateVAPIDKeys } from 'web-push';
 import type { Database } from '../src/core/db/database';
 import type { PushSender } from '../src/core/services';
@@ -50,7 +51,8 @@ export async function webPush({ database, services, host }: Options): Promise<Pu
       });
       const response = await fetch(token.endpoint, {
         method,
-        headers,
+        // Node 24's fetch adds its own length to one that is given, and the request is then refused.
+        headers: omit(headers, ['Content-Length']),
         body,
         redirect: 'error',
         signal: AbortSignal.timeout(TIMEOUT_MS),
