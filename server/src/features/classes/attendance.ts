@@ -56,7 +56,7 @@ const attendanceOf = (studentId: Expression<string>, now: string) => sql<Attenda
 )`;
 
 export const watchedMinutesOf = (studentId: Expression<string> | string) => sql<number>`coalesce((
-  select seconds_in(spans) / 60 from attendance
+  select seconds / 60 from attendance
   where attendance.class_id = classes.id and attendance.student_id = ${studentId} and attendance.mode = 'recorded'
 ), 0)`;
 
