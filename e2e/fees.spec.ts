@@ -3,6 +3,7 @@ import { aBatch, aParent, byId } from '../server/test/factories/batches';
 import { anInvoice } from '../server/test/factories/fees';
 import { expect, test } from './support/fixtures';
 import { signInThroughGoogle } from './support/google';
+import { saveInstituteSettings } from './support/institute';
 
 test('acceptance 11: a test card takes an invoice from processing to paid only after the webhook, with a receipt', async ({
   open,
@@ -89,12 +90,7 @@ test.describe('with no gateway', () => {
   }) => {
     const batch = await aBatch(institute);
     const admin = await open(institute.admin, { path: '/settings' });
-    await admin.fill('Institute name', 'Udaan Academy');
-    await admin.fill('Address', 'Kota');
-    await admin.press('State: Choose');
-    await admin.choose('Rajasthan');
-    await admin.press('Save');
-    await admin.sees(/^Saved$/);
+    await saveInstituteSettings(admin);
 
     await admin.goTo('Fees');
     await admin.press('New fee plan');

@@ -1,5 +1,6 @@
 import { sampleRoster } from '../bench/roster/sample';
 import { expect, test } from './support/fixtures';
+import { saveInstituteSettings } from './support/institute';
 
 test('an empty institute gets 1,200 students with parents, invoices and a timetable, and the families sign in', async ({
   open,
@@ -7,12 +8,7 @@ test('an empty institute gets 1,200 students with parents, invoices and a timeta
 }) => {
   const admin = await open(institute.admin);
   await admin.press('Add the institute’s name and address');
-  await admin.fill('Institute name', 'Udaan Academy');
-  await admin.fill('Address', 'Kota');
-  await admin.press('State: Choose');
-  await admin.choose('Rajasthan');
-  await admin.press('Save');
-  await admin.sees(/^Saved$/);
+  await saveInstituteSettings(admin);
 
   await admin.goTo('Batches');
   await admin.press('New course');
