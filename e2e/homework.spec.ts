@@ -5,7 +5,7 @@ import { itemsOf } from '../server/test/reading';
 import { aPage, pickFiles, seesPicture } from './support/files';
 import { expect, test } from './support/fixtures';
 
-test('check 7: late work, queued offline and killed in mid-upload, arrives once; the teacher grades three in a row', async ({
+test('acceptance 7: late work, queued offline and killed in mid-upload, arrives once; the teacher grades three in a row', async ({
   institute,
   open,
 }) => {
@@ -55,7 +55,7 @@ test('check 7: late work, queued offline and killed in mid-upload, arrives once;
   await student.sees('Neat work');
 });
 
-test('check 8: with the camera denied, a doubt goes from the gallery and by pasting, and the teacher answers it', async ({
+test('acceptance 8: with the camera denied, a doubt goes from the gallery and by pasting, and the teacher answers it', async ({
   institute,
   open,
 }) => {

@@ -12,7 +12,7 @@ const pdf = async (name, heading) => ({
   buffer: await handout({ [heading]: [] }),
 });
 
-test('checks 2 and 12: material reaches a new student, and a saved PDF opens offline, after a restart three days later too', async ({
+test('acceptance 2: material reaches a new student; acceptance 12: a saved PDF opens offline, after a restart three days later too', async ({
   institute,
   open,
 }) => {
