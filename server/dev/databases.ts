@@ -11,7 +11,9 @@ export function siblingUrl(url: string, name: string) {
   return sibling.href;
 }
 
-const quotedName = (url: string) => pg.escapeIdentifier(new pg.Client(url).database ?? '');
+export const databaseName = (url: string) => new pg.Client(url).database ?? '';
+
+const quotedName = (url: string) => pg.escapeIdentifier(databaseName(url));
 
 async function runOn(url: string, statement: string) {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
