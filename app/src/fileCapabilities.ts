@@ -31,6 +31,8 @@ export interface FileShelf {
   get: (key: string) => Promise<Bytes | undefined>;
   remove: (key: string) => Promise<void>;
   keys: () => Promise<string[]>;
+  /** Removes the copies that picking, showing and sharing leave elsewhere on a phone. */
+  clearTemporary?: () => Promise<void>;
 }
 
 export type DocumentType = 'pdf' | 'video' | 'docx' | 'xlsx' | 'csv' | 'text';

@@ -1,7 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { render } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Pdf from 'react-native-pdf';
@@ -25,11 +25,11 @@ jest.mock('react-native-blob-util', () => {
     fetch: jest.fn(),
     config: () => library,
     wrap: (path) => `wrapped:${path}`,
-    ios: { excludeFromBackupKey: jest.fn() },
+    ios: { excludeFromBackupKey: jest.fn(async () => {}) },
     fs: {
       dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
       exists: async (path) => paths.has(path),
-      mkdir: async (path) => paths.add(path),
+      mkdir: async (path) => (paths.has(path) ? Promise.reject(new Error('EEXIST')) : paths.add(path)),
       cp: async (_, to) => paths.add(to),
       mv: async (_, to) => paths.add(to),
       unlink: jest.fn(async (path) => paths.delete(path)),
@@ -137,6 +137,25 @@ test('the shelf keeps, lists and removes files in the documents folder', async (
   expect(await shelf.get('account/1/2')).toBeUndefined();
 });
 
+test('a paper’s pictures can all be the first to reach the shelf', async () => {
+  await BlobUtil.fs.unlink('/documents/shelf');
+  const shelf = createFileShelf();
+  await Promise.all(['a', 'b'].map((key) => shelf.set(key, { uri: 'file:///cache/downloads/1' })));
+  expect(await shelf.keys()).toEqual(['a', 'b']);
+});
+
+test('an iPhone backs up nothing, and clearing leaves only the shelf and unsent fault reports', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const { fs, ios } = BlobUtil;
+  const shelf = createFileShelf();
+  expect(ios.excludeFromBackupKey).toHaveBeenCalledWith('/documents');
+  for (const path of ['/tmp/photo.jpg', '/cache/resized.jpg', '/cache/io.sentry']) await fs.cp('', path);
+  await shelf.set('unsent', { uri: 'file:///cache/resized.jpg' });
+  await shelf.clearTemporary();
+  expect([await fs.ls('/tmp'), await fs.ls('/cache')]).toEqual([[], ['io.sentry']]);
+  expect(await shelf.get('unsent')).toBeDefined();
+});
+
 test('the video starts at its place in milliseconds, and reports pausing and stalling', async () => {
   const heard = { onPlayingChange: jest.fn(), onStall: jest.fn() };
   await render(
@@ -157,4 +176,16 @@ test('the PDF view checks certificates, and tells a password from other failures
   for (const message of ['Password required or incorrect password.', 'Load pdf failed'])
     pdf.onError(new Error(message));
   expect(onError.mock.calls).toEqual([['password'], ['other']]);
+});
+
+test('the PDF view turns to the same page again, and takes its download along when it closes', async () => {
+  const setPage = jest.fn();
+  Pdf.mockImplementation(({ ref }) => void (ref.current = { setPage }));
+  const view = () => <PdfView uri="https://store/a" turnTo={{ page: 1 }} zoom={1} />;
+  const { rerender, unmount } = await render(view());
+  setPage.mockClear();
+  await rerender(view());
+  expect(setPage.mock.calls).toEqual([[1]]);
+  await unmount();
+  expect(BlobUtil.fs.unlink).toHaveBeenLastCalledWith(`/cache/${Pdf.mock.lastCall[0].source.cacheFileName}`);
 });
