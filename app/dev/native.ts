@@ -8,9 +8,11 @@ import { devLink } from './devLink';
 import { StandInPaymentSheet } from './StandInPaymentSheet';
 import { StandInSignIn } from './StandInSignIn';
 
+const webRtc = phoneWebRtc();
+
 startOnPhone({
   ...phoneCapabilities(Config.DEV_SERVER_URL ?? 'http://localhost:3000'),
   payments: { ...payments, Sheet: StandInPaymentSheet },
   SignInButton: StandInSignIn,
-  createLiveClassClient: () => liveClassClient(phoneWebRtc(), devLink),
+  createLiveClassClient: () => liveClassClient(webRtc, devLink),
 });

@@ -10,8 +10,10 @@ const { SERVER_URL, GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID } = Config;
 if (!SERVER_URL || !GOOGLE_WEB_CLIENT_ID)
   throw new Error('Set SERVER_URL and GOOGLE_WEB_CLIENT_ID in app/.env, then build again.');
 
+const webRtc = phoneWebRtc();
+
 startOnPhone({
   ...phoneCapabilities(SERVER_URL),
   SignInButton: googleSignInButton({ webClientId: GOOGLE_WEB_CLIENT_ID, iosClientId: GOOGLE_IOS_CLIENT_ID }),
-  createLiveClassClient: () => liveClassClient(phoneWebRtc(), janusLink),
+  createLiveClassClient: () => liveClassClient(webRtc, janusLink),
 });

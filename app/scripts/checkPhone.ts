@@ -33,12 +33,16 @@ function checkGradlePaths() {
   }
 }
 
-function checkEntryPoints() {
+/** Native code finds these by name while it runs, so no compiler would notice one that is wrong. */
+function checkNames() {
   const expected = {
     'android/app/build.gradle': 'entryFile = file("../../entry/native.ts")',
     'android/app/src/main/java/com/onlineclasses/MainApplication.kt': 'jsMainModulePath = "dev/native"',
     'ios/.xcode.env': 'ENTRY_FILE=entry/native.ts',
     'ios/OnlineClasses/SceneDelegate.swift': 'forBundleRoot: "dev/native"',
+    'android/app/src/main/java/com/onlineclasses/LiveClassService.kt': 'HeadlessJsTaskConfig("liveClass"',
+    'adapters/native/holdDevice.ts': "registerHeadlessTask('liveClass'",
+    'android/app/src/main/res/drawable/ic_notification.xml': '<vector',
   };
   for (const [file, line] of Object.entries(expected))
     assert(read(file).includes(line), `${file} must hold ${line}`);
@@ -112,9 +116,9 @@ function checkRelease(platform: string) {
 
 try {
   checkGradlePaths();
-  checkEntryPoints();
+  checkNames();
   checkAutolinking();
-  console.log('Gradle paths, entry points and autolinking pass');
+  console.log('Gradle paths, names and autolinking pass');
   PLATFORMS.forEach(checkRelease);
 } finally {
   rmSync(scratch, { recursive: true });

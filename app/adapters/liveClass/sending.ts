@@ -12,6 +12,14 @@ const ENCODINGS: Record<Source, RTCRtpEncodingParameters[]> = {
   screen: [{ maxBitrate: 150_000, maxFramerate: 5 }],
 };
 
+/** A busy device then drops frames and not pixels, since the camera may be showing a board. Not every browser can. */
+function keepResolution(sender: RTCRtpSender) {
+  // Not a copy: a phone's library translates the value for native code in the object's own `toJSON`.
+  const parameters = sender.getParameters();
+  parameters.degradationPreference = 'maintain-resolution';
+  return sender.setParameters(parameters);
+}
+
 /** Publishes each of this device's sources on a connection of its own. */
 export function startSending(
   tell: (signal: ClientSignal) => void,
@@ -38,11 +46,7 @@ export function startSending(
     const offer = await connection.peer.createOffer();
     tell({ kind: 'publish', publication, source, sdp: offer.sdp ?? '' });
     await connection.peer.setLocalDescription(offer);
-    // A busy device drops frames and not pixels, since the camera may be showing a board. Not every browser can.
-    if (track.kind === 'video')
-      await sender
-        .setParameters({ ...sender.getParameters(), degradationPreference: 'maintain-resolution' })
-        .catch(noop);
+    if (track.kind === 'video') await keepResolution(sender).catch(noop);
   }
 
   return {

@@ -10,7 +10,7 @@ export interface WebRtc {
   /** Ends a capture, and gives the device back. */
   release: (stream: MediaStream) => void;
   watchLevel: (microphone: MediaStream, listener: (level: number) => void) => Unsubscribe;
-  /** Keeps the screen awake and the sound on the loudspeaker. */
+  /** Keeps the screen awake, the sound on the loudspeaker, and the class going behind another app. */
   holdDevice: () => Unsubscribe;
 }
 

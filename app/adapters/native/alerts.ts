@@ -36,7 +36,7 @@ const notificationOf = async ({ key, title, body, channelName, subject }: Alert)
       importance: AndroidImportance.HIGH,
       sound: 'default',
     }),
-    smallIcon: 'ic_alert',
+    smallIcon: 'ic_notification',
     color: paper.magenta,
     onlyAlertOnce: true,
     pressAction: { id: 'default' },

@@ -36,7 +36,16 @@ test('Sentry is not loaded until it has an address, and then sends a fault with 
   await settle();
 
   expect(native.initNativeSdk.mock.calls).toMatchObject([
-    [{ sendDefaultPii: false, maxBreadcrumbs: 0, enableAutoSessionTracking: false }],
+    [
+      {
+        sendDefaultPii: false,
+        maxBreadcrumbs: 0,
+        enableAutoSessionTracking: false,
+        enableNativeCrashHandling: false,
+        enableAppHangTracking: false,
+        enableWatchdogTerminationTracking: false,
+      },
+    ],
   ]);
   const envelopes = native.captureEnvelope.mock.calls.map(([base64]) => atob(base64));
   expect(envelopes).toHaveLength(1);

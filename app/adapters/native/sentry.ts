@@ -9,7 +9,11 @@ export function start(dsn: string) {
     ...SENTRY_OPTIONS,
     dsn,
     ignoreErrors: EXPECTED_ERRORS,
-    // A native crash is sent without passing through `beforeSend`, so these keep the native side from collecting.
+    // What the native side reports by itself never passes through `beforeSend`, so it only carries our reports.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     sendDefaultPii: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,

@@ -1,9 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { permissions as devicePermissions, mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 import { createCapture } from '../liveClass/capture';
 import { liveClassClient } from '../liveClass/client';
+import { startSending } from '../liveClass/sending';
 import { FeedView } from './FeedView';
 import { permissions } from './permissions';
 import { phoneWebRtc } from './webrtc';
@@ -15,6 +16,8 @@ jest.mock('react-native-webrtc', () => ({
   RTCPeerConnection: jest.fn(),
 }));
 jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn() }));
+
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
 
 const aStream = () => ({ getTracks: () => [{ addEventListener: jest.fn() }], release: jest.fn() });
 
@@ -116,4 +119,18 @@ test('the microphone’s level is read from a call to oneself, which is hung up 
   stop();
   await jest.advanceTimersByTimeAsync(1000);
   expect([heard.mock.calls, peer.close.mock.calls.length]).toEqual([[[0.4]], 2]);
+});
+
+test('the wish to keep a camera’s resolution reaches native code in its own spelling', async () => {
+  const SendParameters = jest.requireActual('react-native-webrtc/src/RTCRtpSendParameters').default;
+  const parameters = new SendParameters({ codecs: [], headerExtensions: [], rtcp: {}, encodings: [] });
+  const sender = { getParameters: () => parameters, setParameters: jest.fn(async () => {}) };
+  const peer = {
+    addTransceiver: () => ({ sender }),
+    createOffer: () => ({}),
+    setLocalDescription: jest.fn(),
+  };
+  const camera = { getTracks: () => [{ kind: 'video', readyState: 'live' }] };
+  await startSending(jest.fn(), () => ({ peer })).set('camera', camera);
+  expect(JSON.stringify(sender.setParameters.mock.lastCall)).toContain('MAINTAIN_RESOLUTION');
 });

@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 import { Dimensions, Platform } from 'react-native';
-import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream as PhoneStream, RTCPeerConnection } from 'react-native-webrtc';
 import { LEVEL_EVERY_MS, type WebRtc } from '../liveClass/webrtc';
+import { createHoldDevice } from './holdDevice';
 
 const SCREEN_LONGER_SIDE = 1280;
 
@@ -56,9 +56,5 @@ export const phoneWebRtc = (): WebRtc => ({
   // Stopping a track only pauses it here, and Android would go on showing that the screen is shared.
   release: (stream) => (stream as unknown as PhoneStream).release(),
   watchLevel,
-  holdDevice() {
-    // As for a video call: the screen stays on, and the sound goes to the loudspeaker unless there are earphones.
-    InCallManager.start({ media: 'video' });
-    return () => InCallManager.stop();
-  },
+  holdDevice: createHoldDevice(),
 });
