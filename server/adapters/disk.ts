@@ -8,6 +8,7 @@ import send from '@fastify/send';
 import { FILE_URL_LIFETIME_MS, SECOND } from '@online-classes/contract';
 import { create as contentDisposition } from 'content-disposition';
 import type { FileStore } from '../src/core/fileStore';
+import { ignoring } from './ignoring';
 
 /** What a URL allows. It travels in the URL, signed. */
 type Grant = { key: string } & (
@@ -19,13 +20,6 @@ interface SignedRequest {
 }
 
 const PATH = '/transfer';
-
-function ignoring(code: string) {
-  return (error: unknown) => {
-    if ((error as NodeJS.ErrnoException).code !== code) throw error;
-    return undefined;
-  };
-}
 
 /** Servers that share the folder share the secret. Linking is atomic, so they agree even if they start together. */
 async function secretIn(root: string) {

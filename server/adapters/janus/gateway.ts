@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
-import { ignoring, type JanusSession, openSession, VIDEO_ROOM_ERRORS } from './session';
+import { ignoring } from '../ignoring';
+import { type JanusSession, openSession, VIDEO_ROOM_ERRORS } from './session';
 
 export interface JanusRoom {
   session: JanusSession;

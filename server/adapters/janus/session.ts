@@ -13,7 +13,7 @@ const KEEP_ALIVE_MS = 15 * SECOND;
 
 export const VIDEO_ROOM_ERRORS = { noSuchRoom: 426, roomExists: 427, noSuchFeed: 428 };
 
-export class JanusError extends Error {
+class JanusError extends Error {
   override name = 'JanusError';
   readonly code: number;
 
@@ -22,12 +22,6 @@ export class JanusError extends Error {
     this.code = code;
   }
 }
-
-/** For `catch`: passes over one of Janus's refusals, and throws any other failure on. */
-export const ignoring = (code: number) => (error: unknown) => {
-  if (error instanceof JanusError && error.code === code) return undefined;
-  throw error;
-};
 
 interface Jsep {
   type: 'offer' | 'answer';

@@ -9,8 +9,9 @@ import {
 import { isEqual, noop } from 'es-toolkit';
 import type { MediaPlan } from '../../src/core/services';
 import type { JanusRoom } from './gateway';
+import { ignoring } from '../ignoring';
 import { checkedAnswer, withAudioResending } from './sdp';
-import { ignoring, VIDEO_ROOM_ERRORS } from './session';
+import { VIDEO_ROOM_ERRORS } from './session';
 
 /** How long the large camera picture may pause before the small one takes over. Janus's quarter second flaps. */
 const FALLBACK_MICROSECONDS = 1_000_000;

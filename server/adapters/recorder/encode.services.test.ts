@@ -25,7 +25,7 @@ async function aPicture(file, ...seconds) {
 async function coloursAt(x, y, video) {
   const filters = `select=eq(mod(n\\,12)\\,6),crop=2:2:iw*${x}:ih*${y},scale=1:1`;
   const { stdout } = await ffmpeg(
-    `-i ${video} -vf ${filters} -vsync passthrough -pix_fmt rgb24 -f rawvideo -`,
+    `-i ${video} -vf ${filters} -fps_mode passthrough -pix_fmt rgb24 -f rawvideo -`,
   );
   const channels = [...stdout].map((value, at) => (value > 100 ? 'rgb'[at % 3] : '.'));
   return channels.join('').match(/.../g).join(' ');

@@ -38,6 +38,12 @@ export async function lengthsOf(file: string, run: Run) {
   return Probe.parse(JSON.parse(probe)).streams.map(({ duration }) => duration);
 }
 
+/** A long class's graph outgrows a command line. ffmpeg 7 renamed the option for a file, and 9 dropped the old name. */
+async function graphFileOption(run: Run) {
+  const help = await run('ffmpeg', ['-h', 'long']);
+  return help.includes('-filter_complex_script') ? '-filter_complex_script' : '-/filter_complex';
+}
+
 /** Makes one MP4 of arranged pieces that lie in `folder`, and checks that picture and sound both last the whole class. */
 export async function encode(pieces: Piece[], folder: string, run: Run) {
   const [graph, output] = [join(folder, 'graph.txt'), join(folder, 'recording.mp4')];
@@ -46,7 +52,7 @@ export async function encode(pieces: Piece[], folder: string, run: Run) {
     // A piece's own timestamps say how long after its first packet its first whole picture came.
     ...['-v', 'error', '-copyts'],
     ...pieces.flatMap(({ file }) => ['-reinit_filter', '0', '-threads', '1', '-i', file]),
-    ...['-filter_complex_threads', '1', '-filter_complex_script', graph],
+    ...['-filter_complex_threads', '1', await graphFileOption(run), graph],
     ...OUTPUT,
     output,
   ]);

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@online-classes/contract';
 import * as z from 'zod';
+import { ignoring } from '../ignoring';
 import { type Track, trackOf } from './names';
 import type { Run } from './run';
 import { isPicture, type Piece } from './timeline';
@@ -29,18 +30,13 @@ interface RawPiece {
   writtenAt: number;
 }
 
-const unlessMissing = (error: unknown) => {
-  if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-  return undefined;
-};
-
 /** Waits until Janus has finished with the class's files. */
 export async function settledPieces(folder: string, signal: AbortSignal): Promise<RawPiece[]> {
   const pieces: RawPiece[] = [];
-  for (const name of (await readdir(folder).catch(unlessMissing)) ?? []) {
+  for (const name of (await readdir(folder).catch(ignoring('ENOENT'))) ?? []) {
     const [path, track] = [join(folder, name), trackOf(name)];
     if (!track) continue;
-    const facts = await stat(path).catch(unlessMissing);
+    const facts = await stat(path).catch(ignoring('ENOENT'));
     if (!facts || (name.endsWith('.tmp') && Date.now() - facts.mtimeMs < ABANDONED_AFTER_MS)) {
       await pause(SECOND / 2, undefined, { signal });
       return settledPieces(folder, signal);
