@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { createStore as createState } from 'zustand';
 import type { Capabilities } from '../capabilities';
@@ -42,6 +43,7 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
     if (changed || !session) {
       alerts.clear();
       monitoring.signedOut();
+      capabilities.storage.files.clearTemporary?.().catch(noop);
     }
     if (!session) return signedIn.setState(null, true);
     if (!open) {

@@ -36,3 +36,16 @@ test('the monitor’s address outlasts a restart with no network, and a pseudony
   await press('Sign out');
   expect(configure.mock.calls).toEqual([[monitoring], [{ dsn: monitoring.dsn }]]);
 });
+
+test('a sign-out clears the temporary copies of picked and shared files, and a restart does not', async () => {
+  const phone = aPhone(aUser(null));
+  await phone.signIn();
+  await phone.kill();
+  const clearTemporary = jest.fn(async () => {});
+  Object.assign(phone.capabilities.storage.files, { clearTemporary });
+  await phone.launch();
+  expect(clearTemporary).not.toHaveBeenCalled();
+
+  await press('Sign out');
+  expect(clearTemporary).toHaveBeenCalled();
+});
