@@ -37,6 +37,8 @@ export const PlanGift = z
     error: 'required',
   });
 
+export const PlanWithdrawal = z.object({ from: PlanGift.shape.to, recipientId: Id, reason: Reason });
+
 export const InvoiceStatus = z.enum([
   'due',
   'processing',
@@ -53,6 +55,8 @@ export const Invoice = z.object({
   student: Person,
   title: z.string(),
   amountMinor: z.int(),
+  /** The part of the amount that is waived. */
+  concessionMinor: z.int(),
   currency: z.literal('INR'),
   /** What is still owed. Below zero, the institute owes a refund. */
   balanceMinor: z.int(),

@@ -15,6 +15,7 @@ import {
   PaymentOrder,
   PayPlatform,
   PlanGift,
+  PlanWithdrawal,
 } from './feeShapes';
 
 const ADMIN = ['admin'] as const;
@@ -58,6 +59,16 @@ export const fees = feature('fees', {
     roles: ADMIN,
     params: ById.extend({ batchId: Id }),
     reply: Done,
+  },
+  withdrawPlan: {
+    summary:
+      'Cancel a plan’s invoices for a student or a batch, so that it can be given again; whoever has paid keeps theirs',
+    method: 'POST',
+    path: '/fee-plans/:id/withdrawals',
+    roles: ADMIN,
+    params: ById,
+    body: PlanWithdrawal,
+    reply: z.object({ freedStudents: z.int(), keptBy: z.array(Person) }),
   },
 
   invoices: {

@@ -32,6 +32,14 @@ export const rows = [
     }),
   ],
   [fees.detachPlan, ADMIN, (_, batch) => ({ params: { id: randomUUID(), batchId: batch.id } })],
+  [
+    fees.withdrawPlan,
+    ADMIN,
+    (_, batch) => ({
+      params: { id: randomUUID() },
+      body: { from: 'batch', recipientId: batch.id, reason: 'A mistake' },
+    }),
+  ],
   [fees.invoices, [...STUDENTS, ...PARENTS, 'admin']],
   [fees.invoice, FAMILY, invoice],
   [fees.account, FAMILY, student],

@@ -37,7 +37,12 @@ export async function aPlan(institute, instalments) {
         ...concession,
       },
     });
-  return { id, details, giveTo };
+  const takeFrom = (recipient) =>
+    admin.call(fees.withdrawPlan, {
+      params: { id },
+      body: { from: recipient.role ? 'student' : 'batch', recipientId: recipient.id, reason: 'A mistake' },
+    });
+  return { id, details, giveTo, takeFrom };
 }
 
 /** An invoice for ₹5,000 that is due in ten days. */

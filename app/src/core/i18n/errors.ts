@@ -24,7 +24,8 @@ export const errorStrings = catalogue({
     sign_in_unavailable: 'Google could not be reached to confirm your sign-in.',
 
     institute_not_set: 'Fill in Institute Settings first, since every receipt carries them.',
-    plan_already_given: 'This student already has this plan. Add a concession on the invoice instead.',
+    plan_already_given:
+      'This student already has this plan. Add a concession on the invoice, or take the plan back first.',
     more_than_balance: 'This is more than is owed.',
     more_than_paid: 'This is more than has been paid.',
     already_recorded:
@@ -138,7 +139,7 @@ export const errorStrings = catalogue({
     sign_in_unavailable: 'साइन-इन की पुष्टि के लिए Google से संपर्क नहीं हो सका।',
 
     institute_not_set: 'पहले संस्थान की सेटिंग भरें, क्योंकि वे हर रसीद पर छपती हैं।',
-    plan_already_given: 'इस विद्यार्थी को यह प्लान मिल चुका है। चाहें तो बिल पर छूट दें।',
+    plan_already_given: 'इस विद्यार्थी को यह प्लान मिल चुका है। बिल पर छूट दें, या पहले प्लान वापस लें।',
     more_than_balance: 'यह बकाया रकम से ज़्यादा है।',
     more_than_paid: 'यह जमा हुई रकम से ज़्यादा है।',
     already_recorded: 'आपकी पिछली कोशिश दूसरी रकम के साथ दर्ज हो चुकी है। इसे बंद करके खाता देखें।',

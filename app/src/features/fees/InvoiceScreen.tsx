@@ -6,7 +6,7 @@ import { useFormat } from '../../core/i18n/format';
 import { useGo } from '../../core/routes';
 import { Button, Card, LoadedScreen, Notice, Row, Screen, Spinner, Text } from '../../ui';
 import { History } from './History';
-import { InvoiceBadge } from './InvoiceTable';
+import { chargeOf, InvoiceBadge } from './InvoiceTable';
 import { OfficeLedger } from './office/OfficeLedger';
 import { type FullInvoice, useInvoice } from './queries';
 import { feeStrings } from './strings';
@@ -17,7 +17,8 @@ function InvoicePage({ invoice }: { invoice: FullInvoice }) {
   const { money, date } = useFormat();
   const { role } = useUser();
   const { payable, failure, sheet, pay, openLink, shareLink } = usePaying(invoice);
-  const { amountMinor, balanceMinor, status } = invoice;
+  const { amountMinor, concessionMinor, balanceMinor, status } = invoice;
+  const charge = chargeOf(invoice);
   const owed = balanceMinor > 0;
 
   const actions = payable && (
@@ -35,9 +36,10 @@ function InvoicePage({ invoice }: { invoice: FullInvoice }) {
         <Row aria-live="polite">
           <InvoiceBadge invoice={invoice} />
         </Row>
-        <Text variant="display">{money(owed ? balanceMinor : amountMinor)}</Text>
-        {owed && balanceMinor < amountMinor && (
-          <Text>{t.leftOf(money(balanceMinor), money(amountMinor))}</Text>
+        <Text variant="display">{money(owed ? balanceMinor : charge)}</Text>
+        {owed && balanceMinor < charge && <Text>{t.leftOf(money(balanceMinor), money(charge))}</Text>}
+        {concessionMinor > 0 && (
+          <Text muted>{t.afterConcession(money(amountMinor), money(concessionMinor))}</Text>
         )}
         <Text muted>{t.dueBy(date(invoice.dueOn))}</Text>
       </Card>

@@ -17,6 +17,9 @@ const TONES = {
   cancelled: 'neutral',
 } as const;
 
+/** What the family is asked for in all. */
+export const chargeOf = ({ amountMinor, concessionMinor }: Invoice) => amountMinor - concessionMinor;
+
 export function InvoiceBadge({ invoice: { status, settledBy } }: { invoice: Invoice }) {
   const t = useStrings(feeStrings);
   return (
@@ -32,11 +35,13 @@ export function InvoiceTable({ invoices, withStudents }: { invoices: Invoice[]; 
   const { status } = useStrings(commonStrings);
   const { money, date } = useFormat();
   const go = useGo();
-  const amountOf = ({ amountMinor, balanceMinor }: Invoice) => {
+  const amountOf = (invoice: Invoice) => {
+    const { balanceMinor } = invoice;
+    const charge = chargeOf(invoice);
     if (balanceMinor < 0) return t.refundDue(money(-balanceMinor));
-    return balanceMinor > 0 && balanceMinor < amountMinor
-      ? t.leftOf(money(balanceMinor), money(amountMinor))
-      : money(amountMinor);
+    return balanceMinor > 0 && balanceMinor < charge
+      ? t.leftOf(money(balanceMinor), money(charge))
+      : money(charge);
   };
 
   return (
@@ -61,7 +66,7 @@ export function InvoiceTable({ invoices, withStudents }: { invoices: Invoice[]; 
         { title: t.invoice, cell: ({ title }) => title, weight: 1.8 },
         { title: t.dueDate, cell: ({ dueOn }) => date(dueOn), weight: 1.1 },
         { title: status, cell: (invoice) => <InvoiceBadge invoice={invoice} />, weight: 1.4 },
-        { title: t.amount, cell: ({ amountMinor }) => money(amountMinor), end: true },
+        { title: t.amount, cell: (invoice) => money(chargeOf(invoice)), end: true },
         { title: t.balance, cell: ({ balanceMinor }) => money(balanceMinor), end: true },
       ]}
     />

@@ -10,7 +10,7 @@ import { nextReminder, shareOut } from './rules';
 import { tellFamilies } from './telling';
 
 /** Keeps one statement under PostgreSQL's 65,535 parameters. */
-const ROWS_AT_A_TIME = 2000;
+export const ROWS_AT_A_TIME = 2000;
 
 interface Terms {
   planId: string;
@@ -22,7 +22,7 @@ interface Terms {
   givenBy: string;
 }
 
-/** Invoices those of the students who have never had this plan, and returns how many they were. */
+/** Invoices those of the students who do not hold this plan, and returns how many they were. */
 export async function issuePlan(
   tx: Tx,
   { planId, name, instalments, batchId, ...concession }: Terms,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   isReversible,
   moneyHeld,
@@ -5,43 +6,54 @@ import {
   type PaymentMethod,
   Refusal,
 } from '@online-classes/contract';
-import { sumBy } from 'es-toolkit';
+import { chunk, groupBy, sumBy, uniq } from 'es-toolkit';
 import { type Insertable, sql } from 'kysely';
-import { audit } from '../../core/audit';
+import { auditEach } from '../../core/audit';
 import type { Caller } from '../../core/context';
+import { isAnyOf } from '../../core/db/expressions';
 import type { Schema } from '../../core/db/schema';
 import { found } from '../../core/route';
 import type { Tx } from '../../core/transaction';
 import { requireInstituteDetails } from '../institute/details';
+import { ROWS_AT_A_TIME } from './issuing';
 import { applyOpeningBalances, importedCredits } from './openingBalances';
-import { describedEntries, type LockedInvoice } from './queries';
-import { financialYear } from './rules';
+import { allInvoices, describedEntries, describedInvoices, type LockedInvoice } from './queries';
+import { financialYear, isCancelled } from './rules';
 import { tellFamilies } from './telling';
 
 type NewEntry = Omit<Insertable<Schema['ledgerEntries']>, 'invoiceId' | 'recordedAt'>;
 
-async function append(tx: Tx, invoice: LockedInvoice, entry: NewEntry) {
+type Addressed = Pick<LockedInvoice, 'id' | 'studentId' | 'title' | 'balanceMinor'>;
+
+async function appendEach(tx: Tx, additions: { invoice: Addressed; entry: NewEntry }[]) {
   const { db, now } = tx;
-  const amountMinor = Math.abs(entry.creditMinor);
-  await audit(tx, { type: 'ledger', kind: entry.kind, title: invoice.title, amountMinor }, [
-    invoice.studentId,
-  ]);
+  await auditEach(
+    tx,
+    additions.map(({ invoice: { title, studentId }, entry: { kind, creditMinor } }) => ({
+      facts: { type: 'ledger', kind, title, amountMinor: Math.abs(creditMinor) },
+      subject: studentId,
+    })),
+  );
   // The balance is about to change, so an open order is for the wrong amount.
+  const invoiceIds = additions.map(({ invoice }) => invoice.id);
   await db
     .updateTable('paymentOrders')
     .set({ state: 'replaced' })
-    .where('invoiceId', '=', invoice.id)
+    .where(isAnyOf('invoiceId', invoiceIds))
     .where('state', 'in', ['open', 'failed'])
     .execute();
-  return found(
-    db
+  for (const some of chunk(additions, ROWS_AT_A_TIME)) {
+    const added = await db
       .insertInto('ledgerEntries')
-      .values({ ...entry, invoiceId: invoice.id, recordedAt: now })
+      .values(some.map(({ invoice, entry }) => ({ ...entry, invoiceId: invoice.id, recordedAt: now })))
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
-      .executeTakeFirst(),
-  );
+      .execute();
+    if (added.length < some.length) throw new Refusal('no_access');
+  }
 }
+
+const append = (tx: Tx, invoice: Addressed, entry: NewEntry) => appendEach(tx, [{ invoice, entry }]);
 
 /** The one way in for money: an entry, its receipt, and word to the family. */
 export async function takePayment(
@@ -50,7 +62,8 @@ export async function takePayment(
   payment: Omit<NewEntry, 'kind'> & { method: PaymentMethod },
 ) {
   const { db, now } = tx;
-  const entry = await append(tx, invoice, { ...payment, kind: 'payment' });
+  const entryId = payment.id ?? randomUUID();
+  await append(tx, invoice, { ...payment, id: entryId, kind: 'payment' });
   const issuer = await requireInstituteDetails(db);
   const billing = await db
     .selectFrom('billingDetails')
@@ -71,7 +84,7 @@ export async function takePayment(
   await db
     .insertInto('receipts')
     .values({
-      entryId: entry.id,
+      entryId,
       number,
       issuer: JSON.stringify(issuer),
       recipient: JSON.stringify(recipient),
@@ -81,26 +94,55 @@ export async function takePayment(
 }
 
 /** What a roster said was paid or waived is the student's, so it passes from a cancelled invoice to their others. */
-async function cancel(tx: Tx, invoice: LockedInvoice, signed: Omit<NewEntry, 'creditMinor'>) {
+export async function cancelInvoices(
+  tx: Tx,
+  invoices: Addressed[],
+  { id, ...signed }: Pick<NewEntry, 'id' | 'recordedBy' | 'note'>,
+) {
+  const invoiceIds = invoices.map((invoice) => invoice.id);
   const imported = await importedCredits(tx.db)
-    .select(['entry.id', 'entry.kind', 'entry.creditMinor'])
-    .where('invoices.id', '=', invoice.id)
+    .select(['entry.id', 'entry.invoiceId', 'entry.kind', 'entry.creditMinor', 'invoices.studentId'])
+    .where(isAnyOf('invoices.id', invoiceIds))
     .execute();
-  for (const { id, kind, creditMinor } of imported) {
-    await append(tx, invoice, {
-      ...signed,
-      id: undefined,
-      kind: 'reversal',
-      creditMinor: -creditMinor,
-      reversesId: id,
-    });
-    await sql`
-      update opening_balances set used_minor = used_minor - ${creditMinor} where student_id = ${invoice.studentId} and kind = ${kind}
-    `.execute(tx.db);
-  }
-  const freedMinor = sumBy(imported, ({ creditMinor }) => creditMinor);
-  await append(tx, invoice, { ...signed, creditMinor: invoice.balanceMinor + freedMinor });
-  if (freedMinor > 0) await applyOpeningBalances(tx, [invoice.studentId]);
+  const importedOn = groupBy(imported, ({ invoiceId }) => invoiceId);
+  await appendEach(
+    tx,
+    invoices.flatMap((invoice) => {
+      const freed = importedOn[invoice.id] ?? [];
+      const reversals = freed.map((credit): NewEntry => ({
+        kind: 'reversal',
+        creditMinor: -credit.creditMinor,
+        reversesId: credit.id,
+      }));
+      const creditMinor = invoice.balanceMinor + sumBy(freed, (credit) => credit.creditMinor);
+      const entries: NewEntry[] = [...reversals, { id, kind: 'cancellation', creditMinor }];
+      return entries.map((entry) => ({ invoice, entry: { ...signed, ...entry } }));
+    }),
+  );
+  if (imported.length === 0) return;
+  await sql`
+    update opening_balances set used_minor = used_minor - freed.credit
+    from (
+      select "studentId" as student, kind, sum("creditMinor") as credit
+      from jsonb_to_recordset(${JSON.stringify(imported)}) as entry("studentId" uuid, kind text, "creditMinor" int) group by 1, 2
+    ) as freed
+    where student_id = freed.student and opening_balances.kind = freed.kind
+  `.execute(tx.db);
+  await applyOpeningBalances(tx, uniq(imported.map(({ studentId }) => studentId)));
+}
+
+/** A cancelled invoice may be of a plan that was taken back, and even given again since. Nobody may hold it twice. */
+async function restorePlan({ db }: Tx, { planId, studentId, issuedAt }: LockedInvoice) {
+  await db
+    .insertInto('issuedPlans')
+    .values({ planId, studentId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const ofOtherIssues = await describedInvoices(db, allInvoices(db))
+    .where((eb) => eb.and({ planId, studentId }))
+    .where('issuedAt', '!=', issuedAt)
+    .execute();
+  if (ofOtherIssues.some(({ entries }) => !isCancelled(entries))) throw new Refusal('plan_already_given');
 }
 
 export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice, entry: OfficeEntry) {
@@ -115,7 +157,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
 
   const { balanceMinor } = invoice;
   const heldMinor = moneyHeld(ledger);
-  const cancelled = ledger.some(({ kind, reversed }) => kind === 'cancellation' && !reversed);
+  const cancelled = isCancelled(ledger);
   const signed = {
     id: entry.id,
     kind: entry.kind,
@@ -141,7 +183,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
     case 'cancellation':
       if (cancelled) return;
       if (heldMinor > 0) throw new Refusal('invoice_has_payments');
-      await cancel(tx, invoice, signed);
+      await cancelInvoices(tx, [invoice], signed);
       break;
 
     case 'refund': {
@@ -172,6 +214,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
       const [held, balance] = [heldMinor - (method ? creditMinor : 0), balanceMinor + creditMinor];
       const revivesCancelled = cancelled && kind === 'concession';
       if (held < 0 || -balance > held || revivesCancelled) throw new Refusal('reverse_later_entry_first');
+      if (kind === 'cancellation') await restorePlan(tx, invoice);
       await append(tx, invoice, {
         ...signed,
         creditMinor: -creditMinor,

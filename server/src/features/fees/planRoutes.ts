@@ -6,10 +6,20 @@ import { audience, currentEnrolments, taughtBatches, visibleStudents } from '../
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import { adminOnly, found, route } from '../../core/route';
-import { publish } from '../../core/transaction';
+import { publish, type Tx } from '../../core/transaction';
 import { requireActive } from '../batches/queries';
 import { requireInstituteDetails } from '../institute/details';
 import { issuePlan } from './issuing';
+import { holdersThrough, withdrawPlan } from './withdrawing';
+
+async function detach(tx: Tx, planId: string, batchId: string) {
+  await tx.db
+    .deleteFrom('batchFeePlans')
+    .where('planId', '=', planId)
+    .where('batchId', '=', batchId)
+    .execute();
+  publish(tx, await audience(tx, 'admins'), fees.plans);
+}
 
 export const planRoutes = [
   route(fees.plans, {
@@ -96,13 +106,19 @@ export const planRoutes = [
 
   route(fees.detachPlan, {
     authorize: adminOnly,
-    async handle(tx, _, { params }) {
-      await tx.db
-        .deleteFrom('batchFeePlans')
-        .where('planId', '=', params.id)
-        .where('batchId', '=', params.batchId)
-        .execute();
-      publish(tx, await audience(tx, 'admins'), fees.plans);
+    handle: (tx, _, { params }) => detach(tx, params.id, params.batchId),
+  }),
+
+  route(fees.withdrawPlan, {
+    authorize: adminOnly,
+    async handle(tx, _, { params: { id }, body: { from, recipientId, reason } }) {
+      if (from === 'student') return withdrawPlan(tx, id, [recipientId], reason);
+      // Joining the batch takes this lock too, so a joiner is either not invoiced or among the holders.
+      await found(
+        taughtBatches(tx).select('id').where('id', '=', recipientId).forNoKeyUpdate().executeTakeFirst(),
+      );
+      await detach(tx, id, recipientId);
+      return withdrawPlan(tx, id, await holdersThrough(tx.db, id, recipientId), reason);
     },
   }),
 ];

@@ -7,7 +7,7 @@ import {
   plus,
   startOfDayInIndia,
 } from '@online-classes/contract';
-import { sum } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 
 export interface InvoiceFacts {
   amountMinor: number;
@@ -18,14 +18,20 @@ export interface InvoiceFacts {
   latestOrder: { state: string; startedAt: string; processingUntil: string | null } | null;
 }
 
+export const isCancelled = (entries: Pick<LedgerEntry, 'kind' | 'reversed'>[]) =>
+  entries.some(({ kind, reversed }) => kind === 'cancellation' && !reversed);
+
 /** An invoice has no stored status. This derives it from the ledger, the latest order and the time. */
 export function standingOf(
   { amountMinor, dueOn, entries, latestOrder }: InvoiceFacts,
   now: string,
-): Pick<Invoice, 'status' | 'settledBy'> {
+): Pick<Invoice, 'status' | 'settledBy' | 'concessionMinor'> {
   const standing = entries.filter(({ kind, reversed }) => kind !== 'reversal' && !reversed);
-  const plainly = (status: Invoice['status']) => ({ status, settledBy: null });
-  if (standing.some(({ kind }) => kind === 'cancellation')) return plainly('cancelled');
+  const concessionMinor = sumBy(standing, ({ kind, creditMinor }) =>
+    kind === 'concession' ? creditMinor : 0,
+  );
+  const plainly = (status: Invoice['status']) => ({ status, settledBy: null, concessionMinor });
+  if (isCancelled(entries)) return plainly('cancelled');
 
   let balance = amountMinor;
   let clearedBy: (typeof entries)[number] | undefined;
@@ -36,7 +42,7 @@ export function standingOf(
   if (clearedBy?.webhookAt) return plainly('paid');
   if (clearedBy)
     return {
-      status: 'settled',
+      ...plainly('settled'),
       settledBy:
         clearedBy.method === 'online' ? 'gateway' : clearedBy.kind === 'concession' ? 'concession' : 'office',
     };

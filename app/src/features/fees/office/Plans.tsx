@@ -28,7 +28,8 @@ import {
 import { batchStrings } from '../../batches/strings';
 import { useInstitute } from '../../institute/queries';
 import { instituteStrings } from '../../institute/strings';
-import { GivePlanDialog, PlanDialog } from './PlanDialogs';
+import { PlanDialog } from './PlanDialogs';
+import { GivePlanDialog, WithdrawPlanDialog } from './RecipientDialogs';
 import { officeStrings } from './strings';
 
 function PlanCard({ plan }: { plan: FeePlan }) {
@@ -37,7 +38,7 @@ function PlanCard({ plan }: { plan: FeePlan }) {
   const { money, date } = useFormat();
   const { write } = useAccount();
   const { confirm } = useFeedback();
-  const [dialog, setDialog] = useState<'edit' | 'give'>();
+  const [dialog, setDialog] = useState<'edit' | 'give' | 'withdraw'>();
   const close = () => setDialog(undefined);
 
   async function detach(batch: FeePlan['batches'][number]) {
@@ -73,6 +74,14 @@ function PlanCard({ plan }: { plan: FeePlan }) {
             onPress={() => setDialog('give')}
           />
         )}
+        {plan.studentCount > 0 && (
+          <Button
+            kind="quiet"
+            label={t.withdraw}
+            spokenLabel={t.withdrawNamed(plan.name)}
+            onPress={() => setDialog('withdraw')}
+          />
+        )}
         {plan.batches.map((batch) => (
           <Row key={batch.id} gap="none">
             <Fact icon={Users} text={batch.name} />
@@ -82,6 +91,7 @@ function PlanCard({ plan }: { plan: FeePlan }) {
       </Row>
       {dialog === 'edit' && <PlanDialog plan={plan} onClose={close} />}
       {dialog === 'give' && <GivePlanDialog plan={plan} onClose={close} />}
+      {dialog === 'withdraw' && <WithdrawPlanDialog plan={plan} onClose={close} />}
     </Card>
   );
 }

@@ -70,10 +70,26 @@ export const officeStrings = catalogue({
     concession: 'Concession (optional)',
     concessionHint: 'For each student. It is shared between the instalments.',
     issue: 'Issue invoices',
+    forEach: (total: string, instalments: number) =>
+      `${total} for each student, in ${count(instalments, 'instalment')}.`,
+    givenToJoiners: 'The plan is given. Students are invoiced as they join.',
+    withdraw: 'Take back',
+    withdrawNamed: (plan: string) => `Take back ${plan}`,
+    withdrawLead:
+      'Its invoices are cancelled, and you can then correct the plan and give it again. A student who has paid towards it keeps theirs.',
+    withdrawFrom: 'Take it back from',
+    withdrawHints: {
+      batch: 'Students who join later are not invoiced either.',
+      student: 'The rest of their batch keeps it.',
+    },
+    withdrawn: (amount: number) => `The plan was taken back from ${count(amount, 'student')}.`,
+    keptBy: (names: string) =>
+      `Those who have paid keep it: ${names}. Give a concession on their invoices, or reverse or refund the payment and take it back again.`,
     detach: (batch: string) => `Stop giving it to ${batch}`,
     detachQuestion: (batch: string) => ({
       title: `Stop giving this plan to ${batch}?`,
-      detail: 'Students who join later are not invoiced. Invoices already issued stay.',
+      detail:
+        'Students who join later are not invoiced. Invoices already issued stay, unless you use Take back.',
       action: 'Stop',
     }),
   },
@@ -145,10 +161,24 @@ export const officeStrings = catalogue({
     concession: 'छूट (ज़रूरी नहीं)',
     concessionHint: 'हर विद्यार्थी के लिए। यह किस्तों में बँट जाती है।',
     issue: 'बिल जारी करें',
+    forEach: (total, instalments) => `हर विद्यार्थी के लिए ${total}, ${count(instalments, 'किस्त', 'किस्तों')} में।`,
+    givenToJoiners: 'प्लान दे दिया गया। विद्यार्थियों के जुड़ते ही उनके बिल बनेंगे।',
+    withdraw: 'वापस लें',
+    withdrawNamed: (plan) => `${plan} वापस लें`,
+    withdrawLead:
+      'इसके बिल रद्द हो जाएँगे। फिर आप प्लान सुधारकर दोबारा दे सकते हैं। जो इसमें कुछ जमा कर चुके हैं, उनके बिल बने रहेंगे।',
+    withdrawFrom: 'किससे वापस लें',
+    withdrawHints: {
+      batch: 'बाद में जुड़ने वालों के भी बिल नहीं बनेंगे।',
+      student: 'उनके बाकी बैच के पास यह बना रहेगा।',
+    },
+    withdrawn: (amount) => `${count(amount, 'विद्यार्थी', 'विद्यार्थियों')} से प्लान वापस लिया गया।`,
+    keptBy: (names) =>
+      `भुगतान कर चुके विद्यार्थियों के पास यह बना रहेगा: ${names}। उनके बिलों पर छूट दें, या भुगतान पलटकर या लौटाकर फिर वापस लें।`,
     detach: (batch) => `${batch} को देना बंद करें`,
     detachQuestion: (batch) => ({
       title: `${batch} को यह प्लान देना बंद करें?`,
-      detail: 'बाद में जुड़ने वालों के बिल नहीं बनेंगे। जारी हो चुके बिल बने रहेंगे।',
+      detail: 'बाद में जुड़ने वालों के बिल नहीं बनेंगे। जारी हो चुके बिल रद्द करने हों, तो “वापस लें” चुनें।',
       action: 'बंद करें',
     }),
   },
