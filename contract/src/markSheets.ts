@@ -73,4 +73,8 @@ export const markSheets = feature('markSheets', {
   },
 });
 
-export const isScore = (value: number) => Score.safeParse(value).success;
+/** Undefined for what is no mark. Negative marking can take a total below 0, which counts as 0, as it does online. */
+export function paperScore(total: number | undefined, maxScore: number) {
+  if (total === undefined || Math.abs(total) > maxScore) return undefined;
+  return Score.safeParse(Math.max(0, total)).data;
+}

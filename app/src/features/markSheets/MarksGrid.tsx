@@ -1,4 +1,4 @@
-import { isScore, type markSheets, parseNumber, type ReplyOf } from '@online-classes/contract';
+import { type markSheets, paperScore, parseNumber, type ReplyOf } from '@online-classes/contract';
 import { type ComponentRef, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '../../core/i18n/catalogue';
@@ -11,11 +11,8 @@ import type { SheetValues } from './values';
 type Student = ReplyOf<typeof markSheets.get>['students'][number];
 
 /** Null for an empty box, which is an absence, and undefined for what is no mark. */
-export function scoreIn(typed: string, maxScore: number) {
-  if (typed.trim() === '') return null;
-  const score = parseNumber(typed);
-  return score !== undefined && isScore(score) && score <= maxScore ? score : undefined;
-}
+export const scoreIn = (typed: string, maxScore: number) =>
+  typed.trim() === '' ? null : paperScore(parseNumber(typed), maxScore);
 
 interface Props {
   form: Form<SheetValues>;
@@ -48,9 +45,8 @@ function MarkRow({ form, maxScore, student, ...input }: Props & InputProps & { s
       {t.outOfRange(maxScore)}
     </Text>
   );
-  return (
-    <ListRow title={student.name} caption={student.rollNumber ?? undefined} badge={error} trailing={box} />
-  );
+  const caption = facts(student.rollNumber, !invalid && (parseNumber(value) ?? 0) < 0 && t.countsAsZero);
+  return <ListRow title={student.name} caption={caption} badge={error} trailing={box} />;
 }
 
 /** Enter goes to the next student, as it does in a spreadsheet. */

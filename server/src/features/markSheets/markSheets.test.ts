@@ -99,6 +99,7 @@ test.each([
   ['99,,Asha Rao,10', 'student_mismatch'],
   [',,Nobody,10', 'student_unknown'],
   ['7,,,10\n,,Asha Rao,20', 'student_repeated,student_repeated'],
+  ['7,,,-3', 'asha 0'],
   ['7,,,51', 'marks_unreadable'],
   ['7,,,12,5', 'marks_unreadable'],
   ['7,,,8/10', 'marks_unreadable'],

@@ -1,4 +1,4 @@
-import { isScore, MEGABYTE, parseNumber, Refusal, type UnreadRow } from '@online-classes/contract';
+import { MEGABYTE, paperScore, parseNumber, Refusal, type UnreadRow } from '@online-classes/contract';
 import { countBy, groupBy } from 'es-toolkit';
 import { readTables } from '../../core/tables';
 
@@ -93,15 +93,11 @@ export async function readMarks(bytes: Uint8Array, students: Student[], maxScore
   const entries = [];
   const unread: UnreadRow[] = [];
   for (const { student, typed, ...row } of rows) {
-    const score = ABSENT.test(typed)
-      ? null
-      : (parseNumber(
-          typed.replace(/\s*\/\s*([\d.]+)$/, (all, outOf) => (Number(outOf) === maxScore ? '' : all)),
-        ) ?? NaN);
+    const total = typed.replace(/\s*\/\s*([\d.]+)$/, (all, outOf) => (Number(outOf) === maxScore ? '' : all));
+    const score = ABSENT.test(typed) ? null : paperScore(parseNumber(total), maxScore);
     if (typeof student === 'string') unread.push({ ...row, code: student });
     else if (timesNamed[student.id] !== 1) unread.push({ ...row, code: 'student_repeated' });
-    else if (score !== null && !(isScore(score) && score <= maxScore))
-      unread.push({ ...row, code: 'marks_unreadable' });
+    else if (score === undefined) unread.push({ ...row, code: 'marks_unreadable' });
     else entries.push({ studentId: student.id, score });
   }
   return { entries, unread };
