@@ -11,13 +11,23 @@ const spellOptions = (options: number[]) => options.map(letterOf).sort().join(''
 export const spellResponse = (response: StudentResponse) =>
   'value' in response ? String(response.value) : spellOptions(response.options);
 
-export function spellKey({ options, range }: AnswerKey) {
+const IN_ENGLISH = { to: 'to', or: 'or' };
+type Words = typeof IN_ENGLISH;
+type Keys = Pick<KeyedQuestion, 'key' | 'otherKeys'>;
+
+function spellKeyWith({ to }: Words, { options, range }: AnswerKey) {
   if (!range) return spellOptions(options);
-  return range.from === range.to ? String(range.from) : `${range.from} to ${range.to}`;
+  return range.from === range.to ? String(range.from) : `${range.from} ${to} ${range.to}`;
 }
 
-export const spellKeys = (question: Pick<KeyedQuestion, 'key' | 'otherKeys'>) =>
-  keysOf(question).map(spellKey).join(' or ');
+export const spellKeysWith = (words: Words, question: Keys) =>
+  keysOf(question)
+    .map((key) => spellKeyWith(words, key))
+    .join(` ${words.or} `);
+
+export const spellKey = (key: AnswerKey) => spellKeyWith(IN_ENGLISH, key);
+
+export const spellKeys = (question: Keys) => spellKeysWith(IN_ENGLISH, question);
 
 const OTHER_DIGITS = '०१२३४५६७८९０１２３４５６７８９';
 

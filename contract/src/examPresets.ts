@@ -2,6 +2,8 @@ import type { Marking, QuestionKind } from './questionShapes';
 
 export interface PresetSection {
   title: string;
+  /** Where the title is translated. A paper may name its subjects in either language. */
+  englishTitle?: string;
   /** For a right answer. */
   marks: number;
   marking: Required<Marking>;

@@ -71,6 +71,8 @@ export const KeyedQuestion = Question.extend({
   solutionPictures: Pictures.optional(),
   subject: Label.optional(),
   chapter: Label.optional(),
+  /** Its place in the file that was last imported, whose printed key the teacher may have yet to copy. */
+  numberInFile: z.int32().min(1).nullish(),
 });
 export type KeyedQuestion = z.infer<typeof KeyedQuestion>;
 

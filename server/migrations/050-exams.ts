@@ -52,6 +52,7 @@ create table questions (
   ruling text check (ruling in ('bonus', 'dropped')),
   subject text not null default '',
   chapter text not null default '',
+  number_in_file int,
   primary key (exam_id, id),
   foreign key (exam_id, section_id) references exam_sections on delete cascade
 );

@@ -2,6 +2,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useArrowKeys } from './useArrowKeys';
 
 interface Props<Value extends string> {
   label: string;
@@ -14,14 +15,16 @@ interface Props<Value extends string> {
 /** One of a few choices, all in view. */
 export function Chips<Value extends string>({ label, choices, value, onChange }: Props<Value>) {
   const colors = useColors();
+  const arrowKeys = useArrowKeys();
   return (
     <Row role="radiogroup" aria-label={label} wrap gap="sm" style={{ maxWidth: '100%' }}>
-      {(Object.keys(choices) as Value[]).map((choice) => {
+      {(Object.keys(choices) as Value[]).map((choice, index) => {
         const chosen = choice === value;
         return (
           <Touchable
             key={choice}
             role="radio"
+            {...arrowKeys(index)}
             aria-checked={chosen}
             onPress={() => onChange(choice)}
             style={{

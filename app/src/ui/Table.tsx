@@ -19,16 +19,18 @@ interface Props<Item> {
   columns: Column<Item>[];
   /** The same item on a phone. Its `onPress` also makes the table's first cell a link. */
   row: (item: Item) => ListRowProps;
+  /** The box that selects a row, which must stand outside that link. */
+  tick?: (item: Item) => ReactNode;
 }
 
 /** A table on a laptop, and a list on a phone. */
-export function Table<Item extends { id: string }>({ label, items, columns, row }: Props<Item>) {
+export function Table<Item extends { id: string }>({ label, items, columns, row, tick }: Props<Item>) {
   const { line } = useColors();
   if (!useWide())
     return (
       <List>
         {items.map((item) => (
-          <ListRow key={item.id} {...row(item)} />
+          <ListRow key={item.id} leading={tick?.(item)} {...row(item)} />
         ))}
       </List>
     );
@@ -75,6 +77,7 @@ export function Table<Item extends { id: string }>({ label, items, columns, row 
         >
           {columns.map((column, index) => (
             <Row key={column.title} role="cell" gap="sm" {...placed(column)}>
+              {index === 0 && tick?.(item)}
               {cellOf(item, column, index === 0)}
             </Row>
           ))}

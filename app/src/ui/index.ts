@@ -21,3 +21,4 @@ export * from './Text';
 export * from './theme';
 export * from './ToggleRow';
 export * from './Touchable';
+export * from './useArrowKeys';

@@ -15,7 +15,7 @@ export const aQuestion = (number, changes) => ({
   marks: 4,
   pictures: [],
   solution: `Double ${number}.`,
-  ...{ solutionPictures: [], otherKeys: [], ruling: null, subject: '', chapter: '' },
+  ...{ solutionPictures: [], otherKeys: [], ruling: null, numberInFile: null, subject: '', chapter: '' },
   ...changes,
 });
 

@@ -23,7 +23,8 @@ function Instructions({ exam }: { exam: Exam }) {
   const stage = useConfirmedAnswers(exam.id) ? 'writing' : studentStage(exam, now);
   const timeAllowed = Date.parse(deadlineFor(exam, now)) - Date.parse(now);
   const fullMinutes = exam.durationMin + exam.extraMin;
-  const enter = () => go.to('Attempt', { id: exam.id });
+  // The attempt gives this place back when it ends, so the history holds the test once, also after a reload.
+  const enter = () => go.instead('Attempt', { id: exam.id });
 
   async function start() {
     await openSitting(account, exam.id);

@@ -13,6 +13,7 @@ import { Tick } from '../Tick';
 import { Field, type FieldProps, useField } from './Field';
 import { SearchInput } from '../Input';
 import { PickerButton } from '../PickerButton';
+import { useArrowKeys } from '../useArrowKeys';
 
 export interface Named {
   id: string;
@@ -27,6 +28,8 @@ interface Props<Item extends Named> {
   disabled?: boolean;
   multiple?: boolean;
   options: Searchable<Item>;
+  /** What to do when there is nothing to choose. */
+  whenEmpty?: string;
   captionOf?: (item: Item) => string | undefined;
   chosen: Named[];
   onChange: (chosen: Named[]) => void;
@@ -40,12 +43,14 @@ export function Picker<Item extends Named>({
   disabled,
   multiple,
   options,
+  whenEmpty,
   captionOf,
   chosen,
   onChange,
 }: Props<Item>) {
   const t = useStrings(commonStrings);
   const [open, setOpen] = useState(false);
+  const arrowKeys = useArrowKeys();
 
   function close() {
     setOpen(false);
@@ -71,14 +76,15 @@ export function Picker<Item extends Named>({
           <SearchInput label={t.search} onSearch={options.setSearch} />
           <Paged
             pages={options.pages}
-            empty={<Text muted>{options.search ? t.noMatches : t.nothingToChoose}</Text>}
+            empty={<Text muted>{options.search ? t.noMatches : (whenEmpty ?? t.nothingToChoose)}</Text>}
           >
             {(items) => (
               <Stack role={multiple ? 'group' : 'radiogroup'} aria-label={label} gap="none">
-                {items.map((item) => (
+                {items.map((item, index) => (
                   <Tick
                     key={item.id}
                     role={multiple ? 'checkbox' : 'radio'}
+                    {...arrowKeys(index)}
                     label={item.name}
                     hint={captionOf?.(item)}
                     checked={chosen.some(({ id }) => id === item.id)}

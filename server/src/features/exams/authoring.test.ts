@@ -34,6 +34,7 @@ test('a draft can wait for its keys, and cannot be published without them', asyn
   const batch = await aBatch(institute);
   const exam = await anExam(institute, batch, { published: false });
   exam.questions[1].key = { options: [] };
+  exam.questions[1].numberInFile = 7;
   await exam.save();
   expect((await batch.teacher.call(exams.paper, byId(exam))).details).toEqual(exam.details);
   await expect(exam.save({ published: true })).toBeRefused('invalid_input');

@@ -19,6 +19,7 @@ export const questionColumns = [
   'solutionPictures',
   'subject',
   'chapter',
+  'numberInFile',
 ] as const;
 
 const UNSET = { pictures: [], solutionPictures: [], otherKeys: [], subject: '', chapter: '' };

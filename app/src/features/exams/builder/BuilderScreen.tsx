@@ -4,7 +4,6 @@ import {
   exams,
   isRefusal,
   isSavable,
-  keyFault,
   type KeyedQuestion,
   papers,
   questionsOf,
@@ -25,7 +24,7 @@ import { Button, Columns, LoadedScreen, Notice, Screen, useFeedback } from '../.
 import { type Draft, DraftKeeper, FormFailure, useForm, WithDraft } from '../../../ui/form';
 import { fileStrings } from '../../files/strings';
 import { RescoreDialog } from '../oversight/RescoreDialog';
-import { asInFile, withoutBlanks } from './layout';
+import { withoutBlanks } from './layout';
 import { Questions } from './Questions';
 import { Settings } from './Settings';
 import { builderStrings } from './strings';
@@ -90,9 +89,6 @@ function Builder({ saved, draft }: { saved?: Saved; draft: Draft<BuilderValues> 
       );
       if (unchecked.length > 0 && !(await confirm(t.saveUnchecked(unchecked.length))))
         return setOpenId(unchecked[0]?.id);
-      const renumbered = asInFile(questionsOf(sections), values.fileOrder);
-      if (renumbered?.some(({ question }) => keyFault(question)) && !(await confirm(t.saveRenumbered)))
-        return;
       if (!saved?.hasAttempts || correctionsBetween(saved.details.sections, sections).length === 0)
         return send(values);
       setRescore({

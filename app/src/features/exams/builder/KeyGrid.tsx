@@ -1,4 +1,4 @@
-import { type KeyedQuestion, PRESETS } from '@online-classes/contract';
+import type { KeyedQuestion } from '@online-classes/contract';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { commonStrings } from '../../../core/i18n/common';
@@ -7,6 +7,7 @@ import { KeyInput, type Keys } from '../question/KeyInput';
 import { importStrings } from './importStrings';
 import { asInFile, withKindsSorted } from './layout';
 import { type Editing, paperEdits } from './usePaper';
+import { usePresets } from './usePresets';
 
 /** It keeps its own state, so that a keystroke redraws one cell of hundreds. */
 function Cell({
@@ -53,11 +54,12 @@ export function KeyGrid({
   onClose,
 }: Editing & { questions: KeyedQuestion[]; onClose: () => void }) {
   const t = useStrings(importStrings);
+  const presets = usePresets();
   const [typed] = useState(() => new Map<string, Partial<KeyedQuestion>>());
   const [numbering, setNumbering] = useState<'file' | 'test'>('file');
-  const { preset, fileOrder, details } = form.fields.getValues();
+  const { preset, details } = form.fields.getValues();
   // The teacher copies from the paper's printed key, and a pattern may have renumbered the questions.
-  const ofFile = asInFile(questions, fileOrder);
+  const ofFile = asInFile(questions);
   const cells =
     ofFile && numbering === 'file'
       ? ofFile
@@ -69,7 +71,7 @@ export function KeyGrid({
       .filter(({ id, kind }) => (typed.get(id)?.kind ?? kind) !== kind)
       .map(({ id }) => id);
     changeEach(({ id }) => typed.get(id));
-    if (preset && !details.pdfId) change((sections) => withKindsSorted(PRESETS[preset], sections, ofNewKind));
+    if (preset && !details.pdfId) change((sections) => withKindsSorted(presets[preset], sections, ofNewKind));
     onClose();
   }
   return (

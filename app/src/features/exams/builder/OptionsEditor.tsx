@@ -4,13 +4,14 @@ import {
   letterOf,
   MAX_OPTIONS,
   MIN_OPTIONS,
-  spellKeys,
+  spellKeysWith,
 } from '@online-classes/contract';
 import { xor } from 'es-toolkit';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Button, Row, Stack } from '../../../ui';
+import { Button, Row, Stack, useArrowKeys } from '../../../ui';
 import { Field, TextField, Tick } from '../../../ui/form';
 import { NO_KEYS } from '../question/KeyInput';
+import { questionStrings } from '../question/strings';
 import { PicturesField } from './PicturesField';
 import { builderStrings } from './strings';
 import { type Editing, paperEdits } from './usePaper';
@@ -30,6 +31,8 @@ export function OptionsEditor({
   error,
 }: QuestionEditing & { error?: string }) {
   const t = useStrings(builderStrings);
+  const { keyWords } = useStrings(questionStrings);
+  const arrowKeys = useArrowKeys();
   const { id, kind, options, key } = question;
   const { changeQuestion } = paperEdits(form);
   const set = (changes: Partial<KeyedQuestion>) => changeQuestion(id, () => changes);
@@ -46,13 +49,14 @@ export function OptionsEditor({
     <Field
       label={kind === 'single' ? t.options : t.severalOptions}
       error={error}
-      hint={keysOf(question).length > 1 ? t.accepted(spellKeys(question)) : undefined}
+      hint={keysOf(question).length > 1 ? t.accepted(spellKeysWith(keyWords, question)) : undefined}
     >
       <Stack gap="sm">
         {options.map(({ pictures }, index) => (
           <Row key={index} gap="none" style={{ alignItems: 'flex-start' }}>
             <Tick
               role={kind === 'single' ? 'radio' : 'checkbox'}
+              {...arrowKeys(index)}
               label={t.isCorrect(letterOf(index))}
               hideLabel
               checked={key.options.includes(index)}

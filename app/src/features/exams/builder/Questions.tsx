@@ -1,4 +1,4 @@
-import { type ImportedPaper, MAX_QUESTIONS, MAX_SECTIONS, PRESETS } from '@online-classes/contract';
+import { type ImportedPaper, MAX_QUESTIONS, MAX_SECTIONS } from '@online-classes/contract';
 import { useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { useStrings } from '../../../core/i18n/catalogue';
@@ -16,6 +16,7 @@ import { ReuseDialog } from './ReuseDialog';
 import { MarkingFields } from './Settings';
 import { builderStrings } from './strings';
 import { type Editing, usePaper } from './usePaper';
+import { usePresets } from './usePresets';
 import { blankQuestion, isWritten, OF_FILE } from './values';
 import { Warnings } from './Warnings';
 
@@ -29,10 +30,11 @@ export function Questions({ openId, onOpen, ...editing }: Props) {
   const t = useStrings(builderStrings);
   const tools = useStrings(importStrings);
   const { section: sectionNumber, questions: counted } = useStrings(examStrings);
+  const presets = usePresets();
   const { confirm, toast } = useFeedback();
   const [dialog, setDialog] = useState<'import' | 'reuse' | 'pdf' | 'keys'>();
   const { form, locked, uploads } = editing;
-  const { sections, questions, warnings, change, dismissWarnings } = usePaper(form);
+  const { sections, questions, warnings, change, changeEach, dismissWarnings } = usePaper(form);
 
   const open = questions.find(({ id }) => id === openId) ?? questions[0];
   const sectionIndex = sections.findIndex((each) => open && each.questions.includes(open));
@@ -51,7 +53,7 @@ export function Questions({ openId, onOpen, ...editing }: Props) {
 
   const take = (imported: ImportedPaper) => {
     const preset = form.fields.getValues('preset');
-    change((all) => withImported(all, section, imported.questions, preset && PRESETS[preset]));
+    change((all) => withImported(all, section, imported.questions, preset && presets[preset]));
     // A missing key shows on its question for as long as it is missing.
     const raised = [{ id: OF_FILE, warnings: imported.warnings }, ...imported.questions]
       .map((each) => [each.id, each.warnings.filter(({ code }) => code !== 'key_missing')] as const)
@@ -62,11 +64,12 @@ export function Questions({ openId, onOpen, ...editing }: Props) {
     close();
   };
   const takeFile = (imported: ImportedPaper) => {
-    form.fields.setValue(
-      'fileOrder',
-      imported.questions.map(({ id }) => id),
-    );
-    take(imported);
+    // Two files' numbers would clash in the grid of keys.
+    changeEach(({ numberInFile }) => (numberInFile ? { numberInFile: null } : undefined));
+    take({
+      ...imported,
+      questions: imported.questions.map((each, index) => ({ ...each, numberInFile: index + 1 })),
+    });
   };
   const addSection = () => {
     const question = blankQuestion({ marks: open.marks });

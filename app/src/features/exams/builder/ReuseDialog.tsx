@@ -39,6 +39,7 @@ export function ReuseDialog({
       ...KeyedQuestion.parse(found),
       id: newId(),
       ruling: null,
+      numberInFile: null,
       section: '',
       warnings: [],
     }));

@@ -1,4 +1,4 @@
-import { type KeyedSection, type PresetName, PRESETS } from '@online-classes/contract';
+import { type KeyedSection, type PresetName } from '@online-classes/contract';
 import { useWatch } from 'react-hook-form';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { Card, Chips, Section, useFeedback } from '../../../ui';
@@ -7,6 +7,7 @@ import { BatchesField } from '../BatchesField';
 import { inOneSection, inPattern } from './layout';
 import { builderStrings } from './strings';
 import { type Editing, usePaper } from './usePaper';
+import { usePresets } from './usePresets';
 import { type BuilderValues, isWritten } from './values';
 
 export function MarkingFields({
@@ -36,6 +37,7 @@ export function MarkingFields({
 
 function Scheme({ form, locked }: Editing) {
   const t = useStrings(builderStrings);
+  const presets = usePresets();
   const { confirm } = useFeedback();
   const { sections, questions, change } = usePaper(form);
   const { control, setValue } = form.fields;
@@ -46,9 +48,9 @@ function Scheme({ form, locked }: Editing) {
     if (name === chosen || (questions.some(isWritten) && !(await confirm(t.applyPattern)))) return;
     const preset = name === 'simple' ? undefined : name;
     const keepsOrder = Boolean(form.fields.getValues('details.pdfId'));
-    change((all) => (preset ? inPattern(PRESETS[preset], all, { keepsOrder }) : inOneSection(all)));
+    change((all) => (preset ? inPattern(presets[preset], all, { keepsOrder }) : inOneSection(all)));
     setValue('preset', preset);
-    if (preset) setValue('details.durationMin', PRESETS[preset].durationMin);
+    if (preset) setValue('details.durationMin', presets[preset].durationMin);
   }
 
   return (

@@ -3,6 +3,8 @@ import { catalogue, count } from '../../../core/i18n/catalogue';
 
 export const importStrings = catalogue({
   en: {
+    /** The patterns' sections, by their English titles. */
+    sectionTitles: {},
     import: 'Import a paper',
     fileHint:
       'Word, Excel, CSV or text. You will see every question, and can correct it, before anything is saved.',
@@ -70,6 +72,19 @@ export const importStrings = catalogue({
     } satisfies Record<PaperWarning['code'], string>,
   },
   hi: {
+    sectionTitles: {
+      Physics: 'भौतिकी',
+      Chemistry: 'रसायन विज्ञान',
+      Mathematics: 'गणित',
+      Biology: 'जीव विज्ञान',
+      'One correct': 'एक सही',
+      'One or more correct': 'एक या अधिक सही',
+      Numerical: 'संख्यात्मक',
+      Reasoning: 'तर्कशक्ति',
+      'General Awareness': 'सामान्य जागरूकता',
+      'Quantitative Aptitude': 'संख्यात्मक योग्यता',
+      English: 'अंग्रेज़ी',
+    },
     import: 'पेपर इंपोर्ट करें',
     fileHint: 'Word, Excel, CSV या टेक्स्ट। सेव होने से पहले आप हर प्रश्न देख और सुधार सकेंगे।',
     chooseFile: 'फ़ाइल चुनें',

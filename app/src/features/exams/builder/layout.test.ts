@@ -1,5 +1,6 @@
 import { maxScoreOf, PRESETS, questionsOf } from '@online-classes/contract';
 import { inPattern, withImported } from './layout';
+import { withTitles } from './usePresets';
 import { blankExam, blankQuestion, isWritten } from './values';
 
 const blank = (preset) => inPattern(preset, blankExam(0).details.sections);
@@ -42,6 +43,21 @@ test.each([
 ])('a pattern takes %s, and loses no question', (_, questions, expected) => {
   const sections = blank(PRESETS.jeeMain);
   expect(outline(withImported(sections, sections[1], questions, PRESETS.jeeMain))).toEqual(expected);
+});
+
+test('a pattern with Hindi titles takes subjects that are named in either language', () => {
+  const preset = withTitles(PRESETS.jeeMain, {
+    Physics: 'भौतिकी',
+    Chemistry: 'रसायन विज्ञान',
+    Mathematics: 'गणित',
+  });
+  const questions = ['Maths', 'गणित', 'भौतिक विज्ञान'].flatMap((subject) => imported(1, { subject }));
+  const sections = blank(preset);
+  expect(outline(withImported(sections, sections[0], questions, preset))).toEqual([
+    'भौतिकी 1',
+    'रसायन विज्ञान 0',
+    'गणित 2',
+  ]);
 });
 
 test('a pattern never renumbers the answer grid of a PDF', () => {

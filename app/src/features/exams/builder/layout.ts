@@ -28,7 +28,11 @@ const isOfSubject = (title: string, subject = '') =>
 /** Each question's section: by what it says of itself, or else by its place in a paper of just the pattern's length. */
 function homesOf({ dividedBy, sections }: Preset, questions: KeyedQuestion[]) {
   const named = questions.map(({ kind, subject }) =>
-    sections.find(({ title, kinds }) => (dividedBy === 'kind' ? kind in kinds : isOfSubject(title, subject))),
+    sections.find(({ title, englishTitle = title, kinds }) =>
+      dividedBy === 'kind'
+        ? kind in kinds
+        : isOfSubject(title, subject) || isOfSubject(englishTitle, subject),
+    ),
   );
   if (named.every(Boolean)) return named;
   const inOrder = sections.flatMap((section) => kindsIn(section).map(() => section));
@@ -139,12 +143,10 @@ export function withImported(
 }
 
 /** A file's questions under the file's own numbers, if they stand in another order now. */
-export function asInFile(questions: KeyedQuestion[], fileOrder: string[] = []) {
-  const numbers = new Map(fileOrder.map((id, index) => [id, index + 1]));
-  const numbered = questions.flatMap((question) => {
-    const number = numbers.get(question.id);
-    return number ? { question, number } : [];
-  });
+export function asInFile(questions: KeyedQuestion[]) {
+  const numbered = questions.flatMap((question) =>
+    question.numberInFile ? { question, number: question.numberInFile } : [],
+  );
   if (isAscending(numbered.map(({ number }) => number))) return undefined;
   return numbered.sort((one, other) => one.number - other.number);
 }

@@ -102,12 +102,6 @@ export const builderStrings = catalogue({
       action: 'Leave out',
       decline: 'Keep editing',
     }),
-    saveRenumbered: {
-      title: 'Save before typing the keys?',
-      detail:
-        'The questions are in another order than in your paper, and a draft forgets the paper’s numbers. Its printed key will no longer fit the grid.',
-      action: 'Save anyway',
-    },
     saveUnchecked: (amount: number) => ({
       title: 'Save with warnings?',
       detail: `The import left a warning on ${count(amount, 'question')} that you have not checked. Warnings are not kept after saving.`,
@@ -194,12 +188,6 @@ export const builderStrings = catalogue({
       action: 'छोड़ दें',
       decline: 'लिखना जारी रखें',
     }),
-    saveRenumbered: {
-      title: 'उत्तर कुंजी भरने से पहले सेव करें?',
-      detail:
-        'प्रश्नों का क्रम आपके पेपर से अलग है, और ड्राफ़्ट में पेपर के नंबर नहीं रहते। पेपर की छपी कुंजी फिर ग्रिड से मेल नहीं खाएगी।',
-      action: 'फिर भी सेव करें',
-    },
     saveUnchecked: (amount) => ({
       title: 'चेतावनियों के साथ सेव करें?',
       detail: `इंपोर्ट ने ${count(amount, 'प्रश्न', 'प्रश्नों')} पर चेतावनी दी है, जो आपने नहीं देखी। सेव करने के बाद चेतावनियाँ नहीं रहेंगी।`,

@@ -17,8 +17,6 @@ import * as z from 'zod';
 export const BuilderValues = exams.save.body.extend({
   id: Id,
   preset: z.custom<PresetName>().optional(),
-  /** The ids of the last import's questions, in the order of its file. */
-  fileOrder: z.array(Id).optional(),
   /** What an import asked the teacher to check: by question id, and for the file as a whole. */
   warnings: z.record(z.string(), z.array(PaperWarning)),
 });

@@ -5,15 +5,16 @@ import {
   type ReplyOf,
   type RescorePreview,
   spellKey,
-  spellKeys,
+  spellKeysWith,
 } from '@online-classes/contract';
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useAccount } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Button, Dialog, Stack } from '../../../ui';
+import { Button, Dialog, Stack, useArrowKeys } from '../../../ui';
 import { Field, Tick, useIdOf } from '../../../ui/form';
 import { hasKey, KeyInput, type Keys, NO_KEYS } from '../question/KeyInput';
+import { questionStrings } from '../question/strings';
 import { RescoreDialog } from './RescoreDialog';
 import { oversightStrings } from './strings';
 
@@ -50,6 +51,8 @@ export function CorrectionDialog({ examId, paper, question, number, onClose }: P
     ...section,
     questions: section.questions.map((each) => (each.id === question.id ? corrected : each)),
   }));
+  const arrowKeys = useArrowKeys();
+  const { keyWords } = useStrings(questionStrings);
 
   async function save(reason: string) {
     await write(exams.save, {
@@ -69,10 +72,11 @@ export function CorrectionDialog({ examId, paper, question, number, onClose }: P
       actions={<Button label={t.seeEffect} disabled={!hasKey(corrected)} onPress={showEffect} />}
     >
       <Stack role="radiogroup" aria-label={t.correct} gap="none">
-        {(Object.keys(REMEDIES) as Remedy[]).map((each) => (
+        {(Object.keys(REMEDIES) as Remedy[]).map((each, index) => (
           <Tick
             key={each}
             role="radio"
+            {...arrowKeys(index)}
             {...t.remedies[each]}
             checked={each === remedy}
             onPress={() => setRemedy(each)}
@@ -80,7 +84,7 @@ export function CorrectionDialog({ examId, paper, question, number, onClose }: P
         ))}
       </Stack>
       {!corrected.ruling && (
-        <Field label={t.answer} hint={t.answerHint(spellKeys(question))}>
+        <Field label={t.answer} hint={t.answerHint(spellKeysWith(keyWords, question))}>
           <KeyInput aria-label={t.answer} question={{ ...question, ...typed }} onKeys={setTyped} />
         </Field>
       )}

@@ -10,7 +10,7 @@ import { xor } from 'es-toolkit';
 import Diff from 'lucide-react-native/icons/diff';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Button, Input, Row, Stack, Text, Touchable } from '../../../ui';
+import { Button, Input, Row, Stack, Text, Touchable, useArrowKeys } from '../../../ui';
 import { Option } from './Option';
 import { QuestionPictures } from './QuestionPictures';
 import { questionStrings } from './strings';
@@ -73,9 +73,10 @@ export function AnswerInput({
   ...props
 }: Props & { question: Question; lettersOnly?: boolean }) {
   const t = useStrings(questionStrings);
+  const chosen = optionsIn(props.response);
+  const arrowKeys = useArrowKeys();
   if (kind === 'numeric') return <NumberInput {...props} />;
   const several = kind === 'multiple';
-  const chosen = optionsIn(props.response);
   const Group = lettersOnly ? Row : Stack;
 
   function choose(index: number) {
@@ -96,6 +97,7 @@ export function AnswerInput({
           <Stack key={index} gap="xs">
             <Touchable
               role={several ? 'checkbox' : 'radio'}
+              {...arrowKeys(index)}
               aria-label={`${letterOf(index)}. ${text}`}
               aria-checked={chosen.includes(index)}
               onPress={() => choose(index)}

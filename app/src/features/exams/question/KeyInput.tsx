@@ -1,6 +1,8 @@
-import { type KeyedQuestion, keyFits, keysOf, parseKeys, spellKeys } from '@online-classes/contract';
+import { type KeyedQuestion, keyFits, keysOf, parseKeys, spellKeysWith } from '@online-classes/contract';
 import { useState } from 'react';
+import { useStrings } from '../../../core/i18n/catalogue';
 import { Input, type InputProps } from '../../../ui';
+import { questionStrings } from './strings';
 
 export type Keys = Required<Pick<KeyedQuestion, 'key' | 'otherKeys'>>;
 
@@ -14,7 +16,8 @@ export function KeyInput({
   onKeys,
   ...input
 }: InputProps & { question: KeyedQuestion; onKeys: (keys: Keys) => void }) {
-  const [text, setText] = useState(() => spellKeys(question));
+  const { keyWords } = useStrings(questionStrings);
+  const [text, setText] = useState(() => spellKeysWith(keyWords, question));
   function change(typed: string) {
     setText(typed);
     onKeys(parseKeys(typed, question.kind === 'numeric' ? 'number' : 'options') ?? NO_KEYS);

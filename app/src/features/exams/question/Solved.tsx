@@ -3,7 +3,7 @@ import {
   keysOf,
   optionsIn,
   type Question,
-  spellKeys,
+  spellKeysWith,
   spellResponse,
   type StudentResponse,
 } from '@online-classes/contract';
@@ -34,7 +34,7 @@ export function Solved({ question, response = null, notes = [] }: Props) {
   const t = useStrings(questionStrings);
   const { kind, options, solution, solutionPictures = [] } = question;
   const keys = keysOf(question);
-  const spelt = spellKeys(question);
+  const spelt = spellKeysWith(t.keyWords, question);
   return (
     <>
       <Stem question={question} />

@@ -59,6 +59,7 @@ export interface ExamTables {
     ruling: 'bonus' | 'dropped' | null;
     subject: Generated<string>;
     chapter: Generated<string>;
+    numberInFile: number | null;
   };
   attempts: {
     id: Generated<string>;
