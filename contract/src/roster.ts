@@ -51,7 +51,15 @@ export const RosterPreview = z.object({
   newBatches: z.array(z.string()),
   ignoredColumns: z.array(z.string()),
   rows: z.array(
-    z.object({ sheet: z.string(), row: z.int(), name: z.string(), changes: z.array(RosterChange) }),
+    z.object({
+      sheet: z.string(),
+      row: z.int(),
+      name: z.string(),
+      changes: z.array(RosterChange),
+      /** What the row gives as paid and as waived, in paise. */
+      opening: z.int().nullable(),
+      concession: z.int().nullable(),
+    }),
   ),
   problems: z.array(RosterProblem),
 });

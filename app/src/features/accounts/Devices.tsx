@@ -1,4 +1,4 @@
-import { accounts, type Session } from '@online-classes/contract';
+import { accounts, SECOND, type Session } from '@online-classes/contract';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useAccount, useUser } from '../../core/context';
@@ -37,7 +37,12 @@ export function Devices({ userId }: { userId: string }) {
   const { toast } = useFeedback();
   const own = useUser().id === userId;
   const params = { id: userId };
-  const sessions = usePages(accounts.sessions, { params, query: {} }, { staleTime: 0 });
+  // Only the person hears of a sign-in, since telling the admins of every one would flood them.
+  const sessions = usePages(
+    accounts.sessions,
+    { params, query: {} },
+    { staleTime: 0, refetchInterval: !own && 5 * SECOND },
+  );
   return (
     <Section title={t.devices}>
       <Paged pages={sessions} empty={<EmptyLine text={t.noDevices} />}>

@@ -1,6 +1,7 @@
 import { batches } from '@online-classes/contract';
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useSearch } from '../../core/queries';
 import { type FieldProps, Picker, useField } from '../../ui/form';
@@ -17,6 +18,7 @@ interface Props {
 /** Picks one of the user's batches, and picks it for them when there is only one. */
 export function BatchPicker({ value, onChange, ...field }: Props) {
   const t = useStrings(batchStrings);
+  const { role } = useUser();
   const options = useSearch(batches.list, { query: {} });
   const listed = options.pages.data ?? [];
   const chosen = useBatch(value).data ?? listed.find(({ id }) => id === value);
@@ -31,6 +33,7 @@ export function BatchPicker({ value, onChange, ...field }: Props) {
     <Picker
       label={t.batch}
       options={options}
+      whenEmpty={role === 'admin' ? t.makeBatchFirst : t.noOwnBatchesDetail}
       captionOf={({ course }) => course.title}
       chosen={chosen ? [chosen] : []}
       onChange={([batch]) => batch && onChange(batch.id)}

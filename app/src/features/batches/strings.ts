@@ -12,8 +12,9 @@ export const batchStrings = catalogue({
     noCoursesDetail: 'Add a course, then a batch for its students.',
     noneArchived: 'No batch is archived.',
     noBatches: 'This course has no batch yet.',
+    makeBatchFirst: 'Make a course and a batch first, under Batches.',
     noOwnBatches: 'You teach no batch yet',
-    noOwnBatchesDetail: 'Ask the institute’s admin to add you to one.',
+    noOwnBatchesDetail: 'Ask the institute’s admin to add you to a batch.',
     archivedCourses: 'Archived courses',
     studentCount: (amount: number) => count(amount, 'student'),
 
@@ -40,7 +41,8 @@ export const batchStrings = catalogue({
     editBatch: 'Edit batch',
     batchName: 'Batch name',
     teachers: 'Teachers',
-    teachersHint: 'Someone missing? Make them a teacher under Role Grants.',
+    teachersHint:
+      'A teacher is listed once you have granted the role under Role Grants, and they have signed in. You can add them later.',
     noTeachers: 'No teacher yet',
     archiveBatchHint: 'Its students lose access until it is restored. Their results stay.',
     isArchived: 'This batch is archived. Its students cannot see it.',
@@ -72,6 +74,7 @@ export const batchStrings = catalogue({
     noneArchived: 'कोई बैच आर्काइव में नहीं है।',
     noBatches: 'इस कोर्स में अभी कोई बैच नहीं है।',
     noOwnBatches: 'अभी आपका कोई बैच नहीं है',
+    makeBatchFirst: 'पहले “बैच” में जाकर कोर्स और बैच बनाएँ।',
     noOwnBatchesDetail: 'संस्थान के एडमिन से किसी बैच में जोड़ने को कहें।',
     archivedCourses: 'आर्काइव किए गए कोर्स',
     studentCount: (amount) => `${amount} विद्यार्थी`,
@@ -98,7 +101,8 @@ export const batchStrings = catalogue({
     editBatch: 'बैच बदलें',
     batchName: 'बैच का नाम',
     teachers: 'शिक्षक',
-    teachersHint: 'कोई छूट गया? “भूमिकाएँ” में जाकर उन्हें शिक्षक बनाएँ।',
+    teachersHint:
+      '“भूमिकाएँ” में भूमिका मिलने और एक बार साइन इन करने के बाद शिक्षक यहाँ दिखते हैं। उन्हें बाद में भी जोड़ सकते हैं।',
     noTeachers: 'अभी कोई शिक्षक नहीं',
     archiveBatchHint: 'वापस लाए जाने तक विद्यार्थी इसे नहीं देख सकेंगे। उनके रिज़ल्ट बने रहेंगे।',
     isArchived: 'यह बैच आर्काइव में है। इसके विद्यार्थी इसे नहीं देख सकते।',

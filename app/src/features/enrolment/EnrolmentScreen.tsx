@@ -17,7 +17,6 @@ import {
   Screen,
   SearchInput,
   Table,
-  Text,
   useSelection,
 } from '../../ui';
 import { accountStrings } from '../accounts/strings';
@@ -93,24 +92,16 @@ export function EnrolmentScreen() {
           <Table
             label={t.shown[show]}
             items={items}
+            tick={({ id, name }) => selection.tick(id, name)}
             row={(student) => ({
-              leading: selection.tick(student.id, student.name),
               title: student.name,
               caption: facts(student.rollNumber, student.enrolmentCode, student.phone),
               badge: batchesOf(student),
               trailing: enrolButton(student),
+              onPress: () => go.to('Student', { id: student.id }),
             })}
             columns={[
-              {
-                title: people.name,
-                cell: ({ id, name }) => (
-                  <>
-                    {selection.tick(id, name)}
-                    <Text variant="strong">{name}</Text>
-                  </>
-                ),
-                weight: 4,
-              },
+              { title: people.name, cell: ({ name }) => name, weight: 4 },
               { title: t.rollNumber, cell: ({ rollNumber }) => rollNumber, weight: 1.6 },
               { title: people.phone, cell: ({ phone }) => phone, weight: 2 },
               { title: t.code, cell: ({ enrolmentCode }) => enrolmentCode, weight: 2 },

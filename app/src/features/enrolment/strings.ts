@@ -17,7 +17,7 @@ export const enrolmentStrings = catalogue({
     shown: { all: 'All students', not_enrolled: 'Not enrolled' },
     notEnrolled: 'Not enrolled',
     noStudents: {
-      all: 'No student has signed in yet. They appear here once they do.',
+      all: 'No students yet. Import the office’s list, or have them sign in and show you their codes.',
       not_enrolled: 'Every student is in a batch.',
     },
     code: 'Code',
@@ -27,7 +27,7 @@ export const enrolmentStrings = catalogue({
     emptyBatch: 'Nobody is enrolled in this batch yet.',
     removeQuestion: (name: string, batch: string) => ({
       title: `Remove ${name}?`,
-      detail: `They lose access to the classes and tests of ${batch} at once. Their own results stay.`,
+      detail: `They lose access to the classes and tests of ${batch} at once. Their results and invoices stay. To cancel the invoices, use Take back under Fee Plans.`,
       action: 'Remove student',
     }),
   },
@@ -47,7 +47,7 @@ export const enrolmentStrings = catalogue({
     shown: { all: 'सभी विद्यार्थी', not_enrolled: 'दाखिला बाकी' },
     notEnrolled: 'दाखिला बाकी',
     noStudents: {
-      all: 'अभी किसी विद्यार्थी ने साइन इन नहीं किया है। साइन इन करते ही वे यहाँ दिखेंगे।',
+      all: 'अभी कोई विद्यार्थी नहीं है। ऑफ़िस की सूची इंपोर्ट करें, या उनसे साइन इन करके अपना कोड दिखाने को कहें।',
       not_enrolled: 'हर विद्यार्थी किसी बैच में है।',
     },
     code: 'कोड',
@@ -57,7 +57,7 @@ export const enrolmentStrings = catalogue({
     emptyBatch: 'इस बैच में अभी किसी का दाखिला नहीं हुआ है।',
     removeQuestion: (name, batch) => ({
       title: `${name} को हटाएँ?`,
-      detail: `उन्हें ${batch} की क्लास और टेस्ट दिखना तुरंत बंद हो जाएगा। उनके अपने रिज़ल्ट बने रहेंगे।`,
+      detail: `उन्हें ${batch} की क्लास और टेस्ट दिखना तुरंत बंद हो जाएगा। उनके रिज़ल्ट और बिल बने रहेंगे। बिल रद्द करने के लिए “फ़ीस प्लान” में “वापस लें” चुनें।`,
       action: 'विद्यार्थी को हटाएँ',
     }),
   },

@@ -4,6 +4,7 @@ import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useGo } from '../../core/routes';
 import {
+  Button,
   Card,
   Chips,
   Columns,
@@ -17,8 +18,10 @@ import {
   Stack,
   Text,
 } from '../../ui';
+import { accessStrings } from '../accounts/accessStrings';
 import { batchStrings } from '../batches/strings';
 import { StudentsParents } from '../chat/Contacts';
+import { feeStrings } from '../fees/strings';
 import { RankChart, ScoreChart, Trend } from './Charts';
 import { FigureStats } from './FigureStats';
 import { useSummary, useTests, useWork } from './queries';
@@ -81,6 +84,24 @@ function Work({ id, batchId }: { id: string; batchId?: string }) {
   );
 }
 
+function OfficeLinks({ id }: { id: string }) {
+  const go = useGo();
+  return (
+    <>
+      <Button
+        kind="secondary"
+        label={useStrings(accessStrings).account}
+        onPress={() => go.to('Person', { id })}
+      />
+      <Button
+        kind="secondary"
+        label={useStrings(feeStrings).title}
+        onPress={() => go.to('StudentFees', { id })}
+      />
+    </>
+  );
+}
+
 function StudentPage({ student: { id, name, batches } }: { student: StudentSummary }) {
   const t = useStrings(performanceStrings);
   const { batch, allBatches } = useStrings(batchStrings);
@@ -94,7 +115,11 @@ function StudentPage({ student: { id, name, batches } }: { student: StudentSumma
   const subtitle = batches.flatMap((one) => (one.current ? one.name : [])).join(', ');
 
   return (
-    <Screen title={user.id === id ? t.title : name} subtitle={subtitle}>
+    <Screen
+      title={user.id === id ? t.title : name}
+      subtitle={subtitle}
+      actions={user.role === 'admin' && <OfficeLinks id={id} />}
+    >
       {batches.length > 1 && (
         <Chips<string> label={batch} choices={choices} value={chosen} onChange={setChosen} />
       )}

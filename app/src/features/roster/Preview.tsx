@@ -1,6 +1,6 @@
 import { type RosterPreview, RosterRefusal } from '@online-classes/contract';
 import { useStrings } from '../../core/i18n/catalogue';
-import { facts } from '../../core/i18n/format';
+import { facts, useFormat } from '../../core/i18n/format';
 import { Badge, Card, Columns, InParts, ListRow, Notice, Row, Section, Stat, Text } from '../../ui';
 import { rosterStrings } from './strings';
 
@@ -9,6 +9,16 @@ const TONES = { created: 'success', changed: 'accent', unchanged: 'neutral', ref
 export function Preview({ preview }: { preview: RosterPreview }) {
   const t = useStrings(rosterStrings);
   const { rows, problems, newBatches, ignoredColumns } = preview;
+  const { money } = useFormat();
+  const changesOf = ({ changes, opening, concession }: RosterPreview['rows'][number]) =>
+    changes.map((change) =>
+      change === 'fees'
+        ? facts(
+            opening !== null && t.paid(money(opening)),
+            concession !== null && t.waived(money(concession)),
+          )
+        : t.change[change],
+    );
   return (
     <>
       <Row wrap gap="sm">
@@ -44,11 +54,11 @@ export function Preview({ preview }: { preview: RosterPreview }) {
           <Section title={t.changes}>
             <Card padding="none" gap="none">
               <InParts items={rows}>
-                {({ sheet, row, name, changes }) => (
+                {(each) => (
                   <ListRow
-                    key={sheet + String(row)}
-                    title={name}
-                    caption={facts(sheet, t.row(row), ...changes.map((change) => t.change[change]))}
+                    key={each.sheet + String(each.row)}
+                    title={each.name}
+                    caption={facts(each.sheet, t.row(each.row), ...changesOf(each))}
                   />
                 )}
               </InParts>

@@ -20,6 +20,7 @@ import {
   Stack,
   Tile,
 } from '../../ui';
+import { batchStrings } from '../batches/strings';
 import { totalSize, useAllSaved } from '../files/saved';
 import { SavedList } from '../files/SavedList';
 import { fileStrings } from '../files/strings';
@@ -63,6 +64,7 @@ function Courses({ courses }: { courses: StudyCourse[] }) {
 export function StudyScreen() {
   const t = useStrings(studyStrings);
   const { size } = useStrings(fileStrings);
+  const { makeBatchFirst } = useStrings(batchStrings);
   const go = useGo();
   const { role } = useUser();
   const saved = useAllSaved();
@@ -99,7 +101,15 @@ export function StudyScreen() {
               <SavedList saved={saved.slice(0, SAVED_SHOWN)} />
             </Section>
           )}
-          <Paged pages={courses} empty={<EmptyState title={t.noCourses} detail={t.noCoursesDetail} />}>
+          <Paged
+            pages={courses}
+            empty={
+              <EmptyState
+                title={t.noCourses}
+                detail={role === 'admin' ? makeBatchFirst : t.noCoursesDetail}
+              />
+            }
+          >
             {(items) => <Courses courses={items} />}
           </Paged>
         </>

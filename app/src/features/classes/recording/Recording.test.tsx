@@ -33,7 +33,8 @@ test('minutes that are watched offline are counted once the network is back, and
   await sees('Saved offline');
 
   server.online = false;
-  const { onProgress, onEnd } = (await screen.findByLabelText('Showing Recording of Friction')).props;
+  const { source, onProgress, onEnd } = (await screen.findByLabelText('Showing Recording of Friction')).props;
+  expect(source.playing).toBe(false);
   await act(async () => {
     for (const [from, to] of [
       [0, 80],

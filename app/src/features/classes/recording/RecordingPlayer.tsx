@@ -24,6 +24,7 @@ export function RecordingPlayer({ liveClass: { id, title } }: { liveClass: LiveC
             <Player
               file={file}
               title={t.recordingOf(title)}
+              startsPaused
               onPlayed={role === 'student' ? logWatching : undefined}
             />
             <Row wrap justify="between" gap="sm">

@@ -18,6 +18,8 @@ const SPEED_KEY = 'playbackSpeed';
 interface Props {
   file: ShownFile;
   title: string;
+  /** For a page that people also open for something else. */
+  startsPaused?: boolean;
   /** Hears each stretch that was played: every 15 seconds of video, and on a seek, a pause or leaving. */
   onPlayed?: (range: PlayedRange) => void;
 }
@@ -51,7 +53,7 @@ function PlayerOfFile(props: Props) {
   const speed = (useStored(account.store, SPEED_KEY) ?? '1x') as keyof typeof SPEEDS;
   const viewing = useViewing(props);
   const source = useSource(props.file);
-  const playing = useRef(true);
+  const playing = useRef(!props.startsPaused);
 
   // Each new URL carries on from the same moment, playing or paused as the last one was.
   const [loaded, setLoaded] = useState<VideoViewProps['source']>();
