@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
@@ -28,10 +28,27 @@ const installable = () =>
     },
   });
 
+/** Has the page ask for both halves of the app at once. The smaller then runs while the larger is arriving. */
+const preloadScreens = (): Plugin => ({
+  name: 'preload-screens',
+  transformIndexHtml: (page, { bundle = {} }) =>
+    Object.values(bundle)
+      .flatMap((file) =>
+        file.type === 'chunk' && file.name === 'draw' ? [file.fileName, ...file.imports] : [],
+      )
+      .filter((name) => name in bundle && !page.includes(name))
+      .map((name) => ({
+        tag: 'link',
+        attrs: { rel: 'modulepreload', crossorigin: true, fetchpriority: 'low', href: `/${name}` },
+        injectTo: 'head',
+      })),
+});
+
 /** The root folder, `entry` or `dev`, is given by whoever runs Vite. It alone decides what is built in. */
 export default defineConfig(({ mode }) => ({
   plugins: [
     react(),
+    preloadScreens(),
     installable(),
     mode === 'production' && compression({ algorithms: ['brotliCompress', 'gzip'] }),
   ],

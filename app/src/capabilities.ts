@@ -10,8 +10,9 @@ import type {
   Slot,
   Source,
 } from '@online-classes/contract';
-import type { ComponentType } from 'react';
-
+import type { TypedNavigator } from '@react-navigation/native';
+import type { NativeStackTypeBag } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { FileCapabilities, FileShelf } from './fileCapabilities';
 
 /** All that the app takes from the device. An entry point builds these. */
@@ -21,6 +22,8 @@ export interface Capabilities extends FileCapabilities {
   storage: Storage;
   /** Null in a browser, where the session is a cookie that no script can read. */
   secrets: Secrets | null;
+  /** The system's own, with its transitions and its swipe back. Null in a browser. */
+  NativeStack: Navigator | null;
   /** A component, because in a browser only Google's own button can start a sign-in. */
   SignInButton: ComponentType<SignInButtonProps>;
   payments: PaymentProvider;
@@ -32,6 +35,7 @@ export interface Capabilities extends FileCapabilities {
   alerts: Alerts;
   monitor: Monitor;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  loadZoomArea: () => Promise<{ ZoomArea: ComponentType<ZoomAreaProps> }>;
   createLiveClassClient: () => LiveClassClient;
   FeedView: ComponentType<FeedViewProps>;
   /** Hides the device's own bars, and returns the way back. `onLeft` hears the user bring them back. */
@@ -39,6 +43,8 @@ export interface Capabilities extends FileCapabilities {
 }
 
 export type Unsubscribe = () => void;
+
+export type Navigator = TypedNavigator<NativeStackTypeBag>;
 
 export interface Network {
   /** The server's origin, with no slash at the end. */
@@ -196,6 +202,16 @@ export interface DateTimeInputProps {
   label: string;
   disabled?: boolean;
   onChange: (value: string) => void;
+}
+
+export type ZoomControls = Record<'zoomIn' | 'reset', () => void>;
+
+export interface ZoomAreaProps {
+  ref: Ref<ZoomControls>;
+  /** What a double tap zooms to. */
+  stepScale: number;
+  maxScale: number;
+  children: ReactNode;
 }
 
 /** A picture or a voice in a live class. Only adapters look inside `stream`. */

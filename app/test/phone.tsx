@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { accounts } from '@online-classes/contract';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { deviceClock } from '../adapters/clock';
 import { enterFullScreen } from '../adapters/native/fullScreen';
-import { createApp } from '../src/app';
+import { App } from '../src/App';
+import { startDevice } from '../src/startDevice';
 import { Button } from '../src/ui';
 import { pass, press } from './acting';
 import { scriptedFiles } from './files';
@@ -32,6 +34,7 @@ export function aPhone(user = aUser(), overrides = {}) {
     clock: deviceClock,
     storage: memoryStorage(),
     secrets: memoryStorage().documents,
+    NativeStack: createNativeStackNavigator(),
     permissions: { request: async () => true },
     alerts: phoneAlerts(),
     monitor: { configure: jest.fn(), report: jest.fn() },
@@ -48,20 +51,20 @@ export function aPhone(user = aUser(), overrides = {}) {
     ...overrides,
   };
 
-  let app;
+  let device;
   const phone = {
     user,
     server,
     capabilities,
     async launch() {
-      app = createApp(capabilities);
-      cleanUps.push(app.stop, () => expect(server.faults).toEqual([]));
-      await render(<app.App />);
+      device = startDevice(capabilities);
+      cleanUps.push(device.stop, () => expect(server.faults).toEqual([]));
+      await render(<App device={device} />);
       await pass();
     },
     async kill() {
       await screen.unmount();
-      app.stop();
+      device.stop();
     },
     async signIn() {
       await phone.launch();

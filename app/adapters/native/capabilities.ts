@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { deviceClock } from '../clock';
 import { lazyMonitor } from '../monitor';
 import { createAlerts } from './alerts';
@@ -18,6 +19,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   clock: deviceClock,
   storage: createStorage(),
   secrets,
+  NativeStack: createNativeStackNavigator(),
   payments,
   permissions,
   updates: null,
@@ -25,6 +27,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   alerts: createAlerts(),
   monitor: lazyMonitor(() => import('./sentry')),
   DateTimeInput,
+  loadZoomArea: () => import('./ZoomArea'),
   FeedView,
   enterFullScreen,
   ...fileCapabilities,

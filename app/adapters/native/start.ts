@@ -1,9 +1,11 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name } from '../../app.json';
-import { createApp } from '../../src/app';
+import { App } from '../../src/App';
 import type { Capabilities } from '../../src/capabilities';
+import { startDevice } from '../../src/startDevice';
 
 export function startOnPhone(capabilities: Capabilities) {
-  const { App } = createApp(capabilities);
-  AppRegistry.registerComponent(name, () => App);
+  const device = startDevice(capabilities);
+  AppRegistry.registerComponent(name, () => () => createElement(App, { device }));
 }

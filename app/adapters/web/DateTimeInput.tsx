@@ -1,5 +1,5 @@
 import type { DateTimeInputProps } from '../../src/capabilities';
-import { useInputStyle } from '../../src/ui';
+import { useInputStyle } from '../../src/ui/Input';
 
 export const DateTimeInput = ({ mode, value, label, disabled, onChange }: DateTimeInputProps) => (
   <input

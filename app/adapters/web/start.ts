@@ -1,12 +1,10 @@
-import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
-import { config as configureZod } from 'zod';
-import { createApp } from '../../src/app';
 import type { Capabilities } from '../../src/capabilities';
+import { startDevice } from '../../src/startDevice';
+import { config as configureZod } from 'zod';
 
 export function startInBrowser(capabilities: Capabilities) {
   // The content policy forbids compiling code, which zod would otherwise try.
   configureZod({ jitless: true });
-  const root = document.body.appendChild(Object.assign(document.createElement('div'), { id: 'root' }));
-  createRoot(root).render(createElement(createApp(capabilities).App));
+  const device = startDevice(capabilities);
+  void import('./draw').then(({ draw }) => draw(device));
 }

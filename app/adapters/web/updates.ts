@@ -2,6 +2,8 @@ import { registerSW } from 'virtual:pwa-register';
 import { createStore } from 'zustand';
 import type { Updates } from '../../src/capabilities';
 
+const REGISTER_AFTER_MS = 1500;
+
 /** Installs the service worker, which then fetches each new version in the background. */
 export function createUpdates(): Updates {
   const ready = createStore(() => false);
@@ -12,12 +14,19 @@ export function createUpdates(): Updates {
     if (waiting && waiting !== active) ready.setState(true);
   }
 
-  registerSW({
-    onNeedRefresh: () => void offerIfNewer(),
-    // A browser looks for a new version only when a page loads, and an installed app stays open for days.
-    onRegisteredSW: (_, registration) =>
-      document.addEventListener('visibilitychange', () => void Promise.allSettled([registration?.update()])),
-  });
+  const register = () =>
+    registerSW({
+      onNeedRefresh: () => void offerIfNewer(),
+      // A browser looks for a new version only when a page loads, and an installed app stays open for days.
+      onRegisteredSW: (_, registration) =>
+        document.addEventListener(
+          'visibilitychange',
+          () => void Promise.allSettled([registration?.update()]),
+        ),
+    });
+  // Installing fetches the whole app, which would hold up the first screen's own requests.
+  setTimeout(register, REGISTER_AFTER_MS);
+
   return {
     isReady: ready.getState,
     subscribe: ready.subscribe,

@@ -1,9 +1,9 @@
 import type { Client, Endpoint, InputOf, Page, ReplyOf } from '@online-classes/contract';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { QueuedWrite } from './account';
+import type { Account, QueuedWrite } from './account';
 import { useAccount } from './context';
 import type { OutboxEntry } from './outbox';
 
@@ -50,14 +50,9 @@ export function useRead<E extends Readable>(
 
 const flatten = <Item>({ pages }: { pages: Page<Item>[] }) => pages.flatMap(({ items }) => items);
 
-export function usePages<E extends Readable>(
-  endpoint: E,
-  input: InputOf<E>,
-  options?: ReadOptions,
-): Pages<ItemOf<E>> {
-  const { call } = useAccount();
+function pagesOf<E extends Readable>(call: Client, endpoint: E, input: InputOf<E>) {
   const { query } = input as { query?: { search?: string } };
-  return useInfiniteQuery({
+  return infiniteQueryOptions({
     queryKey: [endpoint.feature, endpoint.name, input, 'pages'],
     queryFn: ({ pageParam }) =>
       withInput(call, endpoint, { ...input, query: { ...query, cursor: pageParam ?? undefined } }) as Promise<
@@ -68,9 +63,20 @@ export function usePages<E extends Readable>(
     select: flatten,
     // While typing, the last results stay up. They are not worth keeping for offline.
     ...(query?.search && { placeholderData: keepPreviousData, gcTime: 0 }),
-    ...options,
   });
 }
+
+export const usePages = <E extends Readable>(
+  endpoint: E,
+  input: InputOf<E>,
+  options?: ReadOptions,
+): Pages<ItemOf<E>> => useInfiniteQuery({ ...pagesOf(useAccount().call, endpoint, input), ...options });
+
+export const readPagesAhead = <E extends Readable>(
+  { cache, call }: Account,
+  endpoint: E,
+  input: InputOf<E>,
+) => cache.client.prefetchInfiniteQuery(pagesOf(call, endpoint, input));
 
 /** A list that the server narrows as the user types. */
 export interface Searchable<Item> {

@@ -1,7 +1,9 @@
 import { isRefusal, SECOND } from '@online-classes/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { noop } from 'es-toolkit';
+import { createStore as createState } from 'zustand';
 import { version } from '../../package.json';
 import type { Store } from './store';
 
@@ -27,19 +29,36 @@ export function createQueryCache(store: Store) {
     },
   });
 
-  const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-    persister: createAsyncStoragePersister({ storage: store.documents, key: QUERY_CACHE_KEY }),
-    maxAge: Infinity,
-    buster: version,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, options }) => state.data !== undefined && options.gcTime !== 0,
-    },
-  };
+  const isRestored = createState(() => false);
+  async function restoreAndKeep() {
+    const persister = createAsyncStoragePersister({ storage: store.documents, key: QUERY_CACHE_KEY });
+    const kept = { queryClient: client as never, persister, buster: version };
+    // A copy that cannot be read is dropped, and the cache starts empty.
+    await persistQueryClientRestore({ ...kept, maxAge: Infinity }).catch(noop);
+    // The app may have been killed between hearing of a change and storing it, so nothing restored counts as fresh.
+    await client.invalidateQueries({ refetchType: 'none' });
+    persistQueryClientSubscribe({
+      ...kept,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ state, options }) => state.data !== undefined && options.gcTime !== 0,
+      },
+    });
+    isRestored.setState(true);
+  }
+  void restoreAndKeep();
 
   async function invalidate(queryKey: string[]) {
-    // A first fetch that is still in flight may predate the change, and TanStack would settle for it.
-    await client.cancelQueries({ queryKey });
-    await client.invalidateQueries({ queryKey });
+    // A fetch in flight may predate the change, yet TanStack settles for a first one, or one that no screen shows.
+    // It is repeated and not cancelled, since on a slow network starting again would keep its screen empty.
+    const repeats = client
+      .getQueryCache()
+      .findAll({ queryKey, fetchStatus: 'fetching' })
+      .filter((query) => query.state.data === undefined || !query.isActive())
+      .map(async (query) => {
+        await query.promise?.catch(noop);
+        await client.invalidateQueries({ queryKey: query.queryKey, exact: true });
+      });
+    await Promise.all([client.invalidateQueries({ queryKey }), ...repeats]);
   }
 
   const refetchStale = () =>
@@ -48,8 +67,5 @@ export function createQueryCache(store: Store) {
       { cancelRefetch: false },
     );
 
-  // The app may have been killed between hearing of a change and storing it, so nothing restored counts as fresh.
-  const onSuccess = () => client.invalidateQueries({ refetchType: 'none' });
-
-  return { client, provider: { client, persistOptions, onSuccess }, invalidate, refetchStale };
+  return { client, isRestored, invalidate, refetchStale };
 }

@@ -1,5 +1,5 @@
 import { accounts, coalesced, isRefusal, type User } from '@online-classes/contract';
-import { noop } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import { v4 as newId } from 'uuid';
 import type { Capabilities } from '../capabilities';
 import { storeOf } from './account';
@@ -85,7 +85,8 @@ export function createSessions(capabilities: Capabilities, connection: Connectio
 
     updateUser(user: User) {
       const session = current();
-      if (session?.userId === user.id) store.set(SESSION_KEY, { ...session, user });
+      if (session?.userId === user.id && !isEqual(session.user, user))
+        store.set(SESSION_KEY, { ...session, user });
     },
   };
 }

@@ -1,7 +1,7 @@
 import { EVERYTHING } from '@online-classes/contract';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bell from 'lucide-react-native/icons/bell';
-import { createContext, use, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useAccount, useUser } from '../core/context';
 import { useStrings } from '../core/i18n/catalogue';
@@ -12,7 +12,6 @@ import { Avatar, Count, FrameContext, IconButton, NoAccess, Row, Screen, space, 
 import { useMenu } from './menus';
 import { type ScreenEntry, SCREENS } from './screens';
 import { SECTIONS } from './sections';
-import { UpdateBar } from './UpdateBar';
 
 function BellAndAvatar() {
   const t = useStrings(commonStrings);
@@ -41,26 +40,19 @@ const Forbidden = () => (
   </Screen>
 );
 
-export const OpenSection = createContext<string | undefined>(undefined);
-
 export function SectionFrame({ route }: { route: { name: string } }) {
   const name = route.name as SectionName;
   const { View: Section } = SECTIONS[name];
   const { all, tabs } = useMenu();
-  const isOpen = use(OpenSection) === name;
-  const { refresh, capabilities } = useAccount();
+  const { refresh } = useAccount();
   const frame = useMemo(
     () => ({ trailing: <BellAndAvatar />, aboveTabBar: true, onRefresh: () => refresh(EVERYTHING) }),
     [refresh],
   );
   return (
-    // In a browser, the keyboard could otherwise reach a section that lies behind the open one.
-    <View style={{ flex: 1, display: isOpen ? 'flex' : 'none' }}>
-      <FrameContext value={frame}>
-        {[...all, ...tabs].includes(name) ? <Section /> : <Forbidden />}
-      </FrameContext>
-      {isOpen && capabilities.updates && <UpdateBar updates={capabilities.updates} />}
-    </View>
+    <FrameContext value={frame}>
+      {[...all, ...tabs].includes(name) ? <Section /> : <Forbidden />}
+    </FrameContext>
   );
 }
 

@@ -1,5 +1,4 @@
 import { SECOND } from '@online-classes/contract';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
@@ -8,28 +7,26 @@ import {
   type ParamListBase,
   type Route,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
-import { useOnline, useUser } from '../core/context';
+import { useCapabilities, useOnline, useUser } from '../core/context';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { facts } from '../core/i18n/format';
 import type { ScreenName, SectionName } from '../core/routes';
 import { palettes, useColors, useWide } from '../ui';
 import { Alerting } from './Alerting';
-import { OpenSection, ScreenFrame, SectionFrame } from './Frames';
+import { ScreenFrame, SectionFrame } from './Frames';
 import { useMenu } from './menus';
+import { PlainStack, PlainTabs } from './plainNavigators';
 import { SCREENS } from './screens';
 import { SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
+import { UpdateBar } from './UpdateBar';
 
 const PRELOAD_AFTER_MS = 2 * SECOND;
-
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 const linking = {
   prefixes: [],
@@ -44,19 +41,21 @@ const linking = {
 
 function Sections() {
   const wide = useWide();
+  const { updates } = useCapabilities();
   return (
-    <Tabs.Navigator
-      backBehavior="fullHistory"
+    <PlainTabs.Navigator
       layout={({ state, children }) => (
-        <OpenSection value={state.routeNames[state.index]}>{children}</OpenSection>
+        <>
+          {children}
+          {updates && <UpdateBar updates={updates} />}
+          {!wide && <TabBar current={state.routeNames[state.index] as SectionName} />}
+        </>
       )}
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index] as SectionName} />}
     >
       {Object.keys(SECTIONS).map((name) => (
-        <Tabs.Screen key={name} name={name} component={SectionFrame} />
+        <PlainTabs.Screen key={name} name={name} component={SectionFrame} />
       ))}
-    </Tabs.Navigator>
+    </PlainTabs.Navigator>
   );
 }
 
@@ -68,7 +67,12 @@ function WithSidebar({
   children: ReactNode;
 }) {
   const top = opened.at(-1)?.name as ScreenName | undefined;
-  const section = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
+  const { all } = useMenu();
+  // A screen belongs to the section whose address it extends, however it was reached.
+  const section =
+    all.find((name) => top && SCREENS[top].path.startsWith(`${SECTIONS[name].path}/`)) ??
+    (sections && getFocusedRouteNameFromRoute(sections)) ??
+    'Home';
   const shown = useWide() && !(top && SCREENS[top].immersive);
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
@@ -100,6 +104,7 @@ function usePreloading() {
 export function Navigation({ startAtHome }: { startAtHome: boolean }) {
   const { appName } = useStrings(commonStrings);
   const colors = useColors();
+  const Stack = useCapabilities().NativeStack ?? PlainStack;
   usePreloading();
   return (
     <NavigationContainer

@@ -25,6 +25,9 @@ import { SECTION_ICONS } from './icons';
 import { useMenu, useUnreadBehind } from './menus';
 import { navigationStrings } from './strings';
 
+/** The admin's long menu gives up some of each row's height, so that it fits a laptop's screen. */
+const LEAST_ROW_HEIGHT = 32;
+
 function Item({
   icon: Icon,
   label,
@@ -35,10 +38,10 @@ function Item({
   const colors = useColors();
   const { ink, wash } = selected ? colors.tones.brand : { ink: colors.muted, wash: 'transparent' };
   return (
-    <Touchable {...touchable}>
+    <Touchable style={{ minHeight: TOUCH_TARGET }} {...touchable}>
       <Row
         style={{
-          minHeight: TOUCH_TARGET,
+          flexGrow: 1,
           paddingHorizontal: space.lg,
           borderRadius: radius.pill,
           backgroundColor: wash,
@@ -63,9 +66,9 @@ export function Sidebar({ current }: { current: string }) {
   const { all } = useMenu();
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  // The admin's menu is taller than a laptop's screen, so a reload would hide where they are.
+  // Where the menu still does not fit, a reload would hide where they are.
   function showCurrent({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const halfPastIt = (all.findIndex((name) => name === current) + 1.5) * TOUCH_TARGET;
+    const halfPastIt = (all.findIndex((name) => name === current) + 1.5) * LEAST_ROW_HEIGHT;
     list.current?.scrollTo({ y: Math.max(0, halfPastIt - layout.height), animated: false });
   }
 
@@ -79,8 +82,8 @@ export function Sidebar({ current }: { current: string }) {
       <Stack padding="sm" style={{ marginBottom: space.sm }}>
         <Brand />
       </Stack>
-      <ScrollView ref={list} onLayout={showCurrent}>
-        <Stack role="tablist" aria-label={t.mainMenu} gap="none">
+      <ScrollView ref={list} onLayout={showCurrent} contentContainerStyle={{ flexGrow: 1 }}>
+        <Stack role="tablist" aria-label={t.mainMenu} gap="none" style={{ flexGrow: 1 }}>
           {all.map((name) => (
             <Item
               key={name}
@@ -92,6 +95,7 @@ export function Sidebar({ current }: { current: string }) {
               count={unreadBehind(name)}
               selected={name === current}
               onPress={() => go.section(name)}
+              style={{ flexGrow: 1, minHeight: LEAST_ROW_HEIGHT, maxHeight: TOUCH_TARGET }}
             />
           ))}
         </Stack>

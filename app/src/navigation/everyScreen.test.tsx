@@ -7,7 +7,8 @@ import { Linking } from 'react-native';
 import { pass, press } from '../../test/acting';
 import { aClassClient } from '../../test/classClient';
 import { aPhone } from '../../test/phone';
-import { createApp } from '../app';
+import { App } from '../App';
+import { startDevice } from '../startDevice';
 import { SCREENS } from './screens';
 import { SECTIONS } from './sections';
 
@@ -65,13 +66,13 @@ test.each(['student', 'parent', 'teacher', 'admin'])(
   async (role) => {
     const { user, paths } = tour[role];
     const { capabilities, server } = aPhone(user, { payments: { platform: 'android' }, PdfView });
-    const { App, stop } = createApp({
+    const device = startDevice({
       ...capabilities,
       network: { ...server.network, serverUrl: url, fetch },
       createLiveClassClient: aClassClient,
     });
     try {
-      await render(<App />);
+      await render(<App device={device} />);
       await press('Sign in');
       await until('Home shows', () => screen.queryByRole('tab', { name: 'Home' }));
       const [, follow] = Linking.addEventListener.mock.calls.at(-1);
@@ -87,7 +88,7 @@ test.each(['student', 'parent', 'teacher', 'admin'])(
       }
     } finally {
       await screen.unmount();
-      stop();
+      device.stop();
     }
   },
 );

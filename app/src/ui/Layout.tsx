@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Heading } from './Text';
 import { radius, type Space, space, type Tone, useColors, useWide } from './theme';
 
@@ -11,31 +12,38 @@ interface BoxProps extends ViewProps {
   centred?: boolean;
 }
 
+// Most boxes on a screen are these, and a browser draws a class faster than an inline style.
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  centred: { alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  start: { flexDirection: 'row' },
+  between: { flexDirection: 'row', justifyContent: 'space-between' },
+  end: { flexDirection: 'row', justifyContent: 'flex-end' },
+  centre: { flexDirection: 'row', justifyContent: 'center' },
+});
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+
 export const Stack = ({ gap = 'md', padding = 'none', grow, centred, style, ...props }: BoxProps) => (
   <View
     style={[
-      { gap: space[gap], padding: space[padding] },
-      grow && { flex: 1 },
-      centred && { alignItems: 'center' },
+      gaps[gap],
+      padding !== 'none' && { padding: space[padding] },
+      grow && styles.grow,
+      centred && styles.centred,
       style,
     ]}
     {...props}
   />
 );
 
-const JUSTIFY = { start: 'flex-start', between: 'space-between', end: 'flex-end', centre: 'center' } as const;
-
 export const Row = ({
   wrap,
   justify = 'start',
   style,
   ...props
-}: BoxProps & { wrap?: boolean; justify?: keyof typeof JUSTIFY }) => (
-  <Stack
-    centred
-    style={[{ flexDirection: 'row', justifyContent: JUSTIFY[justify] }, wrap && { flexWrap: 'wrap' }, style]}
-    {...props}
-  />
+}: BoxProps & { wrap?: boolean; justify?: 'start' | 'between' | 'end' | 'centre' }) => (
+  <Stack centred style={[styles[justify], wrap && styles.wrap, style]} {...props} />
 );
 
 /** Side by side where there is room, and one under the other on a phone. */

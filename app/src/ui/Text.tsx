@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { mapValues } from 'es-toolkit';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { type Tone, type, useColors } from './theme';
 
 interface Props extends TextProps {
@@ -7,6 +8,8 @@ interface Props extends TextProps {
   muted?: boolean;
   centred?: boolean;
 }
+
+const variants = StyleSheet.create(mapValues(type, (font) => ({ ...font, flexShrink: 1 })));
 
 export function Text({
   variant = 'body',
@@ -20,7 +23,7 @@ export function Text({
   const color = tone ? colors.tones[tone].ink : muted ? colors.muted : colors.text;
   return (
     <NativeText
-      style={[type[variant], { color, flexShrink: 1 }, centred && { textAlign: 'center' }, style]}
+      style={[variants[variant], { color }, centred && { textAlign: 'center' }, style]}
       {...props}
     />
   );

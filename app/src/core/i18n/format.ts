@@ -30,14 +30,19 @@ export const formatStrings = catalogue({
   },
 });
 
-/** Reads an instant, or a date and time with no zone, in India's time. */
+const IST = { zone: FixedOffsetZone.instance(IST_OFFSET_MINUTES), locale: 'en-US' };
+
+/** Reads an instant, or a date and time with no zone, in India's time. Every row has an instant, and `Date` reads those faster. */
 export const inIst = (iso: string) =>
-  DateTime.fromISO(iso, { zone: FixedOffsetZone.instance(IST_OFFSET_MINUTES), locale: 'en-US' });
+  iso.endsWith('Z') ? DateTime.fromMillis(Date.parse(iso), IST) : DateTime.fromISO(iso, IST);
 
 const dayNumber = (epochMs: number) => Math.floor((epochMs + IST_OFFSET_MINUTES * MINUTE) / DAY);
 
 export function createFormat(t: typeof formatStrings.en, now: () => number) {
-  const time = (instant: string) => t.timeOfDay(inIst(instant).toFormat('h:mm'), inIst(instant).hour);
+  function time(instant: string) {
+    const { hour, minute } = inIst(instant);
+    return t.timeOfDay(`${hour % 12 || 12}:${String(minute).padStart(2, '0')}`, hour);
+  }
 
   function spell(instant: string, withPart: 'weekday' | 'year') {
     const { weekday, day: dayOfMonth, month, year } = inIst(instant);

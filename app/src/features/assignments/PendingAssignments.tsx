@@ -5,6 +5,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { usePages, useRead } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import { Button, EmptyLine, List, ListRow, Section } from '../../ui';
+import { pendingAssignments } from './queries';
 import { assignmentStrings } from './strings';
 import { useAssignmentRow } from './useAssignmentRow';
 
@@ -22,7 +23,7 @@ export function PendingAssignments() {
   const go = useGo();
   const { clock } = useAccount();
   const enabled = useUser().role === 'student';
-  const pending = usePages(assignments.list, { query: { show: 'pending' } }, { enabled }).data;
+  const pending = usePages(...pendingAssignments, { enabled }).data;
   if (!enabled || !pending) return null;
 
   // Those nearest to today, so that work missed months ago does not hide what is due tomorrow.

@@ -3,4 +3,6 @@ import { usePages, useRead } from '../../core/queries';
 
 export const useBatch = (id = '') => useRead(batches.get, { params: { id } }, { enabled: id !== '' });
 
-export const useMyBatches = () => usePages(batches.list, { query: {} });
+export const myBatches = [batches.list, { query: {} }] as const;
+
+export const useMyBatches = () => usePages(...myBatches);

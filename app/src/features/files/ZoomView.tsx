@@ -1,12 +1,11 @@
-import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useRef, useState } from 'react';
+import { type ComponentType, useRef, useState } from 'react';
 import { Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ZoomAreaProps, ZoomControls } from '../../capabilities';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import type { KeptFile } from '../../core/store';
@@ -14,9 +13,8 @@ import { IconButton, paper, Row, space } from '../../ui';
 import { useSource } from './source';
 import { fileStrings } from './strings';
 
-const STEP_SCALE = 2.5;
-
 export interface ZoomViewProps {
+  ZoomArea: ComponentType<ZoomAreaProps>;
   /** What is already on the screen. It stays up until the full picture of `file` has come. */
   uri: string;
   file?: KeptFile;
@@ -39,36 +37,31 @@ function FullPicture({ file }: { file: KeptFile }) {
 }
 
 /** Pinch or double-tap to zoom. The buttons do the same for a mouse or a keyboard. */
-export function ZoomView({ uri, file, label, onClose }: ZoomViewProps) {
+export function ZoomView({ ZoomArea, uri, file, label, onClose }: ZoomViewProps) {
   const t = useStrings(fileStrings);
   const { close } = useStrings(commonStrings);
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const zoomable = useRef<ZoomableRef>(null);
+  const zoomable = useRef<ZoomControls>(null);
   const [turns, setTurns] = useState(0);
   const frame = turns % 2 === 0 ? { width, height } : { width: height, height: width };
-  const zoomIn = () => zoomable.current?.zoom({ x: width / 2, y: height / 2, scale: STEP_SCALE });
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: paper.night }}>
-        <Zoomable
-          ref={zoomable}
-          isDoubleTapEnabled
-          doubleTapScale={STEP_SCALE}
-          maxScale={6}
-          style={{ alignItems: 'center', justifyContent: 'center' }}
-        >
-          <View
-            accessible
-            role="img"
-            aria-label={label}
-            style={[frame, { transform: [{ rotate: `${turns * 90}deg` }], pointerEvents: 'none' }]}
-          >
-            <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
-            {file && <FullPicture file={file} />}
+      <View style={{ flex: 1, overflow: 'hidden', backgroundColor: paper.night }}>
+        <ZoomArea ref={zoomable} stepScale={2.5} maxScale={6}>
+          <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}>
+            <View
+              accessible
+              role="img"
+              aria-label={label}
+              style={[frame, { transform: [{ rotate: `${turns * 90}deg` }], pointerEvents: 'none' }]}
+            >
+              <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+              {file && <FullPicture file={file} />}
+            </View>
           </View>
-        </Zoomable>
+        </ZoomArea>
         <Row style={{ position: 'absolute', alignSelf: 'center', bottom: bottom + space.lg }}>
           <IconButton
             kind="raised"
@@ -76,11 +69,16 @@ export function ZoomView({ uri, file, label, onClose }: ZoomViewProps) {
             label={t.zoomOut}
             onPress={() => zoomable.current?.reset()}
           />
-          <IconButton kind="raised" icon={ZoomIn} label={t.zoomIn} onPress={zoomIn} />
+          <IconButton
+            kind="raised"
+            icon={ZoomIn}
+            label={t.zoomIn}
+            onPress={() => zoomable.current?.zoomIn()}
+          />
           <IconButton kind="raised" icon={RotateCw} label={t.rotate} onPress={() => setTurns(turns + 1)} />
           <IconButton kind="raised" icon={X} label={close} onPress={onClose} />
         </Row>
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { isStaff } from '@online-classes/contract';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
@@ -32,19 +32,14 @@ function NoBatchYet() {
   }
 }
 
-function MemberHome() {
-  const Agenda = isStaff(useUser()) ? StaffHome : StudentHome;
+function OnceInABatch({ children }: { children: ReactNode }) {
   const batches = useMyBatches();
   const inBatch = Boolean(batches.data?.length);
   return (
     <>
       {!inBatch && <Loaded reading={batches}>{() => <NoBatchYet />}</Loaded>}
       {/* It loads unseen beside the batches, so that a slow network costs one round trip and not two. */}
-      {batches.data?.length !== 0 && (
-        <View style={!inBatch && { display: 'none' }}>
-          <Agenda />
-        </View>
-      )}
+      {batches.data?.length !== 0 && <View style={!inBatch && { display: 'none' }}>{children}</View>}
     </>
   );
 }
@@ -57,7 +52,11 @@ export function HomeScreen() {
       {!useWide() && <Brand />}
       <AlertPrompt />
       {role === 'admin' && <Overview />}
-      {role === 'parent' ? <ParentHome /> : <MemberHome />}
+      {role === 'parent' ? (
+        <ParentHome />
+      ) : (
+        <OnceInABatch>{role === 'student' ? <StudentHome /> : <StaffHome />}</OnceInABatch>
+      )}
       {role === 'student' && <FeeStatus studentId={id} />}
     </Screen>
   );

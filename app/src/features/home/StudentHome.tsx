@@ -1,3 +1,4 @@
+import { type ReactNode, useDeferredValue } from 'react';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useGo } from '../../core/routes';
@@ -5,6 +6,7 @@ import { Columns, EmptyLine, Loaded, Stack } from '../../ui';
 import { PendingAssignments } from '../assignments/PendingAssignments';
 import { ClassRow } from '../classes/ClassRow';
 import { NextClassCard } from '../classes/NextClassCard';
+import { useExams } from '../exams/queries';
 import { FigureStats } from '../performance/FigureStats';
 import { useSummary } from '../performance/queries';
 import { NewMaterial } from '../study/NewMaterial';
@@ -12,36 +14,64 @@ import { CurrentTests, LatestAnnouncements, useComingClasses } from './parts';
 import { HomeSection, Preview } from './Preview';
 import { homeStrings } from './strings';
 
-export function StudentHome() {
+function NextClass() {
+  const t = useStrings(homeStrings);
+  return (
+    <Loaded reading={useComingClasses()}>
+      {([next]) => (next ? <NextClassCard liveClass={next} /> : <EmptyLine text={t.noClasses} />)}
+    </Loaded>
+  );
+}
+
+function Performance() {
+  const t = useStrings(homeStrings);
+  const go = useGo();
+  return (
+    <HomeSection title={t.performance} onSeeAll={() => go.to('Performance')}>
+      <Loaded reading={useSummary(useUser().id)}>{({ figures }) => <FigureStats figures={figures} />}</Loaded>
+    </HomeSection>
+  );
+}
+
+function LaterClasses() {
   const t = useStrings(homeStrings);
   const go = useGo();
   const coming = useComingClasses();
-  const summary = useSummary(useUser().id);
   return (
-    <Stack gap="lg">
-      <Loaded reading={coming}>
-        {([next]) => (next ? <NextClassCard liveClass={next} /> : <EmptyLine text={t.noClasses} />)}
-      </Loaded>
-      <Columns gap="lg">
-        <Stack gap="lg">
-          <PendingAssignments />
-          <CurrentTests title={t.upcomingTests} />
-          <NewMaterial />
-        </Stack>
-        <Stack gap="lg">
-          <LatestAnnouncements show="unread" />
-          <HomeSection title={t.performance} onSeeAll={() => go.to('Performance')}>
-            <Loaded reading={summary}>{({ figures }) => <FigureStats figures={figures} />}</Loaded>
-          </HomeSection>
-          <Preview
-            title={t.laterClasses}
-            onSeeAll={() => go.section('Classes')}
-            reading={{ ...coming, data: coming.data?.slice(1) }}
-          >
-            {(liveClass) => <ClassRow key={liveClass.id} liveClass={liveClass} />}
-          </Preview>
-        </Stack>
-      </Columns>
-    </Stack>
+    <Preview
+      title={t.laterClasses}
+      onSeeAll={() => go.section('Classes')}
+      reading={{ ...coming, data: coming.data?.slice(1) }}
+    >
+      {(liveClass) => <ClassRow key={liveClass.id} liveClass={liveClass} />}
+    </Preview>
   );
 }
+
+/** What lies further down leaves the network and a cheap phone's processor to the top of Home, until that is drawn. */
+function AfterTheTop({ children }: { children: ReactNode }) {
+  const { data, error } = useExams('current');
+  return useDeferredValue(Boolean(data ?? error), false) && children;
+}
+
+export const StudentHome = () => (
+  <Stack gap="lg">
+    <NextClass />
+    <Columns gap="lg">
+      <Stack gap="lg">
+        <PendingAssignments />
+        <CurrentTests title={useStrings(homeStrings).upcomingTests} />
+        <AfterTheTop>
+          <NewMaterial />
+        </AfterTheTop>
+      </Stack>
+      <AfterTheTop>
+        <Stack gap="lg">
+          <LatestAnnouncements show="unread" />
+          <Performance />
+          <LaterClasses />
+        </Stack>
+      </AfterTheTop>
+    </Columns>
+  </Stack>
+);

@@ -1,37 +1,18 @@
 import { accounts } from '@online-classes/contract';
-import { useIsRestoring } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import type { Capabilities } from './capabilities';
-import { DeviceContext, SignedInContext, useDevice, useUser } from './core/context';
-import { createDevice } from './core/device';
+import { DeviceContext, SignedInContext, useAccount, useDevice, useUser } from './core/context';
+import type { Device } from './core/device';
 import { LanguageProvider } from './core/i18n/language';
 import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
-import { queuedSubmissions } from './features/assignments/queue';
-import { queuedMessages } from './features/chat/messageQueue';
-import { queuedDoubts, queuedReplies } from './features/doubts/queue';
-import { watchedMinutes } from './features/classes/recording/watching';
-import { attemptSteps } from './features/exams/attempt/answerQueue';
-import { playbackPositions } from './features/files/player/positions';
 import { lazyScreen } from './navigation/lazyScreen';
 import { Navigation } from './navigation/Navigation';
-import { palettes, Spinner, ThemeContext, WIDE_FROM } from './ui';
+import { palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
-
-/** Every kind of write that waits for the network. */
-const QUEUED_WRITES = [
-  attemptSteps,
-  playbackPositions,
-  watchedMinutes,
-  queuedSubmissions,
-  queuedDoubts,
-  queuedReplies,
-  queuedMessages,
-];
 
 const RoleSetupScreen = lazyScreen(
   async () => (await import('./features/onboarding/RoleSetupScreen')).RoleSetupScreen,
@@ -48,14 +29,24 @@ function Themed({ children }: { children: ReactNode }) {
   );
 }
 
-function SignedInApp({ startAtHome }: { startAtHome: boolean }) {
+/** Draws nothing, so that the reply redraws nothing unless the user has changed. */
+function FollowUser() {
   const { sessions } = useDevice();
-  const { role } = useUser();
   const { data: me } = useRead(accounts.me, {}, { gcTime: 0 });
   useEffect(() => me && sessions.updateUser(me), [sessions, me]);
+  return null;
+}
+
+function SignedInApp({ startAtHome }: { startAtHome: boolean }) {
+  const { role } = useUser();
   // Drawing Home once, with what is stored, is quicker than drawing it empty and then again.
-  if (useIsRestoring()) return <Spinner />;
-  return role ? <Navigation key={role} startAtHome={startAtHome} /> : <RoleSetupScreen />;
+  if (!useStore(useAccount().cache.isRestored)) return null;
+  return (
+    <>
+      {role ? <Navigation key={role} startAtHome={startAtHome} /> : <RoleSetupScreen />}
+      <FollowUser />
+    </>
+  );
 }
 
 function Root() {
@@ -68,27 +59,23 @@ function Root() {
   if (!firstSession) setFirstSession(session.name);
   return (
     <SignedInContext key={session.name + session.userId} value={signedIn}>
-      <PersistQueryClientProvider {...cache.provider}>
+      <QueryClientProvider client={cache.client}>
         <SignedInApp startAtHome={firstSession !== session.name} />
-      </PersistQueryClientProvider>
+      </QueryClientProvider>
     </SignedInContext>
   );
 }
 
-export function createApp(capabilities: Capabilities) {
-  const device = createDevice(capabilities, QUEUED_WRITES);
-  const App = () => (
-    <DeviceContext value={device}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Themed>
-          <LanguageProvider>
-            <FeedbackProvider>
-              <Root />
-            </FeedbackProvider>
-          </LanguageProvider>
-        </Themed>
-      </SafeAreaProvider>
-    </DeviceContext>
-  );
-  return { App, stop: device.stop };
-}
+export const App = ({ device }: { device: Device }) => (
+  <DeviceContext value={device}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Themed>
+        <LanguageProvider>
+          <FeedbackProvider>
+            <Root />
+          </FeedbackProvider>
+        </LanguageProvider>
+      </Themed>
+    </SafeAreaProvider>
+  </DeviceContext>
+);

@@ -1,0 +1,3 @@
+import { assignments } from '@online-classes/contract';
+
+export const pendingAssignments = [assignments.list, { query: { show: 'pending' } }] as const;
