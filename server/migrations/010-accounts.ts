@@ -1,4 +1,6 @@
 export const accounts = /* sql */ `
+create extension if not exists pg_trgm;
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   google_sub text unique,
@@ -12,9 +14,14 @@ create table users (
   disabled boolean not null default false,
   created_at timestamptz not null,
   erased_at timestamptz,
+  search_text text not null generated always as (lower(
+    name || chr(10) || coalesce(roll_number, '') || chr(10) || coalesce(email, '') || chr(10) || coalesce(phone, '') || chr(10) || enrolment_code
+  )) stored,
   check (erased_at is null or (google_sub, email, phone, roll_number, role) is null)
 );
-create unique index users_vouched_email on users (email) where email_vouched;
+create unique index users_vouched_email on users (email) where email_vouched is true;
+create index users_by_name on users (lower(name), id);
+create index users_search on users using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index users_by_role on users (role, lower(name), id);
 
 create table sessions (

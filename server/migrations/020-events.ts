@@ -13,8 +13,12 @@ create table events (
   primary key (user_id, topic)
 );
 
+-- It starts with the time, so a batch's new rows share a page of the index. Random ids would dirty a page each.
+create function rising_uuid() returns uuid language sql volatile
+return encode(overlay(uuid_send(gen_random_uuid()) placing substring(int8send((date_part('epoch', now()) * 1000)::bigint) from 3) from 1), 'hex')::uuid;
+
 create table notifications (
-  id uuid primary key default gen_random_uuid(),
+  id uuid primary key default rising_uuid(),
   user_id uuid not null references users,
   seq bigint not null,
   content jsonb not null,
@@ -23,6 +27,12 @@ create table notifications (
 );
 create index on notifications (user_id, seq, id);
 create index notifications_unread on notifications (user_id) where read_at is null;
+
+-- How far a job has got with telling many people, whom it takes in the order of their ids.
+create table fan_outs (
+  id uuid primary key default gen_random_uuid(),
+  told_up_to text not null default ''
+);
 
 create table job_runners (
   id text primary key,

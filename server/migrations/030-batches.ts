@@ -42,6 +42,7 @@ create table enrolments (
   foreign key (group_id, batch_id) references groups (id, batch_id) on delete set null (group_id)
 );
 create unique index enrolments_current on enrolments (batch_id, student_id) where ended_at is null;
+create index enrolments_ended on enrolments (batch_id, student_id) where ended_at is not null;
 create index on enrolments (batch_id);
 create index on enrolments (student_id);
 create index on enrolments (group_id);

@@ -20,6 +20,8 @@ create table classes (
   ended_at timestamptz check (ended_at >= started_at),
   recording text check (recording in ('preparing', 'failed')),
   recording_seconds int,
+  -- It is counted in attendance_tallies.
+  tallied boolean not null default false,
   check (recording is null or status = 'ended'),
   check (status <> 'live' or (room_id, host_id, host_seen_at, started_at) is not null)
 );
@@ -28,6 +30,7 @@ create index on classes (start_at, id);
 create index on classes (started_at);
 create index on classes (series_id) where series_id is not null;
 create index on classes (teacher_id) where substitute;
+create index classes_untallied on classes (batch_id) where started_at is not null and not tallied;
 create index classes_live on classes (host_seen_at) where status = 'live';
 
 -- One device's place in a live class. Its id is the join token, and joined_at marks the token as used.
@@ -64,6 +67,12 @@ create table attendance (
   primary key (class_id, student_id, mode)
 );
 create index on attendance (student_id);
+
+create table attendance_tallies (
+  enrolment_id uuid primary key references enrolments,
+  held int not null,
+  attended int not null
+);
 
 create table hand_raises (
   id uuid primary key,

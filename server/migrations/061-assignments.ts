@@ -24,10 +24,10 @@ create table submissions (
   state text not null check (state in ('submitted', 'graded', 'returned')),
   marks numeric(6, 2) check (marks >= 0),
   feedback text not null default '',
-  unique (assignment_id, student_id),
+  unique (assignment_id, student_id) include (state),
   check ((state = 'graded') = (marks is not null))
 );
 create index on submissions (student_id);
-create index on submissions (assignment_id, state);
-create index on submissions (state, submitted_at);
+create index submissions_ungraded on submissions (assignment_id) where state = 'submitted';
+create index on submissions (state, submitted_at, id);
 `;

@@ -23,4 +23,7 @@ create table announcement_reads (
   primary key (user_id, announcement_id)
 );
 create index on announcement_reads (announcement_id);
+
+create index notifications_of_announcements on notifications ((content ->> 'announcementId'), user_id)
+  where content ->> 'announcementId' is not null;
 `;

@@ -1,3 +1,4 @@
+import type { Role } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Caller } from './context';
 import type { Db } from './db/database';
@@ -97,7 +98,11 @@ export const parentsOf = (db: Db, batchIds: string[]) =>
 const teachersOf = (db: Db, batchIds: string[]) =>
   db.selectFrom('batchTeachers').select('teacherId as id').where(isAnyOf('batchId', batchIds));
 
-const admins = (db: Db) => db.selectFrom('users').select('id').where('role', '=', 'admin');
+/** As a parameter, the role would be planned for as if half of all people had it. */
+const withRole = (role: Role) => (db: Db) =>
+  db.selectFrom('users').select('id').where('role', '=', sql.lit(role));
+
+const admins = withRole('admin');
 
 const staffOf = (db: Db, batchIds: string[]) => teachersOf(db, batchIds).unionAll(admins(db));
 
@@ -111,10 +116,23 @@ const audiences = {
   staff: staffOf,
   everyone: everyoneIn,
   admins,
+  allStudents: withRole('student'),
 };
+export type Audience = keyof typeof audiences;
 
 /** User ids to publish to or notify. `staff` and `everyone` include the admins. */
-export async function audience({ db }: { db: Db }, who: keyof typeof audiences, batchIds: string[] = []) {
+export async function audience({ db }: { db: Db }, who: Audience, batchIds: string[] = []) {
   const people = await audiences[who](db, batchIds).execute();
   return people.map(({ id }) => id);
+}
+
+/** Several audiences in one query. A person has a row for each way in which they belong. */
+export function membersOf<Who extends Audience>(db: Db, some: readonly Who[], batchIds: string[]) {
+  const each = some.map(
+    (who) => sql`select id, ${sql.lit(who)} as who from ${audiences[who](db, batchIds)} as people`,
+  );
+  return db
+    .selectFrom(sql<{ id: string; who: Audience }>`(${sql.join(each, sql` union all `)})`.as('member'))
+    .selectAll()
+    .$castTo<{ id: string; who: Who }>();
 }

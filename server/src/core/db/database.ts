@@ -18,6 +18,14 @@ const MAX_NAMED_STATEMENTS = 2000;
 /** Above this a statement is a many-row insert, whose text changes with its length. */
 const MAX_NAMED_PARAMETERS = 40;
 
+const PLANNER_SETTINGS = [
+  // Compiling a plan, or starting processes to share it, takes longer than nearly any query here runs.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default is for spinning disks, and reads whole tables where an index is quicker.
+  'random_page_cost=1.1',
+];
+
 function typeParsers() {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
@@ -55,8 +63,7 @@ export function openDatabase(url: string): Database {
     connectionTimeoutMillis: 15 * SECOND,
     // Idle connections stay, since closing one throws its prepared statements away.
     idleTimeoutMillis: 0,
-    // Compiling a plan takes far longer than any query here runs.
-    options: '-c jit=off',
+    options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: typeParsers(),
   });
   // A broken connection fails the query that meets it and is replaced. Unheard, its event would end the process.

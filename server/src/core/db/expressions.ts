@@ -4,6 +4,10 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 export const isAnyOf = (column: string, ids: readonly string[]) =>
   sql<SqlBool>`${sql.ref(column)} = any(${ids}::uuid[])`;
 
+/** `in (query)` for a query of few rows. They are found first, so a page never walks a whole table in search of them. */
+export const isAmong = (column: string, few: Expression<unknown>) =>
+  sql<SqlBool>`${sql.ref(column)} = any(array${few})`;
+
 /** True when any column holds the typed text, in any letter case, and when nothing was typed. */
 export function matches(search: string | undefined, columns: string[]): Expression<SqlBool> {
   if (!search) return sql`true`;

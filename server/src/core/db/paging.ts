@@ -2,6 +2,12 @@ import { type Page, type PageQuery, Refusal } from '@online-classes/contract';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import * as z from 'zod';
 
+/**
+ * PostgreSQL plans a limit that is a parameter as if it were a tenth of the rows, and then walks whole tables in order.
+ * So the limit is written into the statement, and rounded up so that there are few statements to prepare.
+ */
+const FETCH_SIZES = [5, 20, 50, 200];
+
 function decodeCursor(cursor: string, length: number) {
   try {
     return z
@@ -28,7 +34,7 @@ export async function paginate<DB, Table extends keyof DB, Row>(
 
   let page = keys
     .reduce<typeof query>((ordered, key) => ordered.orderBy(key, direction), query)
-    .limit(limit + 1);
+    .limit(sql.lit((FETCH_SIZES.find((size) => size >= limit) ?? limit) + 1));
   if (cursor) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     page = page.where(

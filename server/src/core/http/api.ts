@@ -21,6 +21,8 @@ declare module 'fastify' {
 
 /** Below about three packets, compressing costs the server more than it saves the phone. */
 const COMPRESS_FROM_BYTES = 4096;
+/** Up to a page of a list, setting up a stream takes longer than the compressing. */
+const COMPRESS_AT_ONCE_BYTES = 65_536;
 
 const inputOf = ({ params, query, body }: FastifyRequest) => ({ params, query, body }) as never;
 
@@ -85,6 +87,7 @@ export async function serveApi(
   await api.register(cookie);
   await api.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
     encodings: ['gzip'],
     // A paper with formulas is compressed for every student. The default level takes twice as long to save a tenth.
     zlibOptions: { level: 1 },

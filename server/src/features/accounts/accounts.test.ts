@@ -102,3 +102,16 @@ describe('the last admin', () => {
     expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 });
+
+test('a search takes any part of a name or address in any letter case, and knows no wildcard', async () => {
+  const { email } = await institute.person('student', 'Zoya 100%_Khan\\');
+  await institute.person('student', 'Zoya 100 Khan');
+  await institute.person('student', 'ज़ोया ख़ान');
+  const namesFor = async (search) =>
+    (await institute.admin.call(accounts.list, { query: { search } })).items.map(({ name }) => name);
+
+  expect(await namesFor('OYA 10')).toHaveLength(2);
+  expect(await namesFor('ख़ान')).toEqual(['ज़ोया ख़ान']);
+  for (const search of ['0%_k', '_', '\\', email])
+    expect(await namesFor(search)).toEqual(['Zoya 100%_Khan\\']);
+});

@@ -6,11 +6,10 @@ import {
   plus,
   Refusal,
 } from '@online-classes/contract';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { customAlphabet } from 'nanoid';
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
-import { matches } from '../../core/db/expressions';
 
 export const userColumns = [
   'users.id',
@@ -33,14 +32,12 @@ export const managedPerson = (ctx: Caller, { params }: { params: { id: string } 
     .where('id', '=', params.id)
     .executeTakeFirst();
 
-export const personMatches = (search: string | undefined) =>
-  matches(Phone.safeParse(search).data ?? search, [
-    'users.name',
-    'users.rollNumber',
-    'users.email',
-    'users.phone',
-    'users.enrolmentCode',
-  ]);
+/** True when the name, roll number, address, phone or enrolment code holds the typed text, and when nothing was typed. */
+export function personMatches(search: string | undefined) {
+  if (!search) return sql<SqlBool>`true`;
+  const literal = (Phone.safeParse(search).data ?? search).replace(/[\\%_]/g, '\\$&');
+  return sql<SqlBool>`users.search_text like lower(${`%${literal}%`})`;
+}
 
 /** One of 55 billion. A clash fails on the unique index, and trying again draws another. */
 export const newEnrolmentCode = customAlphabet(ENROLMENT_CODE_ALPHABET, ENROLMENT_CODE_LENGTH);

@@ -8,6 +8,7 @@ import {
   visibleStudents,
 } from '../../core/access';
 import type { Caller } from '../../core/context';
+import type { Db } from '../../core/db/database';
 
 type Batches = ReturnType<typeof visibleBatches>;
 
@@ -34,8 +35,8 @@ const isEditable = ({ user }: Caller) =>
 
 const isBeingPosted = sql<SqlBool>`not exists (select from announcement_batches where announcement_id = announcements.id)`;
 
-export const editableAnnouncement = (ctx: Caller, id: string) =>
-  ctx.db
+export const withBatchIds = (db: Db, id: string) =>
+  db
     .selectFrom('announcements')
     .selectAll()
     .select(
@@ -45,9 +46,17 @@ export const editableAnnouncement = (ctx: Caller, id: string) =>
         'batchIds',
       ),
     )
-    .where('id', '=', id)
+    .where('id', '=', id);
+
+export const editableAnnouncement = (ctx: Caller, id: string) =>
+  withBatchIds(ctx.db, id)
     .where(isEditable(ctx))
-    .where((eb) => eb.or([isPostedTo(taughtBatches(ctx)), isBeingPosted]))
+    .where((eb) =>
+      eb.or([
+        eb.exists(postedTo(taughtBatches(ctx)).select('batchId').where('announcementId', '=', id)),
+        isBeingPosted,
+      ]),
+    )
     .forNoKeyUpdate()
     .executeTakeFirst();
 

@@ -1,16 +1,17 @@
 import { announcements, Refusal } from '@online-classes/contract';
-import { difference, isEqual, pick, union, uniq, without } from 'es-toolkit';
+import { difference, isEqual, pick, union, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { audience, taughtBatches } from '../../core/access';
+import { taughtBatches } from '../../core/access';
 import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { found, route } from '../../core/route';
-import { notify, publish, type Tx } from '../../core/transaction';
+import { publish, type Tx } from '../../core/transaction';
 import { requireActive } from '../batches/queries';
-import { markReadAbout, withdraw } from '../notifications/feed';
+import { markReadAbout } from '../notifications/feed';
+import { announcementNews } from './news';
 import {
   concernsStudent,
   describedAnnouncements,
@@ -19,21 +20,14 @@ import {
   visibleAnnouncements,
 } from './queries';
 
-const readersIn = async (tx: Tx, batchIds: string[]) => [
-  ...(await audience(tx, 'students', batchIds)),
-  ...(await audience(tx, 'parents', batchIds)),
-  ...(await audience(tx, 'teachers', batchIds)),
-];
-
 const taughtAmong = (ctx: Caller, ids: string[]) =>
   taughtBatches(ctx).select(['id', 'archived']).where(isAnyOf('id', ids)).execute();
 
 async function setBatches({ db }: Tx, id: string, batchIds: string[]) {
   await db.deleteFrom('announcementBatches').where('announcementId', '=', id).execute();
-  await db
-    .insertInto('announcementBatches')
-    .values(batchIds.map((batchId) => ({ announcementId: id, batchId })))
-    .execute();
+  await sql`insert into announcement_batches (announcement_id, batch_id) select ${id}, unnest(${batchIds}::uuid[])`.execute(
+    db,
+  );
 }
 
 const readingRoutes = [
@@ -100,16 +94,12 @@ const postingRoutes = [
         await tx.db.deleteFrom('announcementReads').where('announcementId', '=', id).execute();
       }
 
-      const [earlier, readers] = [await readersIn(tx, before.batchIds), await readersIn(tx, postedTo)];
-      const about = { type: 'announcement', announcementId: id } as const;
-      await withdraw(tx, corrected ? earlier : difference(earlier, readers), about);
-      notify(tx, without(corrected ? readers : difference(readers, earlier), tx.user.id), {
-        ...about,
-        event: corrected ? 'corrected' : 'posted',
-        kind: words.type,
-        title: words.title,
+      await announcementNews.send(tx, union(before.batchIds, postedTo), {
+        id,
+        changedBy: tx.user.id,
+        earlierBatchIds: before.batchIds,
+        corrected,
       });
-      publish(tx, [...earlier, ...readers, ...(await audience(tx, 'admins'))], announcements);
     },
   }),
 
@@ -118,11 +108,17 @@ const postingRoutes = [
     async handle(tx, { id, batchIds, title }) {
       await tx.db.deleteFrom('announcements').where('id', '=', id).execute();
       await audit(tx, { type: 'removal', what: 'announcement', title });
-      const readers = await readersIn(tx, batchIds);
-      await withdraw(tx, readers, { type: 'announcement', announcementId: id });
-      publish(tx, [...readers, ...(await audience(tx, 'admins'))], announcements);
+      await announcementNews.send(tx, batchIds, {
+        id,
+        changedBy: tx.user.id,
+        earlierBatchIds: batchIds,
+        corrected: false,
+      });
     },
   }),
 ];
 
-export const announcementsFeature: Feature = { routes: [...readingRoutes, ...postingRoutes] };
+export const announcementsFeature: Feature = {
+  routes: [...readingRoutes, ...postingRoutes],
+  jobs: [announcementNews],
+};

@@ -7,7 +7,7 @@ import {
   grade,
   submissionOf,
 } from '../../../test/factories/assignments';
-import { aBatch, byId, unenrol } from '../../../test/factories/batches';
+import { aBatch, byId, enrol, unenrol } from '../../../test/factories/batches';
 import { aDoubt } from '../../../test/factories/doubts';
 import { aFile } from '../../../test/factories/files';
 import { sharedInstitute } from '../../../test/harness';
@@ -89,7 +89,7 @@ test('returned work loses its marks, is pending again, and comes back to the que
 });
 
 test('the queue is oldest first, and the tally accounts for every student', async () => {
-  const { students, teacher, assignment } = await setUp({}, 4);
+  const { batch, students, teacher, assignment } = await setUp({}, 4);
   await grade(teacher, await aSubmission(institute, students[0], assignment), 0);
   for (const student of [students[2], students[1]]) {
     institute.clock.advance(HOUR);
@@ -101,6 +101,10 @@ test('the queue is oldest first, and the tally accounts for every student', asyn
   expect(await itemsOf(teacher, assignments.missing, byId(assignment))).toMatchObject([
     { id: students[3].id },
   ]);
+
+  for (const student of students.slice(0, 2)) await unenrol(institute, batch, student);
+  await enrol(institute, batch, students[0]);
+  expect(await listed(teacher, 'pending')).toMatchObject([{ tally: { toGrade: 2, graded: 1, missing: 1 } }]);
 });
 
 test('a classmate can neither see nor hand in another’s pages, nor displace them by reusing an id', async () => {

@@ -22,7 +22,7 @@ const assignmentRoutes = [
     authorize: describedAssignments,
     handle(ctx, visible, { query }) {
       const pending = query.show === 'pending';
-      let rows = visible.where(isPending(ctx), 'is', pending);
+      let rows = visible.where((eb) => (pending ? isPending(ctx) : eb.not(isPending(ctx))));
       if (query.batchId) rows = rows.where('assignments.batchId', '=', query.batchId);
       return paginate(rows, query, ['assignments.dueAt', 'assignments.id'], pending ? 'asc' : 'desc');
     },

@@ -1,13 +1,10 @@
-import {
-  type AssignmentSummary,
-  isStaff,
-  type SubmissionStanding,
-  type SubmissionState,
-} from '@online-classes/contract';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type AssignmentSummary, isStaff, type SubmissionStanding } from '@online-classes/contract';
+import { sql, type SqlBool } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/access';
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
+import { isAmong } from '../../core/db/expressions';
 
 const assignmentsIn = (batches: ReturnType<typeof visibleBatches>) =>
   batches.innerJoin('assignments', 'assignments.batchId', 'batches.id');
@@ -24,7 +21,7 @@ export const ownSubmissions = ({ db, user }: Caller) =>
   db.selectFrom('submissions').where('submissions.studentId', '=', user.id);
 
 /** The students of an assignment's batch from whom work is still wanted. */
-export const missingStudents = (db: Db, assignment: Record<'id' | 'batchId', string | Expression<string>>) =>
+export const missingStudents = (db: Db, assignment: { id: string; batchId: string }) =>
   currentEnrolments(db)
     .leftJoin('submissions', (join) =>
       join
@@ -32,53 +29,65 @@ export const missingStudents = (db: Db, assignment: Record<'id' | 'batchId', str
         .on('submissions.assignmentId', '=', assignment.id),
     )
     .where('enrolments.batchId', '=', assignment.batchId)
-    .where((eb) => eb('submissions.id', 'is', null).or('submissions.state', '=', 'returned'));
+    .where((eb) => eb('submissions.state', 'is', null).or('submissions.state', '=', 'returned'));
 
-const countOf = (state: SubmissionState) =>
-  sql`(select count(*) from submissions where assignment_id = assignments.id and state = ${sql.lit(state)})`;
+const handedInByLeavers = sql`(
+  select count(*) from submissions where assignment_id = assignments.id and state <> 'returned' and student_id in (
+    select student_id from enrolments as past where batch_id = assignments.batch_id and ended_at is not null
+      and not exists (select from enrolments where batch_id = past.batch_id and student_id = past.student_id and ended_at is null)
+  )
+)`;
 
-function tally({ db, user }: Caller) {
-  if (!isStaff(user)) return sql<null>`null`;
-  const missing = missingStudents(db, {
-    id: sql.ref('assignments.id'),
-    batchId: sql.ref('assignments.batchId'),
-  }).select(db.fn.countAll().as('count'));
-  return sql<AssignmentSummary['tally']>`
-    json_build_object('toGrade', ${countOf('submitted')}, 'graded', ${countOf('graded')}, 'missing', ${missing})
-  `;
-}
+/** It counts `missingStudents` by subtraction, which spares matching every student to their work. */
+const tally = sql<AssignmentSummary['tally']>`(
+  select json_build_object(
+    'toGrade', count(*) filter (where state = 'submitted'),
+    'graded', count(*) filter (where state = 'graded'),
+    'missing', (select count(*) from enrolments where batch_id = assignments.batch_id and ended_at is null) - count(*) + ${handedInByLeavers}
+  )
+  from submissions where assignment_id = assignments.id and state <> 'returned'
+)`;
 
-const ownStanding = sql<SubmissionStanding | null>`
-  case when own.id is not null then json_build_object('state', own.state, 'late', own.late, 'marks', own.marks) end
-`;
+const ownStanding = (ctx: Caller) =>
+  jsonObjectFrom(
+    ownSubmissions(ctx)
+      .select(['state', 'late', 'marks'])
+      .where('assignmentId', '=', sql.ref<string>('assignments.id')),
+  );
 
 /** A student who has left a batch keeps the assignments on which they were graded. */
 export function describedAssignments(ctx: Caller) {
   const graded = ownSubmissions(ctx).select('assignmentId as id').where('state', '=', 'graded');
-  return ctx.db
-    .selectFrom('assignments')
-    .innerJoin('batches', 'batches.id', 'assignments.batchId')
-    .leftJoin('submissions as own', (join) =>
-      join.onRef('own.assignmentId', '=', 'assignments.id').on('own.studentId', '=', ctx.user.id),
-    )
-    .where((eb) =>
-      isStaff(ctx.user)
-        ? eb('batches.id', 'in', visibleBatches(ctx).select('batches.id'))
-        : eb('assignments.id', 'in', visibleAssignments(ctx).select('assignments.id').unionAll(graded)),
-    )
-    .select([
-      'assignments.id',
-      'assignments.batchId',
-      'assignments.title',
-      'assignments.dueAt',
-      'assignments.maxMarks',
-      'batches.name as batchName',
-      ownStanding.as('submission'),
-      tally(ctx).as('tally'),
-    ]);
+  const staff = isStaff(ctx.user);
+  const visible = staff
+    ? visibleAssignments(ctx)
+    : assignmentsIn(ctx.db.selectFrom('batches')).where(
+        isAmong('assignments.id', visibleAssignments(ctx).select('assignments.id').unionAll(graded)),
+      );
+  return visible.select([
+    'assignments.id',
+    'assignments.batchId',
+    'assignments.title',
+    'assignments.dueAt',
+    'assignments.maxMarks',
+    'batches.name as batchName',
+    sql<SubmissionStanding | null>`${staff ? sql`null` : ownStanding(ctx)}`.as('submission'),
+    (staff ? tally : sql<AssignmentSummary['tally']>`null`).as('tally'),
+  ]);
 }
+
+/** It hops through the index from one assignment with ungraded work to the next, which `distinct` does not. */
+const dueOrUngraded = (now: string) => sql`(
+  with recursive ungraded(id) as (
+    (select assignment_id from submissions where state = 'submitted' order by 1 limit 1)
+    union all
+    select (select assignment_id from submissions where state = 'submitted' and assignment_id > ungraded.id order by 1 limit 1)
+    from ungraded where id is not null
+  )
+  select id from ungraded where id is not null union all select id from assignments where due_at >= ${now}
+)`;
 
 export const isPending = ({ user, now }: Caller) =>
   isStaff(user)
-    ? sql<SqlBool>`(not batches.archived and (assignments.due_at >= ${now} or assignments.id in (select assignment_id from submissions where state = 'submitted')))`
+    ? sql<SqlBool>`(not batches.archived and ${isAmong('assignments.id', dueOrUngraded(now))})`
     : sql<SqlBool>`(assignments.id not in (select assignment_id from submissions where student_id = ${user.id} and state <> 'returned'))`;

@@ -2,16 +2,15 @@ import { difference, without, xor } from 'es-toolkit';
 import { EVERYTHING } from '@online-classes/contract';
 import { audience } from '../../core/access';
 import type { Caller } from '../../core/context';
+import { fanOut } from '../../core/events/fanOut';
 import { notify, publish, type Tx } from '../../core/transaction';
 
-export async function tellOfNewCourse(tx: Tx, courseId: string, title: string) {
-  const students = await tx.db.selectFrom('users').select('id').where('role', '=', 'student').execute();
-  notify(
-    tx,
-    students.map(({ id }) => id),
-    { type: 'course', event: 'new', courseId, title },
-  );
-}
+export const newCourseNews = fanOut(
+  'batches.tellOfNewCourse',
+  ['allStudents'],
+  (tx, { allStudents }, course: { courseId: string; title: string }) =>
+    notify(tx, allStudents, { type: 'course', event: 'new', ...course }),
+);
 
 async function standingOf(tx: Tx, id: string) {
   const batch = await tx.db

@@ -7,7 +7,7 @@ import type { Feature } from '../../core/feature';
 import { adminOnly, found, route } from '../../core/route';
 import { publish, type Tx } from '../../core/transaction';
 import { groupRoutes } from './groupRoutes';
-import { tellingOfChanges, tellOfNewCourse } from './news';
+import { newCourseNews, tellingOfChanges } from './news';
 import { describedBatches, studentsIn, taughtBatch } from './queries';
 
 async function setTeachers({ db }: Tx, batchId: string, teacherIds: string[]) {
@@ -63,7 +63,7 @@ export const batchesFeature: Feature = {
           .returning('id')
           .executeTakeFirst();
         if (!created) await tx.db.updateTable('courses').set(details).where('id', '=', id).execute();
-        else if (!body.archived) await tellOfNewCourse(tx, id, body.title);
+        else if (!body.archived) await newCourseNews.send(tx, [], { courseId: id, title: body.title });
 
         const running = await tx.db
           .selectFrom('batches')
@@ -130,4 +130,5 @@ export const batchesFeature: Feature = {
 
     ...groupRoutes,
   ],
+  jobs: [newCourseNews],
 };

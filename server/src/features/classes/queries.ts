@@ -3,6 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/access';
 import type { Caller, Context } from '../../core/context';
 import type { Db } from '../../core/db/database';
+import { isAmong } from '../../core/db/expressions';
 import { ownAttendance } from './attendance';
 import { isAbandoned, statusAt } from './status';
 
@@ -14,7 +15,7 @@ export const classesIn = ({ db, now, user }: Caller, batches: ReturnType<typeof 
       const ofBatches = eb('classes.batchId', 'in', batches.select('batches.id'));
       if (user.role !== 'teacher') return ofBatches;
       // As an array, so that PostgreSQL can use an index for each half.
-      return sql<SqlBool>`(classes.batch_id = any(array${batches.select('batches.id')}) or classes.substitute and classes.teacher_id = ${user.id})`;
+      return sql<SqlBool>`(${isAmong('classes.batchId', batches.select('batches.id'))} or classes.substitute and classes.teacher_id = ${user.id})`;
     })
     .select([
       'classes.id',

@@ -15,6 +15,7 @@ import { requireNotRemoved } from './removals';
 import { createRooms } from './rooms';
 import { serveRoomSocket } from './roomSocket';
 import { scheduleRoutes } from './scheduleRoutes';
+import { tallyAttendance } from './tallies';
 
 function roomOf({ status, roomId }: { status: ClassStatus; roomId: string | null }) {
   if (status !== 'live' || !roomId) throw new Refusal('class_not_live');
@@ -116,6 +117,7 @@ export function classesFeature(runtime: Runtime): Feature {
       forgetOldReminders,
       { name: 'classes.heartbeat', everyMs: SOCKET_HEARTBEAT_MS, run: rooms.heartbeat },
       endAbandonedClasses,
+      tallyAttendance,
     ],
     async close() {
       await Promise.all(sockets);

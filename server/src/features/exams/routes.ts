@@ -15,6 +15,7 @@ import { rankRoutes } from './rankRoutes';
 import { resultRoutes } from './resultRoutes';
 import { disclosed, ownAttempts, visibleExams } from './scopes';
 import { autoSubmitOverdue, autoSubmitSweep } from './scoring';
+import { tellingJobs } from './telling';
 
 const attemptAtExam = (ctx: Caller) =>
   ownAttempts(ctx).where('attempts.examId', '=', sql.ref<string>('exams.id'));
@@ -59,7 +60,7 @@ export const examsFeature: Feature = {
       async handle(ctx, visible, { query }) {
         const current = query.when === 'current';
         const { items, next } = await paginate(
-          visible.where(isCurrent(ctx), 'is', current),
+          visible.where((eb) => (current ? isCurrent(ctx) : eb.not(isCurrent(ctx)))),
           query,
           ['exams.opensAt', 'exams.id'],
           current ? 'asc' : 'desc',
@@ -81,6 +82,7 @@ export const examsFeature: Feature = {
     ...oversightRoutes,
     ...rankRoutes,
   ],
+  jobs: tellingJobs,
   sweeps: [autoSubmitSweep],
   fileHolders,
 };

@@ -2,6 +2,7 @@ import { isStaff } from '@online-classes/contract';
 import { sql, type SqlBool } from 'kysely';
 import { currentEnrolments, taughtBatches, visibleBatches, visibleStudents } from '../../core/access';
 import type { Caller } from '../../core/context';
+import { isAmong } from '../../core/db/expressions';
 
 export const taughtExams = (ctx: Caller) =>
   ctx.db
@@ -46,7 +47,7 @@ export const ownAttempts = ({ db, user }: Caller) =>
 export function visibleExams(ctx: Caller) {
   if (isStaff(ctx.user)) return taughtExams(ctx);
   const ids = setForStudent(ctx).select('exams.id').unionAll(ownAttempts(ctx).select('examId as id'));
-  return ctx.db.selectFrom('exams').where('exams.id', 'in', ids);
+  return ctx.db.selectFrom('exams').where(isAmong('exams.id', ids));
 }
 
 /** What students and parents may know of an attempt. Every route to a score or a key goes through this. */

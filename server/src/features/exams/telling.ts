@@ -1,5 +1,5 @@
 import { exams, performance } from '@online-classes/contract';
-import { audience } from '../../core/access';
+import { fanOut } from '../../core/events/fanOut';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { notifyParents } from '../parents/links';
 
@@ -9,27 +9,42 @@ interface ToldExam {
   batchIds: string[];
 }
 
-export async function tellBatches(
-  tx: Tx,
-  { id, title, batchIds }: ToldExam,
-  event?: 'published' | 'released',
-) {
-  publish(tx, await audience(tx, 'everyone', batchIds), exams);
-  if (event) notify(tx, await audience(tx, 'students', batchIds), { type: 'exam', event, examId: id, title });
-}
+type Named = Pick<ToldExam, 'id' | 'title'>;
+
+const paperNews = fanOut(
+  'exams.tellOfPaper',
+  ['staff', 'students'],
+  (tx, { staff, students }, published: Named | null) => {
+    publish(tx, [...staff, ...students], exams);
+    if (published)
+      notify(tx, students, {
+        type: 'exam',
+        event: 'published',
+        examId: published.id,
+        title: published.title,
+      });
+  },
+);
 
 /** One score moves other students' ranks, so every screen that shows either is read again. */
-export async function publishScores(tx: Tx, batchIds: string[]) {
-  const readers = [
-    ...(await audience(tx, 'everyone', batchIds)),
-    ...(await audience(tx, 'parents', batchIds)),
-  ];
-  publish(tx, readers, exams);
-  publish(tx, readers, performance);
-}
+const scoreNews = fanOut(
+  'exams.tellOfScores',
+  ['staff', 'students', 'parents'],
+  async (tx, { staff, students, parents }, released: Named | null, batchIds) => {
+    for (const topic of [exams, performance]) publish(tx, [...staff, ...students, ...parents], topic);
+    if (!released) return;
+    const { id: examId, title } = released;
+    notify(tx, students, { type: 'exam', event: 'released', examId, title });
+    await notifyParents(tx, parents, batchIds, (person) => ({ type: 'child_result', person, title }));
+  },
+);
 
-export async function tellOfRelease(tx: Tx, exam: ToldExam) {
-  await tellBatches(tx, exam, 'released');
-  await publishScores(tx, exam.batchIds);
-  await notifyParents(tx, exam.batchIds, (person) => ({ type: 'child_result', person, title: exam.title }));
-}
+export const tellingJobs = [paperNews, scoreNews];
+
+export const tellBatches = (tx: Tx, { id, title, batchIds }: ToldExam, event?: 'published') =>
+  paperNews.send(tx, batchIds, event ? { id, title } : null);
+
+export const publishScores = (tx: Tx, batchIds: string[]) => scoreNews.send(tx, batchIds, null);
+
+export const tellOfRelease = (tx: Tx, { id, title, batchIds }: ToldExam) =>
+  scoreNews.send(tx, batchIds, { id, title });

@@ -1,10 +1,9 @@
 import { DAY, dayInIndia, home, HOUR, MINUTE, plus, startOfDayInIndia } from '@online-classes/contract';
-import { sql } from 'kysely';
 import { currentEnrolments, visibleStudent } from '../../core/access';
 import type { Sweep } from '../../core/jobs';
 import { route } from '../../core/route';
 import { notify, transact } from '../../core/transaction';
-import { figuresOf } from '../performance/figures';
+import { figuresOfOne } from '../performance/figures';
 
 const SUNDAY = 0;
 const SENT_FROM_HOUR = 18;
@@ -14,17 +13,12 @@ export const weekRoute = route(home.childWeek, {
   async handle(ctx, child, { query }) {
     const end = plus(startOfDayInIndia(query.ending), DAY);
     const between = (firstWeek: number, lastWeek: number) =>
-      figuresOf(ctx, {
-        studentId: sql.val(child.id),
+      figuresOfOne(ctx, {
+        studentIds: [child.id],
         batchId: undefined,
         during: [plus(end, -7 * firstWeek * DAY), plus(end, -7 * lastWeek * DAY)],
       });
-    return {
-      child,
-      ...(await ctx.db
-        .selectNoFrom([between(1, 0).as('week'), between(5, 1).as('before')])
-        .executeTakeFirstOrThrow()),
-    };
+    return { child, week: await between(1, 0), before: await between(5, 1) };
   },
 });
 

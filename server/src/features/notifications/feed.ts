@@ -1,13 +1,20 @@
 import { type NotificationContent, notifications } from '@online-classes/contract';
+import { isUndefined, omitBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Caller } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import { publish, type Tx } from '../../core/transaction';
 
-/** Picks out notifications by some of their facts, such as a type and an id. */
-type About = Partial<NotificationContent>;
+/** Picks out notifications by their type and some of their ids. */
+type About = Partial<NotificationContent> & Pick<NotificationContent, 'type'>;
 
-const isAbout = (about: About) => sql<SqlBool>`content @> ${JSON.stringify(about)}::jsonb`;
+/** Each fact is a test of its own, which an index on that fact can answer. */
+function isAbout(about: About) {
+  const tests = Object.entries(omitBy(about, isUndefined)).map(
+    ([fact, value]) => sql`content ->> ${sql.lit(fact)} = ${value}`,
+  );
+  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
 
 export const ownFeed = ({ db, user }: Caller) =>
   db.selectFrom('notifications').where('notifications.userId', '=', user.id);

@@ -41,8 +41,7 @@ export const papersFeature: Feature = {
           .where((eb) =>
             eb.and(words.map((word) => matches(word, ['text', 'subject', 'chapter', 'exams.title']))),
           );
-        const newestFirst = sql`-extract(epoch from exams.opens_at)`;
-        return paginate(questions, query, [newestFirst, 'examId', 'sectionId', 'position']);
+        return paginate(questions, query, ['exams.opensAt', 'exams.id', 'sectionId', sql`-position`], 'desc');
       },
     }),
   ],

@@ -1,5 +1,6 @@
 import { EVERYTHING, type NotificationContent, parents, type Person } from '@online-classes/contract';
 import { audience, parentsOf } from '../../core/access';
+import { isAnyOf } from '../../core/db/expressions';
 import { notify, publish, type Tx } from '../../core/transaction';
 
 /** Asking again after a rejection or a revocation puts the link back in the queue. */
@@ -39,15 +40,17 @@ export async function publishLink(tx: Tx, { parentId, studentId }: { parentId: s
   publish(tx, await audience(tx, 'admins'), parents);
 }
 
-/** Notifies the parents of some batches' students. A parent of two of them hears of one. */
+/** Notifies parents about their children in some batches. A parent of two of them hears of one. */
 export async function notifyParents(
   tx: Tx,
+  parentIds: string[],
   batchIds: string[],
   contentFor: (child: Person) => NotificationContent,
 ) {
   const families = await parentsOf(tx.db, batchIds)
     .innerJoin('users as child', 'child.id', 'parentLinks.studentId')
     .select(['child.id as childId', 'child.name'])
+    .where(isAnyOf('parentId', parentIds))
     .distinctOn('parentId')
     .orderBy('parentId')
     .orderBy('child.name')

@@ -1,15 +1,18 @@
 import type { Figures } from '@online-classes/contract';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../core/context';
+import { isAnyOf } from '../../core/db/expressions';
+import { found } from '../../core/route';
 import { heldDuringEnrolment, isLiveAttendanceOf, wasPresent } from '../classes/attendance';
 import { statusAt } from '../classes/status';
+import { isUntallied } from '../classes/tallies';
 import { disclosed } from '../exams/scopes';
 
 // Nothing here knows who is asking, which is why student, parent and teacher get the same figures.
 
-/** One student's record, in one batch or in all that they have been in. */
+/** Some students' records, in one batch or in all that they have been in. */
 export interface Subject {
-  studentId: Expression<string>;
+  studentIds: string[];
   batchId: string | undefined;
   /** Narrows tests and classes to those from the first instant up to the second. */
   during?: [string, string];
@@ -26,14 +29,14 @@ const inBatch = (column: string, { batchId }: Subject) =>
 export const enrolmentsOf = ({ db }: Context, subject: Subject) =>
   db
     .selectFrom('enrolments')
-    .where('enrolments.studentId', '=', subject.studentId)
+    .where(isAnyOf('enrolments.studentId', subject.studentIds))
     .where(inBatch('enrolments.batchId', subject));
 
 export const scoredAttempts = ({ db }: Context, subject: Subject) =>
   db
     .selectFrom('attempts')
     .innerJoin('exams', 'exams.id', 'attempts.examId')
-    .where('attempts.studentId', '=', subject.studentId)
+    .where(isAnyOf('attempts.studentId', subject.studentIds))
     .where(inBatch('attempts.batchId', subject))
     .where(inPeriod('attempts.submittedAt', subject))
     .where('attempts.score', 'is not', null)
@@ -41,64 +44,93 @@ export const scoredAttempts = ({ db }: Context, subject: Subject) =>
 
 /** Each test weighs the same, whatever it is out of. */
 const testFigures = (ctx: Context, subject: Subject) =>
-  scoredAttempts(ctx, subject).select(
-    sql`jsonb_build_object('testsSat', count(*), 'testAverage', avg(100 * score / max_score))`.as('figures'),
-  );
+  scoredAttempts(ctx, subject)
+    .select([
+      'studentId',
+      sql<number>`count(*)`.as('sat'),
+      sql<number>`avg(100 * score / max_score)`.as('average'),
+    ])
+    .groupBy('studentId');
 
 function attendanceFigures(ctx: Context, subject: Subject) {
-  const held = ctx.db
-    .selectFrom('classes')
-    .leftJoin('attendance', (join) => join.on(isLiveAttendanceOf(subject.studentId)))
-    .select(sql`${wasPresent(ctx.now)}::int`.as('present'))
-    .where(statusAt(ctx.now), 'in', ['ended', 'recorded'])
-    .where(inPeriod('classes.startedAt', subject))
-    .where((eb) => eb.exists(enrolmentsOf(ctx, subject).select('enrolments.id').where(heldDuringEnrolment)));
-  // Materialised, or PostgreSQL works each class out once for every use of `present`.
-  return sql`(
-    with held as materialized ${held}
-    select jsonb_build_object(
-      'classesHeld', count(*),
-      'classesAttended', coalesce(sum(present), 0),
-      'attendance', 100.0 * sum(present) / count(*)
-    ) from held
-  )`;
-}
-
-/** What the student has handed in, and what is wanted of them: nothing from before they joined, or after they left. */
-export function workOf(ctx: Context, subject: Subject) {
-  const wanted = enrolmentsOf(ctx, subject)
-    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
-    .innerJoin('assignments', 'assignments.batchId', 'batches.id')
-    .select('assignments.id')
-    .where('enrolments.endedAt', 'is', null)
-    .where('batches.archived', 'is', false)
-    .whereRef('assignments.dueAt', '>=', 'enrolments.startedAt');
-  const handedIn = ctx.db
-    .selectFrom('submissions')
-    .select('assignmentId as id')
-    .where('studentId', '=', subject.studentId)
-    .where('state', '<>', 'returned');
+  const classByClass = enrolmentsOf(ctx, subject)
+    .innerJoin('classes', (join) => join.on(heldDuringEnrolment))
+    .leftJoin('attendance', (join) => join.on(isLiveAttendanceOf()))
+    .select([
+      'enrolments.studentId',
+      sql.lit<number>(1).as('held'),
+      sql<number>`${wasPresent(ctx.now)}::int`.as('attended'),
+    ])
+    .distinctOn(['enrolments.studentId', 'classes.id'])
+    .where(statusAt(ctx.now), 'in', ['ended', 'recorded']);
+  const tallies = enrolmentsOf(ctx, subject)
+    .innerJoin('attendanceTallies', 'enrolmentId', 'enrolments.id')
+    .select(['studentId', 'held', 'attended']);
+  const counts = subject.during
+    ? classByClass.where(inPeriod('classes.startedAt', subject))
+    : classByClass.where(isUntallied).unionAll(tallies);
   return ctx.db
-    .selectFrom('assignments')
-    .leftJoin('submissions', (join) =>
-      join
-        .onRef('submissions.assignmentId', '=', 'assignments.id')
-        .on('submissions.studentId', '=', subject.studentId),
-    )
-    .where('assignments.id', 'in', wanted.unionAll(handedIn))
-    .where(inBatch('assignments.batchId', subject));
+    .selectFrom(counts.as('counts'))
+    .select(({ fn }) => [
+      'studentId',
+      fn.sum<number>('held').as('held'),
+      fn.sum<number>('attended').as('attended'),
+    ])
+    .groupBy('studentId');
 }
 
 export const isMissing = (now: string) =>
   sql<SqlBool>`(assignments.due_at < ${now} and coalesce(submissions.state = 'returned', true))`;
 
-const workFigures = (ctx: Context, subject: Subject) =>
-  workOf(ctx, subject).select(
-    sql`jsonb_build_object(
-      'assignmentAverage', avg(100 * marks / max_marks),
-      'missingWork', count(*) filter (where ${isMissing(ctx.now)})
-    )`.as('figures'),
-  );
+/** It stays in a student's record after they have left its batch. */
+export const workHandedIn = ({ db }: Context, subject: Subject) =>
+  db
+    .selectFrom('submissions')
+    .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
+    .where(isAnyOf('submissions.studentId', subject.studentIds))
+    .where(inBatch('assignments.batchId', subject))
+    .where('submissions.state', '<>', sql.lit('returned'));
 
-export const figuresOf = (ctx: Context, subject: Subject) =>
-  sql<Figures>`(${testFigures(ctx, subject)} || ${attendanceFigures(ctx, subject)} || ${workFigures(ctx, subject)})`;
+/** Nothing from before a student joined, or after they left. */
+export const workWanted = (ctx: Context, subject: Subject) =>
+  enrolmentsOf(ctx, subject)
+    .innerJoin('batches', 'batches.id', 'enrolments.batchId')
+    .innerJoin('assignments', 'assignments.batchId', 'batches.id')
+    .where('enrolments.endedAt', 'is', null)
+    .where('batches.archived', 'is', false)
+    .whereRef('assignments.dueAt', '>=', 'enrolments.startedAt');
+
+const markFigures = (ctx: Context, subject: Subject) =>
+  workHandedIn(ctx, subject)
+    .select(['studentId', sql<number | null>`avg(100 * marks / max_marks)`.as('average')])
+    .groupBy('studentId');
+
+const missingFigures = (ctx: Context, subject: Subject) =>
+  workWanted(ctx, subject)
+    .leftJoin('submissions', (join) =>
+      join
+        .onRef('submissions.assignmentId', '=', 'assignments.id')
+        .onRef('submissions.studentId', '=', 'enrolments.studentId'),
+    )
+    .select(['enrolments.studentId', sql<number>`count(*)`.as('count')])
+    .where(isMissing(ctx.now))
+    .groupBy('enrolments.studentId');
+
+/** In the order of the subject's students. */
+export async function figuresOf(ctx: Context, subject: Subject) {
+  const { rows } = await sql<Figures>`
+    select coalesce(tests.sat, 0) as tests_sat, tests.average as test_average,
+      coalesce(held, 0) as classes_held, coalesce(attended, 0) as classes_attended, 100.0 * attended / held as attendance,
+      marks.average as assignment_average, coalesce(missing.count, 0) as missing_work
+    from unnest(${subject.studentIds}::uuid[]) with ordinality as student(student_id, position)
+    left join ${testFigures(ctx, subject)} as tests using (student_id)
+    left join ${attendanceFigures(ctx, subject)} as classes using (student_id)
+    left join ${markFigures(ctx, subject)} as marks using (student_id)
+    left join ${missingFigures(ctx, subject)} as missing using (student_id)
+    order by position
+  `.execute(ctx.db);
+  return rows;
+}
+
+export const figuresOfOne = async (ctx: Context, student: Subject) =>
+  found((await figuresOf(ctx, student))[0]);

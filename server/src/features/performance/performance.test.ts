@@ -13,6 +13,7 @@ import {
 } from '../../../test/factories/exams';
 import { sharedInstitute } from '../../../test/harness';
 import { itemsOf } from '../../../test/reading';
+import { tallyAttendance } from '../classes/tallies';
 
 const institute = sharedInstitute();
 
@@ -93,6 +94,16 @@ describe('a term of a batch of three, which a fourth joins half-way', () => {
     await holdTest(batch, { title: 'Three', questions: 10 }, ['++++', '++++++', '++++++', null]);
     await setWork('Not due yet', 10);
     await anExam(institute, batch, { title: 'Still open' });
+  });
+
+  test('tallying the classes changes nobody’s figures, however often it is done', async () => {
+    const figures = () => itemsOf(batch.teacher, performance.batch, byId(batch));
+    const before = await figures();
+    const tally = () => tallyAttendance.run({ db: institute.db, now: institute.clock.in(0) });
+    await Promise.all([tally(), tally()]);
+    await tally();
+    expect(await institute.db.selectFrom('attendanceTallies').select('held').execute()).toHaveLength(4);
+    expect(await figures()).toEqual(before);
   });
 
   test('Asha’s figures are those worked out on paper', async () => {

@@ -1,15 +1,15 @@
 import { performance, type WorkStanding } from '@online-classes/contract';
+import { zipWith } from 'es-toolkit';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { visibleStudent } from '../../core/access';
 import type { Caller } from '../../core/context';
-import { alphabetical } from '../../core/db/expressions';
+import { alphabetical, isAmong } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
 import { studentsIn, taughtBatch } from '../batches/queries';
 import { autoSubmitOverdue } from '../exams/scoring';
-import { enrolmentsOf, figuresOf, isMissing, workOf } from './figures';
+import { enrolmentsOf, figuresOf, figuresOfOne, isMissing, workHandedIn, workWanted } from './figures';
 import { testsOf } from './tests';
 
 interface Asked {
@@ -20,7 +20,7 @@ interface Asked {
 async function settledStudent(ctx: Caller, { params, query }: Asked) {
   await autoSubmitOverdue(ctx);
   const student = await visibleStudent(ctx, params.id).select(['id', 'name']).executeTakeFirst();
-  return student && { ...student, studentId: sql.val(student.id), batchId: query.batchId };
+  return student && { ...student, studentIds: [student.id], batchId: query.batchId };
 }
 
 export const performanceFeature: Feature = {
@@ -28,7 +28,7 @@ export const performanceFeature: Feature = {
     route(performance.summary, {
       authorize: settledStudent,
       async handle(ctx, student) {
-        const batches = enrolmentsOf(ctx, { ...student, batchId: undefined })
+        const batches = await enrolmentsOf(ctx, { ...student, batchId: undefined })
           .innerJoin('batches', 'batches.id', 'enrolments.batchId')
           .select([
             'batches.id',
@@ -36,11 +36,9 @@ export const performanceFeature: Feature = {
             sql<boolean>`bool_or(ended_at is null and not archived)`.as('current'),
           ])
           .groupBy('batches.id')
-          .orderBy('name');
-        const record = await ctx.db
-          .selectNoFrom([jsonArrayFrom(batches).as('batches'), figuresOf(ctx, student).as('figures')])
-          .executeTakeFirstOrThrow();
-        return { ...student, ...record };
+          .orderBy('name')
+          .execute();
+        return { ...student, batches, figures: await figuresOfOne(ctx, student) };
       },
     }),
 
@@ -53,15 +51,24 @@ export const performanceFeature: Feature = {
       authorize: settledStudent,
       handle(ctx, student, { query }) {
         const unsubmitted = sql`case when due_at < ${ctx.now} then 'overdue' else 'pending' end`;
-        const rows = workOf(ctx, student).select([
-          'assignments.id',
-          'title',
-          'dueAt',
-          'marks',
-          'maxMarks',
-          sql<WorkStanding['stage']>`coalesce(state, ${unsubmitted})`.as('stage'),
-          sql<boolean>`late is true`.as('late'),
-        ]);
+        const theirs = workWanted(ctx, student)
+          .select('assignments.id')
+          .unionAll(workHandedIn(ctx, student).select('assignments.id'));
+        const rows = ctx.db
+          .selectFrom('assignments')
+          .leftJoin('submissions', (join) =>
+            join.onRef('assignmentId', '=', 'assignments.id').on('studentId', '=', student.id),
+          )
+          .where(isAmong('assignments.id', theirs))
+          .select([
+            'assignments.id',
+            'title',
+            'dueAt',
+            'marks',
+            'maxMarks',
+            sql<WorkStanding['stage']>`coalesce(state, ${unsubmitted})`.as('stage'),
+            sql<boolean>`late is true`.as('late'),
+          ]);
         return paginate(rows, query, [isMissing(ctx.now), 'dueAt', 'assignments.id'], 'desc');
       },
     }),
@@ -70,9 +77,15 @@ export const performanceFeature: Feature = {
       authorize: (ctx, { params }) => taughtBatch(ctx, params.id),
       async handle(ctx, { id }, { query }) {
         await autoSubmitOverdue(ctx);
-        const figures = figuresOf(ctx, { studentId: sql.ref('users.id'), batchId: id });
-        const students = studentsIn(ctx.db, id, query.search).select(figures.as('figures'));
-        return paginate(students, query, [alphabetical('users.name'), 'users.id']);
+        const { items, next } = await paginate(studentsIn(ctx.db, id, query.search), query, [
+          alphabetical('users.name'),
+          'users.id',
+        ]);
+        const theirFigures = await figuresOf(ctx, {
+          studentIds: items.map((student) => student.id),
+          batchId: id,
+        });
+        return { items: zipWith(items, theirFigures, (student, figures) => ({ ...student, figures })), next };
       },
     }),
   ],

@@ -2,6 +2,7 @@ import { type PageQuery, rankIn, type ScoreTally, summarise } from '@online-clas
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../core/context';
+import { isAnyOf } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import { disclosed } from '../exams/scopes';
 import { enrolmentsOf, scoredAttempts, type Subject } from './figures';
@@ -19,7 +20,7 @@ const missedTests = (ctx: Context, subject: Subject) =>
     .where(
       'exams.id',
       'not in',
-      ctx.db.selectFrom('attempts').select('examId').where('studentId', '=', subject.studentId),
+      ctx.db.selectFrom('attempts').select('examId').where(isAnyOf('studentId', subject.studentIds)),
     );
 
 function standingIn(tally: ScoreTally, score: number | null, maxScore: number) {

@@ -18,7 +18,7 @@ async function savePeople(tx: Tx, steps: Step[], sharedAddresses: string[]) {
     ...sharedAddresses,
     ...people.flatMap(({ email, signedIn }) => (email && !signedIn ? email : [])),
   ];
-  await sql`update users set email_vouched = false where email = any(${addresses}::text[]) and email_vouched and google_sub is null`.execute(
+  await sql`update users set email_vouched = false where email = any(${addresses}::text[]) and email_vouched is true and google_sub is null`.execute(
     db,
   );
   await db

@@ -1,14 +1,22 @@
 import { type NotificationContent, study } from '@online-classes/contract';
 import { sql } from 'kysely';
-import { audience } from '../../core/access';
+import { fanOut } from '../../core/events/fanOut';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { detach } from '../files/attachments';
+
+export const outlineNews = fanOut(
+  'study.tellCourse',
+  ['staff', 'students'],
+  (tx, { staff, students }, news: NotificationContent | undefined) => {
+    publish(tx, [...staff, ...students], study);
+    if (news) notify(tx, students, news);
+  },
+);
 
 export async function tellCourse(tx: Tx, courseId: string, news?: NotificationContent) {
   const batches = await tx.db.selectFrom('batches').select('id').where('courseId', '=', courseId).execute();
   const batchIds = batches.map(({ id }) => id);
-  publish(tx, await audience(tx, 'everyone', batchIds), study);
-  if (news) notify(tx, await audience(tx, 'students', batchIds), news);
+  await outlineNews.send(tx, batchIds, news);
 }
 
 const PARENTS = { chapters: 'courseId', materials: 'chapterId' };

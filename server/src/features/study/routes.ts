@@ -6,6 +6,7 @@ import { route } from '../../core/route';
 import { publish } from '../../core/transaction';
 import { copyCourseRoute } from './copying';
 import { editingRoutes } from './editingRoutes';
+import { outlineNews } from './outline';
 import {
   describedChapters,
   describedMaterials,
@@ -75,5 +76,6 @@ const readingRoutes = [
 
 export const studyFeature: Feature = {
   routes: [...readingRoutes, ...editingRoutes, copyCourseRoute],
+  jobs: [outlineNews],
   fileHolders: { material: (ctx) => visibleMaterials(ctx).select('materials.id') },
 };

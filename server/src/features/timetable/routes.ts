@@ -2,16 +2,18 @@ import {
   type Clash,
   classes,
   DAY,
+  type NotificationContent,
   plus,
   STAFF,
   startOfDayInIndia,
   timetable,
 } from '@online-classes/contract';
 import { uniq } from 'es-toolkit';
-import { audience, batchesOfStudents, visibleStudents } from '../../core/access';
+import { batchesOfStudents, visibleStudents } from '../../core/access';
 import type { Caller } from '../../core/context';
 import { alphabetical, isAnyOf, matches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
+import { fanOut } from '../../core/events/fanOut';
 import type { Feature } from '../../core/feature';
 import { adminOnly, bareRoute, found, route } from '../../core/route';
 import { notify, publish, transact, type Tx } from '../../core/transaction';
@@ -30,6 +32,15 @@ const weekScope = (ctx: Caller) =>
     ? classesIn(ctx, batchesOfStudents(ctx.db, visibleStudents(ctx)))
     : visibleClasses(ctx);
 
+const holidayNews = fanOut(
+  'timetable.tellOfHoliday',
+  ['everyone'],
+  (tx, { everyone }, news: NotificationContent | null) => {
+    for (const topic of [classes, timetable]) publish(tx, everyone, topic);
+    if (news) notify(tx, everyone, news);
+  },
+);
+
 async function observe(
   tx: Tx,
   { title, firstDay, lastDay }: { title: string; firstDay: string; lastDay: string },
@@ -40,9 +51,11 @@ async function observe(
     .where('startAt', '<', plus(startOfDayInIndia(lastDay), DAY))
     .returning('batchId')
     .execute();
-  const concerned = await audience(tx, 'everyone', uniq(changed.map(({ batchId }) => batchId)));
-  for (const topic of [classes, timetable]) publish(tx, concerned, topic);
-  if (changed.length > 0) notify(tx, concerned, { type: 'holiday', event, title, firstDay, lastDay });
+  await holidayNews.send(
+    tx,
+    uniq(changed.map(({ batchId }) => batchId)),
+    changed.length > 0 ? { type: 'holiday', event, title, firstDay, lastDay } : null,
+  );
 }
 
 export const timetableFeature: Feature = {
@@ -138,4 +151,5 @@ export const timetableFeature: Feature = {
       },
     }),
   ],
+  jobs: [holidayNews],
 };

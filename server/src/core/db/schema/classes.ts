@@ -21,7 +21,9 @@ export interface ClassTables {
     endedAt: string | null;
     recording: LiveClass['recording'];
     recordingSeconds: number | null;
+    tallied: Generated<boolean>;
   };
+  attendanceTallies: { enrolmentId: string; held: number; attended: number };
   classSeats: {
     id: Generated<string>;
     classId: string;

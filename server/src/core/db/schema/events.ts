@@ -12,5 +12,6 @@ export interface EventTables {
     createdAt: string;
     readAt: string | null;
   };
+  fanOuts: { id: Generated<string>; toldUpTo: Generated<string> };
   jobRunners: { id: string; seenAt: string };
 }
