@@ -15,5 +15,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -8,6 +8,18 @@ function findChromium() {
   return path;
 }
 
+const UNWANTED_FEATURES = [
+  ...[
+    'WebRtcHideLocalIpsWithMdns',
+    'MediaRouter',
+    'DialMediaRouteProvider',
+    'OptimizationHints',
+    'Translate',
+  ],
+  // Even with no window, these load pages of Chromium's own for each device, at more cost than the app.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'PreloadTopChromeWebUI'],
+];
+
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
   args: [
@@ -17,6 +29,6 @@ export const chromiumOptions = () => ({
     '--use-fake-device-for-media-stream',
     `--auto-select-tab-capture-source-by-title=${SLIDES_TITLE}`,
     '--allow-loopback-in-peer-connection',
-    '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,DialMediaRouteProvider,OptimizationHints,Translate',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
   ],
 });
