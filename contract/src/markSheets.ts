@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { feature, STAFF } from './core/endpoint';
 import { ById, Done, Id, Instant, Person, Title } from './core/fields';
+import { parseNumber } from './examKeys';
 import { BatchIds } from './examShapes';
 
 const MAX_STUDENTS = 10_000;
@@ -73,8 +74,18 @@ export const markSheets = feature('markSheets', {
   },
 });
 
-/** Undefined for what is no mark. Negative marking can take a total below 0, which counts as 0, as it does online. */
-export function paperScore(total: number | undefined, maxScore: number) {
+const ABSENT = /^(|a|ab|abs|absent|na|n\/a|-+|–|अनुपस्थित)\.?$/i;
+
+/**
+ * A mark as a teacher writes it: null for an absence, and undefined for what is no mark.
+ * Negative marking can take a total below 0, which counts as 0, as it does online.
+ */
+export function paperScore(typed: string, maxScore: number) {
+  const text = typed.trim();
+  if (ABSENT.test(text)) return null;
+  const total = parseNumber(
+    text.replace(/\/\s*([\d.]+)$/, (all, outOf) => (Number(outOf) === maxScore ? '' : all)),
+  );
   if (total === undefined || Math.abs(total) > maxScore) return undefined;
   return Score.safeParse(Math.max(0, total)).data;
 }

@@ -1,4 +1,4 @@
-import { exams, markSheets, MINUTE, type ReplyOf, toInstant } from '@online-classes/contract';
+import { exams, markSheets, MINUTE, paperScore, type ReplyOf, toInstant } from '@online-classes/contract';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,7 +22,7 @@ import {
 } from '../../ui/form';
 import { BatchesField } from '../exams/BatchesField';
 import { useImportPicker } from '../files/useImportPicker';
-import { MarksGrid, scoreIn } from './MarksGrid';
+import { MarksGrid } from './MarksGrid';
 import { markSheetStrings } from './strings';
 import { SheetValues } from './values';
 
@@ -87,7 +87,7 @@ function Sheet({
       for (const { id: studentId } of sheet.students) {
         const text = typed[studentId];
         if (text === undefined) continue;
-        const score = scoreIn(text, details.maxScore);
+        const score = paperScore(text, details.maxScore);
         if (score === undefined) return toast(fixErrors);
         entries.push({ studentId, score });
       }

@@ -10,10 +10,6 @@ import type { SheetValues } from './values';
 
 type Student = ReplyOf<typeof markSheets.get>['students'][number];
 
-/** Null for an empty box, which is an absence, and undefined for what is no mark. */
-export const scoreIn = (typed: string, maxScore: number) =>
-  typed.trim() === '' ? null : paperScore(parseNumber(typed), maxScore);
-
 interface Props {
   form: Form<SheetValues>;
   maxScore: number;
@@ -25,7 +21,7 @@ function MarkRow({ form, maxScore, student, ...input }: Props & InputProps & { s
     form,
     name: `typed.${student.id}`,
   });
-  const invalid = scoreIn(value, maxScore) === undefined;
+  const invalid = paperScore(value, maxScore) === undefined;
   const box = (
     <Stack style={{ width: 96 }}>
       <Input

@@ -1,4 +1,4 @@
-import { MEGABYTE, paperScore, parseNumber, Refusal, type UnreadRow } from '@online-classes/contract';
+import { MEGABYTE, paperScore, Refusal, type UnreadRow } from '@online-classes/contract';
 import { countBy, groupBy } from 'es-toolkit';
 import { readTables } from '../../core/tables';
 
@@ -23,7 +23,6 @@ const HEADINGS = {
 type Field = keyof typeof HEADINGS;
 
 const IDENTIFIERS = ['rollNumber', 'enrolmentCode', 'name'] as const;
-const ABSENT = /^(|a|ab|abs|absent|na|n\/a|-+|–|अनुपस्थित)\.?$/i;
 
 const squeezed = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 
@@ -93,8 +92,7 @@ export async function readMarks(bytes: Uint8Array, students: Student[], maxScore
   const entries = [];
   const unread: UnreadRow[] = [];
   for (const { student, typed, ...row } of rows) {
-    const total = typed.replace(/\s*\/\s*([\d.]+)$/, (all, outOf) => (Number(outOf) === maxScore ? '' : all));
-    const score = ABSENT.test(typed) ? null : paperScore(parseNumber(total), maxScore);
+    const score = paperScore(typed, maxScore);
     if (typeof student === 'string') unread.push({ ...row, code: student });
     else if (timesNamed[student.id] !== 1) unread.push({ ...row, code: 'student_repeated' });
     else if (score === undefined) unread.push({ ...row, code: 'marks_unreadable' });
