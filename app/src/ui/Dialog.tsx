@@ -53,6 +53,8 @@ export function Dialog({ title, onClose, actions, children }: Props) {
             <IconButton icon={X} label={t.close} onPress={onClose} />
           </Row>
           <ScrollView
+            // Long text with nothing to press must still scroll by keyboard.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ gap: space.lg, padding: space.lg, paddingTop: space.xs }}
           >

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, type Tone, useColors } from './theme';
@@ -113,12 +113,17 @@ export const Stat = ({ label, value, tone, roomy }: StatProps) => (
     tone={tone}
     gap="none"
     padding="sm"
-    style={{ flexGrow: 1, flexBasis: roomy ? 150 : 88, paddingVertical: space.lg }}
+    style={{
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: (roomy ? 150 : 88) * useWindowDimensions().fontScale,
+      paddingVertical: space.lg,
+    }}
   >
     <Text variant="title" tone={tone}>
       {value}
     </Text>
-    <Text variant="caption" tone={tone} centred>
+    <Text variant="caption" tone={tone} centred style={{ maxWidth: '100%' }}>
       {label}
     </Text>
   </Card>

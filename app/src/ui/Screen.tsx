@@ -53,7 +53,7 @@ function OfflineBanner() {
       <Text variant="label" tone="warning" style={{ flexShrink: 0 }}>
         {t.offline}
       </Text>
-      <Text variant="caption" tone="warning">
+      <Text variant="caption" tone="warning" numberOfLines={1}>
         {t.offlineDetail}
       </Text>
     </Row>

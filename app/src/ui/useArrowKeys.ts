@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 const STEPS: Partial<Record<string, number>> = { ArrowDown: 1, ArrowRight: 1, ArrowUp: -1, ArrowLeft: -1 };
 
@@ -13,15 +13,18 @@ interface KeyPress {
  */
 export function useArrowKeys() {
   const members = useRef<({ focus: () => void } | null)[]>([]);
-  return (index: number) => ({
-    ref: (member: { focus: () => void } | null) => void (members.current[index] = member),
-    onKeyDownCapture(event: KeyPress) {
-      const { key, altKey, metaKey } = event.nativeEvent;
-      const step = STEPS[key];
-      if (!step || altKey || metaKey) return;
-      event.preventDefault();
-      const shown = members.current.filter(Boolean);
-      shown.at((index + step) % shown.length)?.focus();
-    },
-  });
+  return useCallback(
+    (index: number) => ({
+      ref: (member: { focus: () => void } | null) => void (members.current[index] = member),
+      onKeyDownCapture(event: KeyPress) {
+        const { key, altKey, metaKey } = event.nativeEvent;
+        const step = STEPS[key];
+        if (!step || altKey || metaKey) return;
+        event.preventDefault();
+        const shown = members.current.filter(Boolean);
+        shown.at((index + step) % shown.length)?.focus();
+      },
+    }),
+    [],
+  );
 }

@@ -1,9 +1,10 @@
-import type { Exam } from '@online-classes/contract';
+import { type Exam, SECOND } from '@online-classes/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Timer from 'lucide-react-native/icons/timer';
+import { useFromClock } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { Card, Fact, Row } from '../../ui';
@@ -14,6 +15,7 @@ export function ExamFacts({ exam }: { exam: Exam }) {
   const t = useStrings(examStrings);
   const format = useFormat();
   const { badge, when } = useExamSummary()(exam);
+  const closed = useFromClock(SECOND, (now) => now >= Date.parse(exam.closesAt));
   const schemes = exam.markings.map(({ negativeMarks, partialMarks = 0 }) =>
     facts(t.penalty(negativeMarks), partialMarks > 0 && t.partial(partialMarks)),
   );
@@ -43,7 +45,7 @@ export function ExamFacts({ exam }: { exam: Exam }) {
             <Fact key={index} icon={CircleMinus} text={text} />
           ))}
           <Fact icon={Calendar} text={t.opens(format.when(exam.opensAt))} />
-          <Fact icon={CalendarX} text={t.closes(format.when(exam.closesAt))} />
+          <Fact icon={CalendarX} text={(closed ? t.closed : t.closes)(format.when(exam.closesAt))} />
         </>
       )}
     </Card>

@@ -39,6 +39,7 @@ export function FormDialog<Values extends FieldValues>({
     </>
   ) : (
     <>
+      <FormFailure form={form} />
       <Button kind="quiet" label={t.cancel} onPress={leave} />
       <Button label={action ?? t.save} busy={isSubmitting} onPress={form.submit} />
     </>
@@ -46,7 +47,6 @@ export function FormDialog<Values extends FieldValues>({
 
   return (
     <Dialog title={title} onClose={leave} actions={actions}>
-      <FormFailure form={form} />
       {children}
     </Dialog>
   );

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accounts, DAY, exams, HOUR, MINUTE, SECOND } from '@online-classes/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { pass, press, sees, tap } from '../../../../test/acting';
 import { aPhone, aUser } from '../../../../test/phone';
 import { page } from '../../../../test/scriptedServer';
@@ -96,6 +97,19 @@ test('shows one question at a time, saves each tap, and submits from the palette
   await press('Submit');
   await sees('Your test is submitted');
   expect(sent(submits)).toEqual([[]]);
+});
+
+test('an arrow key moves to the next option and changes no answer', async () => {
+  const { saves } = await writingATest();
+  await tap('radio', 'B. x');
+  const focus = jest.spyOn(View.prototype, 'focus').mockClear();
+  await fireEvent(screen.getByRole('radio', { name: 'B. x' }), 'keyDownCapture', {
+    nativeEvent: { key: 'ArrowDown' },
+    preventDefault() {},
+  });
+  await pass();
+  expect(focus.mock.contexts.map(({ props }) => props.accessibilityLabel)).toEqual(['C. y']);
+  expect(sent(saves)).toEqual([[1]]);
 });
 
 test('the palette has five states, and the time on each question goes with the next answer', async () => {
@@ -218,7 +232,7 @@ test('signing out warns of unsent work, removes the account’s data, and revoke
   const signOuts = server.on(accounts.signOut);
   server.online = false;
   await tap('radio', 'B. x');
-  for (const button of ['Back', 'Back', 'Profile', 'Sign out']) await press(button);
+  for (const button of ['Back', 'Profile', 'Sign out']) await press(button);
   await sees(/1 item has not reached the server/);
   await press('Sign out anyway');
   await pass(5 * SECOND);

@@ -6,7 +6,18 @@ import Minus from 'lucide-react-native/icons/minus';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { radius, Row, Stack, Text, type Tone, TOUCH_TARGET, Touchable, useColors } from '../../../ui';
+import {
+  radius,
+  Row,
+  Stack,
+  Text,
+  type Tone,
+  TOUCH_TARGET,
+  Touchable,
+  useArrowKeys,
+  useColors,
+  useWide,
+} from '../../../ui';
 import { attemptStrings } from './strings';
 
 export type QuestionState = 'notVisited' | 'unanswered' | 'answered' | 'marked' | 'answeredAndMarked';
@@ -64,17 +75,21 @@ interface ItemProps {
   index: number;
   state: QuestionState;
   current: boolean;
+  tabStop: boolean;
+  arrowKeys: ReturnType<typeof useArrowKeys>;
   onPick: (index: number) => void;
 }
 
 // Memoised, so that moving on in a paper of 180 redraws two of these and not all.
-const Item = memo(function Item({ index, state, current, onPick }: ItemProps) {
+const Item = memo(function Item({ index, state, current, tabStop, arrowKeys, onPick }: ItemProps) {
   const t = useStrings(attemptStrings);
   const { text } = useColors();
   return (
     <Touchable
       aria-label={t.paletteItem(index + 1, t.states[state])}
       aria-current={current}
+      tabIndex={tabStop ? 0 : -1}
+      {...arrowKeys(index)}
       onPress={() => onPick(index)}
       style={{
         minWidth: TOUCH_TARGET,
@@ -103,7 +118,7 @@ export function StateCounts({ states }: { states: QuestionState[] }) {
             role="group"
             aria-label={`${t.states[state]}: ${amount}`}
             gap="sm"
-            style={{ flexBasis: '48%', flexGrow: 1 }}
+            style={{ minWidth: '40%', maxWidth: '100%' }}
           >
             <Token state={state} number={amount} />
             <Text variant="caption">{t.states[state]}</Text>
@@ -114,7 +129,7 @@ export function StateCounts({ states }: { states: QuestionState[] }) {
   );
 }
 
-export const Palette = ({
+export function Palette({
   sections,
   position,
   onPick,
@@ -122,24 +137,31 @@ export const Palette = ({
   sections: PaletteSection[];
   position: number;
   onPick: (index: number) => void;
-}) => (
-  <>
-    <StateCounts states={sections.flatMap(({ states }) => states)} />
-    {sections.map(({ title, first, states }) => (
-      <Stack key={first} gap="xs">
-        {sections.length > 1 && <Text variant="label">{title}</Text>}
-        <Row wrap gap="xs">
-          {states.map((state, index) => (
-            <Item
-              key={index}
-              index={first + index}
-              state={state}
-              current={first + index === position}
-              onPick={onPick}
-            />
-          ))}
-        </Row>
-      </Stack>
-    ))}
-  </>
-);
+}) {
+  const arrowKeys = useArrowKeys();
+  // Beside the question it lies between the options and Next, so Tab must pass it in one step.
+  const beside = useWide();
+  return (
+    <>
+      <StateCounts states={sections.flatMap(({ states }) => states)} />
+      {sections.map(({ title, first, states }) => (
+        <Stack key={first} gap="xs">
+          {sections.length > 1 && <Text variant="label">{title}</Text>}
+          <Row wrap gap="xs">
+            {states.map((state, index) => (
+              <Item
+                key={index}
+                index={first + index}
+                state={state}
+                current={first + index === position}
+                tabStop={!beside || first + index === position}
+                arrowKeys={arrowKeys}
+                onPick={onPick}
+              />
+            ))}
+          </Row>
+        </Stack>
+      ))}
+    </>
+  );
+}

@@ -74,8 +74,8 @@ export function Oversight({ exam }: { exam: Exam }) {
           {progress && progress.sat + writing > 0 && (
             <>
               <Row>
-                <Stat label={t.sat} value={String(progress.sat)} />
-                {!exam.onPaper && <Stat label={t.writing} value={String(writing)} />}
+                <Stat label={exam.onPaper ? t.satOnPaper : t.sat} value={String(progress.sat)} />
+                {stage !== 'released' && <Stat label={t.writing} value={String(writing)} />}
               </Row>
               <Row>
                 <Stat label={t.average} value={format.number(progress.average)} />

@@ -3,6 +3,7 @@ import { catalogue, count } from '../../../core/i18n/catalogue';
 export const oversightStrings = catalogue({
   en: {
     sat: 'Submitted',
+    satOnPaper: 'Present',
     writing: 'Writing',
     average: 'Average',
     top: 'Top score',
@@ -95,6 +96,7 @@ export const oversightStrings = catalogue({
   },
   hi: {
     sat: 'जमा',
+    satOnPaper: 'हाज़िर',
     writing: 'दे रहे हैं',
     average: 'औसत',
     top: 'सबसे ऊँचा स्कोर',

@@ -10,7 +10,7 @@ import { xor } from 'es-toolkit';
 import Diff from 'lucide-react-native/icons/diff';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Button, Input, Row, Stack, Text, Touchable, useArrowKeys } from '../../../ui';
+import { Button, Input, radius, Row, Stack, Text, Touchable, useArrowKeys } from '../../../ui';
 import { Option } from './Option';
 import { QuestionPictures } from './QuestionPictures';
 import { questionStrings } from './strings';
@@ -101,6 +101,8 @@ export function AnswerInput({
               aria-label={`${letterOf(index)}. ${text}`}
               aria-checked={chosen.includes(index)}
               onPress={() => choose(index)}
+              // The option's own border would cover a focus ring that lay inside it.
+              style={{ borderRadius: radius.tile, outlineOffset: 2 }}
             >
               <Option
                 index={index}
