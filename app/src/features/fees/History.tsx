@@ -19,6 +19,7 @@ function Entry({ entry, action }: { entry: LedgerEntry; action: ReactNode }) {
         <Stack grow gap="none">
           <Text variant="strong">{facts(t.kinds[kind], method && t.methods[method])}</Text>
           <Text variant="caption">{facts(format.when(entry.recordedAt), entry.recordedBy)}</Text>
+          {receiptNumber && <Text variant="caption">{t.receipt(receiptNumber)}</Text>}
           {detail ? <Text variant="caption">{detail}</Text> : null}
         </Stack>
         <Stack gap="xs" style={{ alignItems: 'flex-end' }}>
@@ -30,7 +31,8 @@ function Entry({ entry, action }: { entry: LedgerEntry; action: ReactNode }) {
         <Row wrap gap="sm">
           {receiptNumber && (
             <DownloadButton
-              label={t.receipt(receiptNumber)}
+              label={t.anyReceipt}
+              spokenLabel={t.receipt(receiptNumber)}
               prepare={() => call(fees.receipt, { params: { id } })}
             />
           )}

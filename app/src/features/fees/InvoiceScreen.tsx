@@ -41,7 +41,7 @@ function InvoicePage({ invoice }: { invoice: FullInvoice }) {
         {concessionMinor > 0 && (
           <Text muted>{t.afterConcession(money(amountMinor), money(concessionMinor))}</Text>
         )}
-        <Text muted>{t.dueBy(date(invoice.dueOn))}</Text>
+        <Text muted>{(owed ? t.dueBy : t.dated)(date(invoice.dueOn))}</Text>
       </Card>
       {balanceMinor < 0 && <Notice tone="warning" text={t.refundDue(money(-balanceMinor))} />}
       {status === 'processing' && <Notice text={t.processing} />}

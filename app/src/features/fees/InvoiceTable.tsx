@@ -55,7 +55,7 @@ export function InvoiceTable({ invoices, withStudents }: { invoices: Invoice[]; 
           <Tile icon={Wallet} tone={TONES[invoice.status]} />
         ),
         title: facts(withStudents && invoice.student.name, invoice.title),
-        caption: `${amountOf(invoice)}\n${t.dueBy(date(invoice.dueOn))}`,
+        caption: `${amountOf(invoice)}\n${(invoice.balanceMinor > 0 ? t.dueBy : t.dated)(date(invoice.dueOn))}`,
         badge: <InvoiceBadge invoice={invoice} />,
         onPress: () => go.to('Invoice', { id: invoice.id }),
       })}

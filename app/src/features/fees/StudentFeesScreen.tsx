@@ -1,11 +1,12 @@
-import { BillingDetails, fees, STATES } from '@online-classes/contract';
+import { BillingDetails, fees, type Invoice, STATES } from '@online-classes/contract';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import type * as z from 'zod';
 import { useAccount, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
-import { EmptyState, List, ListRow, Paged, Row, Screen, Stat } from '../../ui';
+import { EmptyState, List, ListRow, Paged, Row, Screen, Section, Stack, Stat } from '../../ui';
 import { FormDialog, TextField, useForm } from '../../ui/form';
 import { DownloadButton } from '../files/DownloadButton';
 import { useInstitute } from '../institute/queries';
@@ -35,6 +36,21 @@ function BillingDialog({
       <StateField form={form} name="stateCode" hint={t.stateHint} />
       <TextField form={form} name="address" label={t.address} hint={t.addressHint} multiline />
     </FormDialog>
+  );
+}
+
+function Invoices({ invoices }: { invoices: Invoice[] }) {
+  const t = useStrings(feeStrings);
+  const [cancelled, standing] = partition(invoices, ({ status }) => status === 'cancelled');
+  return (
+    <Stack gap="xl">
+      {standing.length > 0 && <InvoiceTable invoices={standing} />}
+      {cancelled.length > 0 && (
+        <Section title={t.statuses.cancelled}>
+          <InvoiceTable invoices={cancelled} />
+        </Section>
+      )}
+    </Stack>
   );
 }
 
@@ -74,7 +90,7 @@ export function StudentFeesScreen({ id }: { id: string }) {
         pages={usePages(fees.invoices, { query: { studentId: id } })}
         empty={<EmptyState title={t.noInvoices} detail={t.noInvoicesDetail} />}
       >
-        {(invoices) => <InvoiceTable invoices={invoices} />}
+        {(invoices) => <Invoices invoices={invoices} />}
       </Paged>
       {billing && (
         <List>

@@ -7,15 +7,29 @@ import { commonStrings } from '../../core/i18n/common';
 import { Button, IconButton, Row, useWide } from '../../ui';
 import { exportFile } from './download';
 
+interface Props {
+  label: string;
+  spokenLabel?: string;
+  prepare: () => Promise<Download>;
+}
+
 /** Saves a file that the server makes on request. On a phone it can be shared too. */
-export function DownloadButton({ label, prepare }: { label: string; prepare: () => Promise<Download> }) {
+export function DownloadButton({ label, spokenLabel = label, prepare }: Props) {
   const t = useStrings(commonStrings);
   const account = useAccount();
   const handOver = (how: 'save' | 'share') => async () => exportFile(account, await prepare(), how);
   return (
     <Row wrap gap="none" style={{ maxWidth: '100%' }}>
-      <Button kind="secondary" icon={DownloadIcon} label={label} onPress={handOver('save')} />
-      {!useWide() && <IconButton icon={Share2} label={t.shareNamed(label)} onPress={handOver('share')} />}
+      <Button
+        kind="secondary"
+        icon={DownloadIcon}
+        label={label}
+        spokenLabel={spokenLabel}
+        onPress={handOver('save')}
+      />
+      {!useWide() && (
+        <IconButton icon={Share2} label={t.shareNamed(spokenLabel)} onPress={handOver('share')} />
+      )}
     </Row>
   );
 }
