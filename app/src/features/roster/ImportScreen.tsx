@@ -9,8 +9,16 @@ import type { Named } from '../../ui/form';
 import { CoursePicker } from '../batches/CoursePicker';
 import { DownloadButton } from '../files/DownloadButton';
 import { useImportPicker } from '../files/useImportPicker';
-import { Preview } from './Preview';
+import { Preview, Problems } from './Preview';
 import { rosterStrings } from './strings';
+
+interface Stage {
+  preview?: RosterPreview;
+  share?: number;
+  failure?: string;
+  /** The preview of the import that has just ended, whose refused rows are still to be seen to. */
+  imported?: RosterPreview;
+}
 
 export function ImportScreen() {
   const t = useStrings(rosterStrings);
@@ -19,8 +27,8 @@ export function ImportScreen() {
   const pickFile = useImportPicker(['csv', 'xlsx', 'text']);
   const [file, setFile] = useState<Named>();
   const [course, setCourse] = useState<Named>();
-  const [stage, setStage] = useState<{ preview?: RosterPreview; share?: number; failure?: string }>({});
-  const { preview, share, failure } = stage;
+  const [stage, setStage] = useState<Stage>({});
+  const { preview, share, failure, imported } = stage;
 
   async function look(at: Named | undefined, inCourse: Named | undefined) {
     setCourse(inCourse);
@@ -38,7 +46,7 @@ export function ImportScreen() {
         body: { fileId, courseId: course?.id, from: progress.done },
       });
     }
-    setStage({ share: 1 });
+    setStage({ share: 1, imported: preview });
     await refresh(EVERYTHING);
   }
 
@@ -78,6 +86,12 @@ export function ImportScreen() {
         ) : (
           <Notice tone="success" text={t.finished} />
         ))}
+      {imported && imported.refused > 0 && (
+        <>
+          <Notice tone="warning" text={t.leftOut(imported.refused)} />
+          <Problems problems={imported.problems} />
+        </>
+      )}
       {preview && <Preview preview={preview} />}
       <Row wrap gap="sm">
         <DownloadButton label={t.slips} prepare={() => call(roster.slips)} />

@@ -6,6 +6,28 @@ import { rosterStrings } from './strings';
 
 const TONES = { created: 'success', changed: 'accent', unchanged: 'neutral', refused: 'danger' } as const;
 
+export function Problems({ problems }: Pick<RosterPreview, 'problems'>) {
+  const t = useStrings(rosterStrings);
+  return (
+    <Section title={t.problems}>
+      <Card padding="none" gap="none">
+        <InParts items={problems}>
+          {({ sheet, row, code, value }) => (
+            <ListRow
+              key={facts(sheet, String(row), code, value)}
+              title={facts(sheet, t.row(row))}
+              caption={t.problem[code](value)}
+              badge={
+                RosterRefusal.safeParse(code).success && <Badge tone="danger" label={t.counts.refused} />
+              }
+            />
+          )}
+        </InParts>
+      </Card>
+    </Section>
+  );
+}
+
 export function Preview({ preview }: { preview: RosterPreview }) {
   const t = useStrings(rosterStrings);
   const { rows, problems, newBatches, ignoredColumns } = preview;
@@ -30,26 +52,7 @@ export function Preview({ preview }: { preview: RosterPreview }) {
       {newBatches.length > 0 && <Notice text={t.newBatches(newBatches.join(', '))} />}
       {ignoredColumns.length > 0 && <Notice tone="warning" text={t.ignored(ignoredColumns.join(', '))} />}
       <Columns>
-        {problems.length > 0 && (
-          <Section title={t.problems}>
-            <Card padding="none" gap="none">
-              <InParts items={problems}>
-                {({ sheet, row, code, value }) => (
-                  <ListRow
-                    key={facts(sheet, String(row), code, value)}
-                    title={facts(sheet, t.row(row))}
-                    caption={t.problem[code](value)}
-                    badge={
-                      RosterRefusal.safeParse(code).success && (
-                        <Badge tone="danger" label={t.counts.refused} />
-                      )
-                    }
-                  />
-                )}
-              </InParts>
-            </Card>
-          </Section>
-        )}
+        {problems.length > 0 && <Problems problems={problems} />}
         {rows.length > 0 && (
           <Section title={t.changes}>
             <Card padding="none" gap="none">

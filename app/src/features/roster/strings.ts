@@ -29,6 +29,8 @@ export const rosterStrings = catalogue({
     start: (rows: number) => `Import ${count(rows, 'row')}`,
     importing: 'Importing',
     nothingToDo: 'The institute already agrees with every row that can be read.',
+    leftOut: (rows: number) =>
+      `${count(rows, 'row was', 'rows were')} left out. Correct the file and import it again: nobody is added twice.`,
     finished: 'The import is done. Print slips for those who have no Gmail address of their own.',
     slips: 'Sign-in slips',
     export: 'Export students',
@@ -81,6 +83,8 @@ export const rosterStrings = catalogue({
     start: (rows) => `${count(rows, 'पंक्ति', 'पंक्तियाँ')} इंपोर्ट करें`,
     importing: 'इंपोर्ट हो रहा है',
     nothingToDo: 'पढ़ी जा सकने वाली हर पंक्ति संस्थान में पहले से वैसी ही दर्ज है।',
+    leftOut: (rows) =>
+      `${count(rows, 'पंक्ति नहीं ली गई', 'पंक्तियाँ नहीं ली गईं')}। फ़ाइल सुधारकर दोबारा इंपोर्ट करें: कोई दो बार नहीं जुड़ेगा।`,
     finished: 'इंपोर्ट पूरा हुआ। जिनका अपना Gmail पता नहीं है, उनकी पर्चियाँ छाप लें।',
     slips: 'साइन-इन की पर्चियाँ',
     export: 'विद्यार्थी एक्सपोर्ट करें',
