@@ -168,9 +168,7 @@ test('an announcement arrives live on Home, and leaves it once read', async ({ o
 
   await teacher.goTo('Announcements');
   await teacher.press('Post Announcement');
-  await teacher.press(/^Batches/);
-  await teacher.tick(/Morning/);
-  await teacher.press('Done');
+  await expect(teacher.role('button', /^Batches: Morning/)).toBeVisible();
   await teacher.choose('Exam date');
   await teacher.fill('Title', 'Mock test on Sunday');
   await teacher.fill('Details (optional)', 'Bring a pencil.');

@@ -21,6 +21,7 @@ import {
   useIdOf,
   WithDraft,
 } from '../../ui/form';
+import { useNoBatchAdvice, useOnlyChoice } from '../batches/BatchPicker';
 import { batchStrings } from '../batches/strings';
 import { useTypeNames } from './AnnouncementRow';
 import { announcementStrings } from './strings';
@@ -33,6 +34,7 @@ function AudienceField({ form, postedTo }: { form: Form<AnnouncementDetails>; po
   const { data: all = [], hasNextPage } = usePages(batches.list, ALL_BATCHES);
   const options = useSearch(batches.list, ALL_BATCHES);
   const known = uniqBy([...all, ...(options.pages.data ?? []), ...postedTo], ({ id }) => id);
+  useOnlyChoice(value.length === 0 ? all : [], (id) => change([id]));
   const toAll = all.every(({ id }) => value.includes(id));
   return (
     <Stack gap="none">
@@ -42,6 +44,7 @@ function AudienceField({ form, postedTo }: { form: Form<AnnouncementDetails>; po
         hint={t.audienceHint}
         error={error}
         options={options}
+        whenEmpty={useNoBatchAdvice()}
         captionOf={({ course }) => course.title}
         chosen={value.map((id) => known.find((batch) => batch.id === id) ?? { id, name: '…' })}
         onChange={(chosen) => change(chosen.map(({ id }) => id))}

@@ -15,25 +15,33 @@ interface Props {
   onChange: (batchId: string) => void;
 }
 
+export function useOnlyChoice(choices: { id: string }[], onChoose: (id: string) => void) {
+  const only = choices.length === 1 ? choices[0]?.id : undefined;
+  const choose = useEffectEvent(onChoose);
+  useEffect(() => {
+    if (only) choose(only);
+  }, [only]);
+}
+
+export function useNoBatchAdvice() {
+  const t = useStrings(batchStrings);
+  return useUser().role === 'admin' ? t.makeBatchFirst : t.noOwnBatchesDetail;
+}
+
 /** Picks one of the user's batches, and picks it for them when there is only one. */
 export function BatchPicker({ value, onChange, ...field }: Props) {
   const t = useStrings(batchStrings);
-  const { role } = useUser();
   const options = useSearch(batches.list, { query: {} });
   const listed = options.pages.data ?? [];
   const chosen = useBatch(value).data ?? listed.find(({ id }) => id === value);
 
-  const onlyChoice = !value && !options.search && listed.length === 1 ? listed[0]?.id : undefined;
-  const choose = useEffectEvent(onChange);
-  useEffect(() => {
-    if (onlyChoice) choose(onlyChoice);
-  }, [onlyChoice]);
+  useOnlyChoice(!value && !options.search ? listed : [], onChange);
 
   return (
     <Picker
       label={t.batch}
       options={options}
-      whenEmpty={role === 'admin' ? t.makeBatchFirst : t.noOwnBatchesDetail}
+      whenEmpty={useNoBatchAdvice()}
       captionOf={({ course }) => course.title}
       chosen={chosen ? [chosen] : []}
       onChange={([batch]) => batch && onChange(batch.id)}

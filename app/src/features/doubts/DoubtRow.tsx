@@ -30,7 +30,7 @@ export function DoubtRow({ doubt, ...row }: { doubt: Doubt } & Pick<ListRowProps
     ? { title: doubt.studentName, caption: `${facts(subject, doubt.batchName)}\n${when}` }
     : {
         title: truncate(text, { length: 60, omission: '…' }) || t.about(subject),
-        caption: facts(subject, when),
+        caption: facts(text && subject, when),
       };
   return (
     <ListRow

@@ -86,7 +86,11 @@ export function EnrolmentScreen() {
         )}
       <Paged
         pages={students.pages}
-        empty={<EmptyLine text={students.search ? noMatches : t.noStudents[show]} />}
+        empty={
+          <EmptyLine
+            text={students.search ? noMatches : batchId && show === 'all' ? t.emptyBatch : t.noStudents[show]}
+          />
+        }
       >
         {(items) => (
           <Table

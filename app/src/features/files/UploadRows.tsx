@@ -23,11 +23,13 @@ function UploadRow({ file, error, retry, cancel }: Upload) {
       </Row>
       {error ? (
         <Notice tone="danger" text={errorText(error)}>
-          <Button
-            kind="plain"
-            label={isRefusal(error, 'upload_failed') ? common.retryUpload : common.retry}
-            onPress={retry}
-          />
+          {!isRefusal(error, 'file_damaged') && !isRefusal(error, 'file_wrong_type') && (
+            <Button
+              kind="plain"
+              label={isRefusal(error, 'upload_failed') ? common.retryUpload : common.retry}
+              onPress={retry}
+            />
+          )}
         </Notice>
       ) : (
         <Progress
