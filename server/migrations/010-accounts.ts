@@ -21,6 +21,7 @@ create table users (
 );
 create unique index users_vouched_email on users (email) where email_vouched is true;
 create index users_by_name on users (lower(name), id);
+create index users_staff on users (lower(name), id) where role in ('teacher', 'admin');
 create index users_search on users using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index users_by_role on users (role, lower(name), id);
 

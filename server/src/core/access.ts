@@ -9,6 +9,10 @@ import { isAnyOf } from './db/expressions';
 
 const NOTHING = sql<SqlBool>`false`;
 
+/** As a parameter, a role would be planned for as if half of all people had it. */
+export const hasRole = (...roles: Role[]) =>
+  sql<SqlBool>`users.role in (${sql.join(roles.map((role) => sql.lit(role)))})`;
+
 export const currentEnrolments = (db: Db) =>
   db.selectFrom('enrolments').where('enrolments.endedAt', 'is', null);
 
@@ -98,9 +102,7 @@ export const parentsOf = (db: Db, batchIds: string[]) =>
 const teachersOf = (db: Db, batchIds: string[]) =>
   db.selectFrom('batchTeachers').select('teacherId as id').where(isAnyOf('batchId', batchIds));
 
-/** As a parameter, the role would be planned for as if half of all people had it. */
-const withRole = (role: Role) => (db: Db) =>
-  db.selectFrom('users').select('id').where('role', '=', sql.lit(role));
+const withRole = (role: Role) => (db: Db) => db.selectFrom('users').select('id').where(hasRole(role));
 
 const admins = withRole('admin');
 

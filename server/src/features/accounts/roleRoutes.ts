@@ -1,5 +1,5 @@
 import { accounts, STAFF } from '@online-classes/contract';
-import { audience } from '../../core/access';
+import { audience, hasRole } from '../../core/access';
 import { audit } from '../../core/audit';
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
@@ -17,7 +17,7 @@ export const roleRoutes = [
         .where(personMatches(query.search))
         // With neither, it is the husk of an account that was given up.
         .where((eb) => eb('role', 'is not', null).or('googleSub', 'is not', null));
-      if (query.role) people = people.where('role', 'in', query.role === 'staff' ? STAFF : [query.role]);
+      if (query.role) people = people.where(query.role === 'staff' ? hasRole(...STAFF) : hasRole(query.role));
       return paginate(people, query, [alphabetical('name'), 'id']);
     },
   }),

@@ -9,7 +9,7 @@ import {
   timetable,
 } from '@online-classes/contract';
 import { uniq } from 'es-toolkit';
-import { batchesOfStudents, visibleStudents } from '../../core/access';
+import { batchesOfStudents, hasRole, visibleStudents } from '../../core/access';
 import type { Caller } from '../../core/context';
 import { alphabetical, isAnyOf, matches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
@@ -100,7 +100,11 @@ export const timetableFeature: Feature = {
     }),
 
     route(timetable.teachers, {
-      authorize: ({ db }) => db.selectFrom('users').select(['id', 'name']).where('role', 'in', STAFF),
+      authorize: ({ db }) =>
+        db
+          .selectFrom('users')
+          .select(['id', 'name'])
+          .where(hasRole(...STAFF)),
       handle: (_, staff, { query }) =>
         paginate(staff.where(matches(query.search, ['name'])), query, [alphabetical('name'), 'id']),
     }),
