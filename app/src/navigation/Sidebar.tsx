@@ -38,7 +38,7 @@ function Item({
   const colors = useColors();
   const { ink, wash } = selected ? colors.tones.brand : { ink: colors.muted, wash: 'transparent' };
   return (
-    <Touchable style={{ minHeight: TOUCH_TARGET }} {...touchable}>
+    <Touchable style={{ minHeight: 40 }} {...touchable}>
       <Row
         style={{
           flexGrow: 1,

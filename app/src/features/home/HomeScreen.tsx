@@ -18,16 +18,20 @@ import { StudentHome } from './StudentHome';
 function NoBatchYet() {
   const t = useStrings(homeStrings);
   const batches = useStrings(batchStrings);
-  switch (useUser().role) {
+  const { id, role } = useUser();
+  switch (role) {
     case 'admin':
       return null;
     case 'teacher':
       return <EmptyState title={batches.noOwnBatches} detail={batches.noOwnBatchesDetail} />;
     default:
       return (
-        <EmptyState title={t.notEnrolled} detail={t.notEnrolledDetail}>
-          <EnrolmentCodeCard />
-        </EmptyState>
+        <>
+          <EmptyState title={t.notEnrolled} detail={t.notEnrolledDetail}>
+            <EnrolmentCodeCard />
+          </EmptyState>
+          <FeeStatus studentId={id} />
+        </>
       );
   }
 }
@@ -46,7 +50,7 @@ function OnceInABatch({ children }: { children: ReactNode }) {
 
 export function HomeScreen() {
   const t = useStrings(homeStrings);
-  const { id, name, role } = useUser();
+  const { name, role } = useUser();
   return (
     <Screen title={t.greeting(name)}>
       {!useWide() && <Brand />}
@@ -57,7 +61,6 @@ export function HomeScreen() {
       ) : (
         <OnceInABatch>{role === 'student' ? <StudentHome /> : <StaffHome />}</OnceInABatch>
       )}
-      {role === 'student' && <FeeStatus studentId={id} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { PendingAssignments } from '../assignments/PendingAssignments';
 import { ClassRow } from '../classes/ClassRow';
 import { NextClassCard } from '../classes/NextClassCard';
 import { useExams } from '../exams/queries';
+import { FeeStatus } from '../fees/FeeStatus';
 import { FigureStats } from '../performance/FigureStats';
 import { useSummary } from '../performance/queries';
 import { NewMaterial } from '../study/NewMaterial';
@@ -62,6 +63,7 @@ export const StudentHome = () => (
         <PendingAssignments />
         <CurrentTests title={useStrings(homeStrings).upcomingTests} />
         <AfterTheTop>
+          <FeeStatus studentId={useUser().id} />
           <NewMaterial />
         </AfterTheTop>
       </Stack>
