@@ -14,6 +14,12 @@ import { Navigation } from './navigation/Navigation';
 import { palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
+/** A browser measures its insets only once something is drawn. They are nearly always zero, so it does not wait. */
+const UNMEASURED = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
+
 const RoleSetupScreen = lazyScreen(
   async () => (await import('./features/onboarding/RoleSetupScreen')).RoleSetupScreen,
 );
@@ -68,7 +74,7 @@ function Root() {
 
 export const App = ({ device }: { device: Device }) => (
   <DeviceContext value={device}>
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <Themed>
         <LanguageProvider>
           <FeedbackProvider>

@@ -1,5 +1,5 @@
 import type { DateTimeInputProps } from '../../src/capabilities';
-import { useInputStyle } from '../../src/ui/Input';
+import { useInputStyle } from '../../src/ui/inputStyle';
 
 export const DateTimeInput = ({ mode, value, label, disabled, onChange }: DateTimeInputProps) => (
   <input

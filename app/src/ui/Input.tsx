@@ -1,23 +1,8 @@
 import { debounce } from 'es-toolkit';
 import { type ComponentProps, useMemo } from 'react';
 import { TextInput } from 'react-native';
-import { radius, space, TOUCH_TARGET, type, useColors } from './theme';
-
-/** The box that every kind of field is drawn in. */
-export function useInputStyle(invalid = false) {
-  const colors = useColors();
-  return {
-    minHeight: TOUCH_TARGET,
-    paddingLeft: space.md,
-    paddingRight: space.md,
-    borderWidth: invalid ? 2 : 1,
-    borderRadius: radius.field,
-    borderColor: invalid ? colors.tones.danger.ink : colors.outline,
-    backgroundColor: colors.surface,
-    color: colors.text,
-    fontSize: type.body.fontSize,
-  };
-}
+import { useInputStyle } from './inputStyle';
+import { radius, space, useColors } from './theme';
 
 export type InputProps = ComponentProps<typeof TextInput> & { invalid?: boolean };
 

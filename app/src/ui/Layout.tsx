@@ -91,7 +91,8 @@ export const Section = ({
   <Stack>
     <Row justify="between">
       <Heading>{title}</Heading>
-      {action}
+      {/* A button is taller than a heading, which would then sit lower than its neighbour's. */}
+      {action && <View style={{ marginVertical: -space.md }}>{action}</View>}
     </Row>
     {children}
   </Stack>

@@ -4,7 +4,7 @@ import { commonStrings } from '../core/i18n/common';
 import { Text } from './Text';
 import { space, useColors } from './theme';
 import { Touchable } from './Touchable';
-import { useInputStyle } from './Input';
+import { useInputStyle } from './inputStyle';
 
 interface Props {
   label: string;

@@ -76,6 +76,7 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
     /** A wait, more exact as it gets shorter. */
     wait(ms: number) {
       if (ms >= 2 * DAY) return t.days(Math.floor(ms / DAY));
+      if (ms >= DAY) return t.hours(Math.floor(ms / HOUR));
       return ms >= MINUTE ? minutes(Math.ceil(ms / MINUTE)) : t.seconds(Math.ceil(ms / SECOND));
     },
     /** "09:59" */

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStrings } from '../../core/i18n/catalogue';
 import type { Reading } from '../../core/queries';
-import { Button, EmptyLine, List, Loaded, Section, TOUCH_TARGET } from '../../ui';
+import { Button, EmptyLine, List, Loaded, Section } from '../../ui';
 import { homeStrings } from './strings';
 
 export const ROWS_SHOWN = 3;
@@ -18,7 +17,7 @@ export function HomeSection({ title, onSeeAll, children }: SectionProps & { chil
     <Button kind="quiet" label={t.seeAll} spokenLabel={t.seeAllOf(title)} onPress={onSeeAll} />
   );
   return (
-    <Section title={title} action={<View style={{ minHeight: TOUCH_TARGET }}>{seeAll}</View>}>
+    <Section title={title} action={seeAll}>
       {children}
     </Section>
   );

@@ -122,20 +122,20 @@ export function StaffHome() {
   const t = useStrings(homeStrings);
   const user = useUser();
   return (
-    <Stack gap="lg">
+    <Stack gap="xl">
       <Loaded reading={useComingClasses()}>
         {(coming) => {
           const next = coming.find(({ teacherId }) => teacherId === user.id) ?? coming[0];
           return next ? <NextClassCard liveClass={next} /> : <EmptyLine text={t.noClasses} />;
         }}
       </Loaded>
-      <Columns gap="lg">
-        <Stack gap="lg">
+      <Columns>
+        <Stack gap="xl">
           <TodaysClasses />
           <WorkToGrade />
           <OpenDoubts />
         </Stack>
-        <Stack gap="lg">
+        <Stack gap="xl">
           {user.role === 'admin' && <Slipping />}
           {user.role === 'admin' && <WaitingParents />}
           <UnreadChats />

@@ -56,10 +56,10 @@ function AfterTheTop({ children }: { children: ReactNode }) {
 }
 
 export const StudentHome = () => (
-  <Stack gap="lg">
+  <Stack gap="xl">
     <NextClass />
-    <Columns gap="lg">
-      <Stack gap="lg">
+    <Columns>
+      <Stack gap="xl">
         <PendingAssignments />
         <CurrentTests title={useStrings(homeStrings).upcomingTests} />
         <AfterTheTop>
@@ -68,7 +68,7 @@ export const StudentHome = () => (
         </AfterTheTop>
       </Stack>
       <AfterTheTop>
-        <Stack gap="lg">
+        <Stack gap="xl">
           <LatestAnnouncements show="unread" />
           <Performance />
           <LaterClasses />
