@@ -1,5 +1,6 @@
 import type { Client, Endpoint, InputOf, Page, ReplyOf } from '@online-classes/contract';
 import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -76,7 +77,7 @@ export const readPagesAhead = <E extends Readable>(
   { cache, call }: Account,
   endpoint: E,
   input: InputOf<E>,
-) => cache.client.prefetchInfiniteQuery(pagesOf(call, endpoint, input));
+) => cache.client.infiniteQuery(pagesOf(call, endpoint, input)).catch(noop);
 
 /** A list that the server narrows as the user types. */
 export interface Searchable<Item> {
