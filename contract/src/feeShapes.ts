@@ -63,7 +63,7 @@ export const Invoice = z.object({
   dueOn: Day,
   status: InvoiceStatus,
   /** What cleared a `settled` invoice. `gateway` is a payment that was found by asking, with no webhook. */
-  settledBy: z.enum(['office', 'concession', 'gateway']).nullable(),
+  settledBy: z.enum(['office', 'concession', 'gateway', 'part_refund', 'refund']).nullable(),
 });
 export type Invoice = z.infer<typeof Invoice>;
 

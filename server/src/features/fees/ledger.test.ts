@@ -40,13 +40,14 @@ test('a mistake is reversed, and the database lets nobody edit it away', async (
 });
 
 test.each([
-  [false, { balanceMinor: 0, status: 'settled', settledBy: 'concession' }],
-  [true, { balanceMinor: 200_000, status: 'due' }],
-])('a refund with stillOwed %s leaves %j', async (stillOwed, expected) => {
+  [200_000, false, { balanceMinor: 0, status: 'settled', settledBy: 'part_refund' }],
+  [500_000, false, { balanceMinor: 0, status: 'settled', settledBy: 'refund' }],
+  [200_000, true, { balanceMinor: 200_000, status: 'due' }],
+])('a refund of %i with stillOwed %s leaves %j', async (amountMinor, stillOwed, expected) => {
   const invoice = await anInvoice(institute);
   await invoice.record('payment', 500_000);
   await expect(invoice.record('refund', 500_001)).toBeRefused('more_than_paid');
-  await invoice.record('refund', 200_000, { stillOwed });
+  await invoice.record('refund', amountMinor, { stillOwed });
   expect(await invoice.read()).toMatchObject(expected);
 });
 

@@ -40,12 +40,13 @@ export function standingOf(
     clearedBy = balance > 0 ? undefined : (clearedBy ?? entry);
   }
   if (clearedBy?.webhookAt) return plainly('paid');
-  if (clearedBy)
-    return {
-      ...plainly('settled'),
-      settledBy:
-        clearedBy.method === 'online' ? 'gateway' : clearedBy.kind === 'concession' ? 'concession' : 'office',
-    };
+  if (clearedBy) {
+    const settled = (settledBy: Invoice['settledBy']) => ({ ...plainly('settled'), settledBy });
+    if (clearedBy.kind !== 'concession') return settled(clearedBy.method === 'online' ? 'gateway' : 'office');
+    // Money that went back and is no longer owed stands in the ledger as a refund and then a concession.
+    if (standing[standing.indexOf(clearedBy) - 1]?.kind !== 'refund') return settled('concession');
+    return settled(concessionMinor < amountMinor ? 'part_refund' : 'refund');
+  }
 
   const isAhead = (instant: string | null) => instant !== null && Date.parse(instant) > Date.parse(now);
   const overdue = dueOn < dayInIndia(now);
