@@ -91,6 +91,15 @@ export const accounts = feature('accounts', {
     params: ById,
     reply: ManagedUser,
   },
+  correct: {
+    summary: 'Correct a person’s name and phone number',
+    method: 'PUT',
+    path: '/users/:id',
+    roles: ['admin'],
+    params: ById,
+    body: Profile.extend({ phone: Phone.nullable() }),
+    reply: Done,
+  },
   setDisabled: {
     summary: 'Shut a person out, keeping all their data, or let them in again',
     method: 'PUT',

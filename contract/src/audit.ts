@@ -11,7 +11,7 @@ export const AuditFacts = z.discriminatedUnion('type', [
   z.object({ type: z.literal('role'), event: z.enum(['given', 'promised', 'withdrawn']), role: Role }),
   z.object({
     type: z.literal('account'),
-    event: z.enum(['disabled', 'enabled', 'signed_out', 'code_issued', 'claimed']),
+    event: z.enum(['disabled', 'enabled', 'signed_out', 'code_issued', 'claimed', 'corrected']),
   }),
   z.object({ type: z.literal('enrolment'), event: z.enum(['enrolled', 'left']), title }),
   z.object({ type: z.literal('link'), event: z.enum(['approved', 'rejected', 'revoked']) }),

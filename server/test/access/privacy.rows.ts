@@ -37,6 +37,11 @@ export const rows = [
   // Aimed at a stranger, since the other rows need the student's first session.
   [accounts.endSessions, ADMIN, async ({ person }) => byId(await person('student'))],
   [
+    accounts.correct,
+    ADMIN,
+    async ({ person }) => ({ ...byId(await person('student')), body: { name: 'Asha Verma', phone: null } }),
+  ],
+  [
     accounts.setDisabled,
     ADMIN,
     async ({ person }) => ({ ...byId(await person('student')), body: { disabled: true } }),

@@ -21,6 +21,7 @@ import {
   useFeedback,
 } from '../../ui';
 import { accessStrings } from './accessStrings';
+import { DetailsDialog } from './DetailsDialog';
 import { Devices } from './Devices';
 import { CodeCard } from './EnrolmentCodeCard';
 import { ChangeRoleDialog } from './RoleDialogs';
@@ -58,6 +59,7 @@ function PersonPage({ person }: { person: ManagedUser }) {
   const go = useGo();
   const { write } = useAccount();
   const { confirm } = useFeedback();
+  const [correcting, setCorrecting] = useState(false);
   const [changingRole, setChangingRole] = useState(false);
   const { id, name, role, email, phone, disabled } = person;
   const isSelf = useUser().id === id;
@@ -84,6 +86,7 @@ function PersonPage({ person }: { person: ManagedUser }) {
           </Stack>
         </Row>
         <Row wrap gap="sm">
+          <Button kind="secondary" label={t.correct} onPress={() => setCorrecting(true)} />
           <Button kind="secondary" label={t.changeRole} onPress={() => setChangingRole(true)} />
           <Button kind="quiet" label={t.history} onPress={() => go.to('PersonAudit', { id })} />
         </Row>
@@ -91,6 +94,7 @@ function PersonPage({ person }: { person: ManagedUser }) {
       <Devices userId={id} />
       {role && !disabled && <LostAccount id={id} />}
       {!disabled && !isSelf && <Button kind="danger" icon={Ban} label={t.disable} onPress={disable} />}
+      {correcting && <DetailsDialog person={person} onClose={() => setCorrecting(false)} />}
       {changingRole && <ChangeRoleDialog person={person} onClose={() => setChangingRole(false)} />}
     </Screen>
   );

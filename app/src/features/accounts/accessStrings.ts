@@ -16,6 +16,7 @@ export const accessStrings = catalogue({
     signedOut: 'Signed out.',
 
     account: 'Account',
+    correct: 'Edit name and phone',
     changeRole: 'Change role',
     history: 'Audit Trail',
     disabled: 'Disabled',
@@ -51,6 +52,7 @@ export const accessStrings = catalogue({
     signedOut: 'साइन आउट हो गया।',
 
     account: 'खाता',
+    correct: 'नाम और फ़ोन बदलें',
     changeRole: 'भूमिका बदलें',
     history: 'बदलावों का रिकॉर्ड',
     disabled: 'बंद',

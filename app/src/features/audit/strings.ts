@@ -36,6 +36,7 @@ export const auditStrings = catalogue({
     account: {
       disabled: 'Account disabled',
       enabled: 'Account enabled',
+      corrected: 'Name or phone number corrected',
       signed_out: 'Signed out by an admin',
       code_issued: 'One-time code made',
       claimed: 'Google account set by a one-time code',
@@ -108,6 +109,7 @@ export const auditStrings = catalogue({
     account: {
       disabled: 'खाता बंद किया गया',
       enabled: 'खाता चालू किया गया',
+      corrected: 'नाम या फ़ोन नंबर सुधारा गया',
       signed_out: 'एडमिन ने साइन आउट किया',
       code_issued: 'वन-टाइम कोड बनाया गया',
       claimed: 'वन-टाइम कोड से Google खाता जोड़ा गया',

@@ -1,5 +1,7 @@
 import { accounts } from '@online-classes/contract';
 import type { Updateable } from 'kysely';
+import { audience } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
 import type { Schema } from '../../core/db/schema';
 import type { Feature } from '../../core/feature';
@@ -11,7 +13,7 @@ import { deviceOf } from './devices';
 import { roleRoutes } from './roleRoutes';
 import { sessionRoutes } from './sessionRoutes';
 import { accountFor } from './signIn';
-import { newEnrolmentCode, userColumns } from './users';
+import { managedPerson, newEnrolmentCode, userColumns } from './users';
 
 function updateOwnAccount(tx: Caller & Tx, changes: Updateable<Schema['users']>) {
   publish(tx, [tx.user.id], accounts.me);
@@ -58,6 +60,21 @@ export const accountsFeature: Feature = {
     route(accounts.saveProfile, {
       authorize: ownRows,
       handle: (tx, _, { body }) => updateOwnAccount(tx, body),
+    }),
+
+    route(accounts.correct, {
+      authorize: managedPerson,
+      async handle(tx, { id, name, phone }, { body }) {
+        if (body.name === name && body.phone === phone) return;
+        await tx.db
+          .updateTable('users')
+          .set(body)
+          .where('id', '=', id)
+          .where('erasedAt', 'is', null)
+          .execute();
+        await audit(tx, { type: 'account', event: 'corrected' }, [id]);
+        publish(tx, [id, ...(await audience(tx, 'admins'))], accounts);
+      },
     }),
 
     route(accounts.replaceCode, {

@@ -1,4 +1,4 @@
-import { accounts, events, SOCKET_REFUSED } from '@online-classes/contract';
+import { accounts, audit, events, SOCKET_REFUSED } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { byId } from '../../../test/factories/batches';
 import { signIn } from '../../../test/factories/family';
@@ -29,6 +29,18 @@ test.each([
   );
   expect(await itemsOf(person, accounts.sessions, byId(person))).toMatchObject([
     { system, browser, current: true },
+  ]);
+});
+
+test('an admin corrects the name and phone number of someone who stays signed in, and the trail says so once', async () => {
+  const student = await institute.person('student');
+  const correct = (phone) =>
+    institute.admin.call(accounts.correct, { ...byId(student), body: { name: 'Asha Verma', phone } });
+  await correct('+91 91234 56780');
+  await correct('9123456780');
+  expect(await student.call(accounts.me)).toMatchObject({ name: 'Asha Verma', phone: '9123456780' });
+  expect(await itemsOf(institute.admin, audit.list, { query: { personId: student.id } })).toMatchObject([
+    { facts: { type: 'account', event: 'corrected' }, actor: { id: institute.admin.id } },
   ]);
 });
 
