@@ -117,6 +117,9 @@ export const Stat = ({ label, value, tone, roomy }: StatProps) => (
       flexGrow: 1,
       flexShrink: 1,
       flexBasis: (roomy ? 150 : 88) * useWindowDimensions().fontScale,
+      // A browser does not report enlarged text. With these two, it keeps the card as wide as its longest word.
+      minWidth: 'auto',
+      overflow: 'visible',
       paddingVertical: space.lg,
     }}
   >

@@ -43,7 +43,7 @@ function StaffPage({
 
   return (
     <Screen title={assignment.title} subtitle={assignment.batchName} actions={actions}>
-      <Row gap="sm" style={{ alignItems: 'stretch' }}>
+      <Row wrap gap="sm" style={{ alignItems: 'stretch' }}>
         <Stat tone="brand" label={t.tally.toGrade} value={String(tally.toGrade)} />
         <Stat tone="success" label={t.tally.graded} value={String(tally.graded)} />
         <Stat tone="warning" label={t.tally.missing} value={String(tally.missing)} />

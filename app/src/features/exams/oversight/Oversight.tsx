@@ -73,11 +73,11 @@ export function Oversight({ exam }: { exam: Exam }) {
           <ExamFacts exam={exam} />
           {progress && progress.sat + writing > 0 && (
             <>
-              <Row>
+              <Row wrap>
                 <Stat label={exam.onPaper ? t.satOnPaper : t.sat} value={String(progress.sat)} />
                 {stage !== 'released' && <Stat label={t.writing} value={String(writing)} />}
               </Row>
-              <Row>
+              <Row wrap>
                 <Stat label={t.average} value={format.number(progress.average)} />
                 <Stat label={t.top} value={format.number(progress.top)} />
               </Row>
