@@ -117,9 +117,9 @@ function ChildOverview({ child }: { child: Person }) {
       </Loaded>
       <Columns gap="lg">
         <Stack gap="lg">
-          <Tests child={child} />
           <FeeStatus studentId={child.id} />
           <ThisWeek child={child} />
+          <Tests child={child} />
           <Preview
             title={t.assignments}
             onSeeAll={() => go.to('Student', { id: child.id })}
