@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import type { Marking, QuestionKind } from './questionShapes';
 
 export interface PresetSection {
@@ -23,7 +24,8 @@ const scheme = (marks: number, negativeMarks: number, partialMarks = 0) => ({
   marking: { negativeMarks, partialMarks },
 });
 
-export type PresetName = 'jeeMain' | 'jeeAdvanced' | 'neet' | 'ssc';
+export const PresetName = z.enum(['jeeMain', 'jeeAdvanced', 'neet', 'ssc']);
+export type PresetName = z.infer<typeof PresetName>;
 
 /** Starting points. A test stores its own sections and marking, so a change here alters no test. */
 export const PRESETS: Record<PresetName, Preset> = {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { Id, Instant, Person, Title } from './core/fields';
+import { PresetName } from './examPresets';
 import {
   KeyedPaper,
   keyFault,
@@ -36,6 +37,8 @@ export const ExamDetails = ExamSettings.extend({
   sections: KeyedPaper,
   /** An uploaded PDF that holds the questions. The sections are then its answer grid. */
   pdfId: Id.nullish(),
+  /** The pattern that the builder sorts further questions by. */
+  preset: PresetName.nullish(),
 })
   .refine(({ opensAt, closesAt }) => opensAt <= closesAt, {
     path: ['closesAt'],

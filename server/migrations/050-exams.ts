@@ -14,6 +14,7 @@ create table exams (
   revision int not null,
   editor_id uuid not null,
   pdf_id uuid,
+  preset text,
   on_paper boolean not null default false,
   rescorings jsonb not null default '[]'
 );

@@ -31,7 +31,7 @@ export const hasAttempts = async ({ db }: Pick<Tx, 'db'>, examId: string) =>
 export async function storeExam(
   tx: Caller & Tx,
   head: { id: string; revision: number; editorId: string },
-  { batchIds, sections, pdfId = null, ...settings }: ExamDetails,
+  { batchIds, sections, pdfId = null, preset = null, ...settings }: ExamDetails,
 ) {
   const { db } = tx;
   const questions = questionsOf(sections);
@@ -39,6 +39,7 @@ export async function storeExam(
     ...head,
     ...settings,
     pdfId,
+    preset,
     questionCount: questions.length,
     maxScore: maxScoreOf(questions),
   };

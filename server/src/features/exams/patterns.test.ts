@@ -17,6 +17,15 @@ import { itemsOf } from '../../../test/reading';
 
 const institute = sharedInstitute();
 
+test('a draft keeps its pattern until another is chosen', async () => {
+  const batch = await aBatch(institute);
+  const exam = await anExam(institute, batch, { published: false, preset: 'jeeMain' });
+  const reopened = async () => (await batch.teacher.call(exams.paper, byId(exam))).details.preset;
+  expect(await reopened()).toBe('jeeMain');
+  await exam.save({ preset: null });
+  expect(await reopened()).toBeNull();
+});
+
 test.each([
   [[RIGHT, { options: [3, 0, 2] }, { value: 2.4 }], { score: 11, correct: 3 }],
   [[WRONG, { options: [0, 2] }, { value: 2.41 }], { score: 1, partial: 1, wrong: 2 }],

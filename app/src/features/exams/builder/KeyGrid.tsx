@@ -57,7 +57,7 @@ export function KeyGrid({
   const presets = usePresets();
   const [typed] = useState(() => new Map<string, Partial<KeyedQuestion>>());
   const [numbering, setNumbering] = useState<'file' | 'test'>('file');
-  const { preset, details } = form.fields.getValues();
+  const { details } = form.fields.getValues();
   // The teacher copies from the paper's printed key, and a pattern may have renumbered the questions.
   const ofFile = asInFile(questions);
   const cells =
@@ -71,7 +71,8 @@ export function KeyGrid({
       .filter(({ id, kind }) => (typed.get(id)?.kind ?? kind) !== kind)
       .map(({ id }) => id);
     changeEach(({ id }) => typed.get(id));
-    if (preset && !details.pdfId) change((sections) => withKindsSorted(presets[preset], sections, ofNewKind));
+    const { preset, pdfId } = details;
+    if (preset && !pdfId) change((sections) => withKindsSorted(presets[preset], sections, ofNewKind));
     onClose();
   }
   return (

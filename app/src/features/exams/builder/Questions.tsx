@@ -52,8 +52,8 @@ export function Questions({ openId, onOpen, ...editing }: Props) {
   );
 
   const take = (imported: ImportedPaper) => {
-    const preset = form.fields.getValues('preset');
-    change((all) => withImported(all, section, imported.questions, preset && presets[preset]));
+    const preset = form.fields.getValues('details.preset');
+    change((all) => withImported(all, section, imported.questions, preset ? presets[preset] : undefined));
     // A missing key shows on its question for as long as it is missing.
     const raised = [{ id: OF_FILE, warnings: imported.warnings }, ...imported.questions]
       .map((each) => [each.id, each.warnings.filter(({ code }) => code !== 'key_missing')] as const)

@@ -41,15 +41,15 @@ function Scheme({ form, locked }: Editing) {
   const { confirm } = useFeedback();
   const { sections, questions, change } = usePaper(form);
   const { control, setValue } = form.fields;
-  const chosen = useWatch({ control, name: 'preset' }) ?? 'simple';
+  const chosen = useWatch({ control, name: 'details.preset' }) ?? 'simple';
   const [only, another] = sections;
 
   async function choose(name: PresetName | 'simple') {
     if (name === chosen || (questions.some(isWritten) && !(await confirm(t.applyPattern)))) return;
-    const preset = name === 'simple' ? undefined : name;
+    const preset = name === 'simple' ? null : name;
     const keepsOrder = Boolean(form.fields.getValues('details.pdfId'));
     change((all) => (preset ? inPattern(presets[preset], all, { keepsOrder }) : inOneSection(all)));
-    setValue('preset', preset);
+    setValue('details.preset', preset);
     if (preset) setValue('details.durationMin', presets[preset].durationMin);
   }
 

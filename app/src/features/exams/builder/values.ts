@@ -7,7 +7,6 @@ import {
   type KeyedSection,
   MINUTE,
   PaperWarning,
-  type PresetName,
   type QuestionKind,
   toInstant,
 } from '@online-classes/contract';
@@ -16,7 +15,6 @@ import * as z from 'zod';
 
 export const BuilderValues = exams.save.body.extend({
   id: Id,
-  preset: z.custom<PresetName>().optional(),
   /** What an import asked the teacher to check: by question id, and for the file as a whole. */
   warnings: z.record(z.string(), z.array(PaperWarning)),
 });
@@ -88,6 +86,7 @@ export function blankExam(now: number): BuilderValues {
       holdsScores: false,
       published: false,
       pdfId: null,
+      preset: null,
       sections: filled([
         { id: newId(), title: '', marking: { negativeMarks: 1 }, questions: [blankQuestion()] },
       ]),

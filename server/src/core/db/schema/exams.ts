@@ -6,6 +6,7 @@ import type {
   LateStatus,
   Marking,
   Pictures,
+  PresetName,
   Question,
   Rescoring,
   StudentResponse,
@@ -28,6 +29,7 @@ export interface ExamTables {
     revision: number;
     editorId: string;
     pdfId: string | null;
+    preset: PresetName | null;
     onPaper: Generated<boolean>;
     rescorings: JSONColumnType<Rescoring[], string | undefined>;
   };
