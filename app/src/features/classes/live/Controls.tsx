@@ -1,10 +1,12 @@
 import { classes, isStaff, type Source } from '@online-classes/contract';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import ScreenShare from 'lucide-react-native/icons/screen-share';
 import ScreenShareOff from 'lucide-react-native/icons/screen-share-off';
 import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
@@ -46,10 +48,19 @@ export function Controls({ id, visit }: { id: string; visit: RoomVisit }) {
   const { write } = useAccount();
   const { confirm } = useFeedback();
   const { isHost, granted } = useStore(visit.state);
+  const navigation = useNavigation();
+  const ended = useRef(false);
+
+  // A stray swipe at the edge of a phone would leave the class with no teacher.
+  usePreventRemove(isHost, ({ data }) => {
+    if (ended.current) navigation.dispatch(data.action);
+    else void confirm(t.leaveQuestion).then((leave) => leave && navigation.dispatch(data.action));
+  });
 
   async function end() {
     if (!(await confirm({ ...t.endQuestion, destructive: true }))) return;
     await write(classes.end, { params: { id } });
+    ended.current = true;
     go.instead('Class', { id });
   }
 

@@ -154,6 +154,22 @@ test('a teacher goes on air, accepts a hand, and stays muted through a lost conn
   await sees('The class has ended');
 });
 
+test('the host is asked before going back out of a class, and not again after ending it', async () => {
+  const { server, enter, show } = await aLiveClass({ role: 'teacher' });
+  server.on(classes.end);
+  await enter();
+  await show();
+  for (const button of ['Back', 'Keep teaching']) await press(button);
+  await sees('12 in class');
+  for (const button of ['Back', 'Leave']) await press(button);
+  expect(screen.queryByText('12 in class')).toBeNull();
+
+  await enter();
+  await show();
+  for (const button of ['End class', 'End class']) await press(button);
+  expect(screen.queryByText(/12 in class|Leave while/)).toBeNull();
+});
+
 test('a teacher checks camera and microphone before anything is joined, and then goes live', async () => {
   const { server, client, liveClass, enter, show } = await aLiveClass({
     role: 'teacher',

@@ -72,6 +72,12 @@ export const liveStrings = catalogue({
     turnOn: { microphone: 'Unmute', camera: 'Turn camera on', screen: 'Share screen' },
     turnOff: { microphone: 'Mute', camera: 'Turn camera off', screen: 'Stop sharing' },
     leave: 'Leave',
+    leaveQuestion: {
+      title: 'Leave while the class is live?',
+      detail: 'The students will be kept waiting until you come back.',
+      action: 'Leave',
+      decline: 'Keep teaching',
+    },
     end: 'End class',
     endQuestion: {
       title: 'End the class for everyone?',
@@ -176,6 +182,12 @@ export const liveStrings = catalogue({
     turnOn: { microphone: 'माइक चालू करें', camera: 'कैमरा चालू करें', screen: 'स्क्रीन शेयर करें' },
     turnOff: { microphone: 'माइक बंद करें', camera: 'कैमरा बंद करें', screen: 'शेयर करना रोकें' },
     leave: 'निकलें',
+    leaveQuestion: {
+      title: 'लाइव क्लास के बीच में निकलें?',
+      detail: 'आपके लौटने तक विद्यार्थी इंतज़ार करते रहेंगे।',
+      action: 'निकलें',
+      decline: 'पढ़ाते रहें',
+    },
     end: 'क्लास खत्म करें',
     endQuestion: {
       title: 'सबके लिए क्लास खत्म करें?',
