@@ -30,6 +30,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
