@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
-import { Text } from '../Text';
 import { FormFailure } from './Field';
+import { useDiscardQuestion } from './useDiscardQuestion';
 import type { Form } from './useForm';
 
 interface Props<Values extends FieldValues> {
@@ -26,18 +26,9 @@ export function FormDialog<Values extends FieldValues>({
 }: Props<Values>) {
   const t = useStrings(commonStrings);
   const { isDirty, isSubmitting } = useFormState({ control: form.fields.control });
-  const [asking, setAsking] = useState(false);
-  const leave = () => (isDirty ? setAsking(true) : onClose());
+  const { leave, question } = useDiscardQuestion(isDirty, onClose);
 
-  const actions = asking ? (
-    <>
-      <Text role="alert" variant="strong" style={{ width: '100%' }}>
-        {t.discardChanges}
-      </Text>
-      <Button kind="quiet" label={t.keepEditing} onPress={() => setAsking(false)} />
-      <Button kind="danger" label={t.discard} onPress={onClose} />
-    </>
-  ) : (
+  const actions = question ?? (
     <>
       <FormFailure form={form} />
       <Button kind="quiet" label={t.cancel} onPress={leave} />

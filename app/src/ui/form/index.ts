@@ -9,4 +9,5 @@ export * from './FormDialog';
 export * from './MoneyField';
 export * from './Picker';
 export * from './TextField';
+export * from './useDiscardQuestion';
 export * from './useForm';

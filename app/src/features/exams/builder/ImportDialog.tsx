@@ -6,7 +6,7 @@ import { useAccount } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { useErrorText } from '../../../core/i18n/errors';
 import { Button, Dialog, Divider, InParts, Input, Notice, Text } from '../../../ui';
-import { Field } from '../../../ui/form';
+import { Field, useDiscardQuestion } from '../../../ui/form';
 import { DownloadButton } from '../../files/DownloadButton';
 import { useImportPicker } from '../../files/useImportPicker';
 import { importStrings } from './importStrings';
@@ -27,6 +27,7 @@ export function ImportDialog({ room, onRead, onUsePdf, onClose }: Props) {
   const [text, setText] = useState('');
   const [failure, setFailure] = useState<string>();
   const [tooLong, setTooLong] = useState<ImportedPaper>();
+  const { leave, question } = useDiscardQuestion(text.trim() !== '', onClose);
 
   async function read(source: Promise<InputOf<typeof papers.read>['body'] | undefined>) {
     setFailure(undefined);
@@ -57,7 +58,7 @@ export function ImportDialog({ room, onRead, onUsePdf, onClose }: Props) {
     );
 
   return (
-    <Dialog title={t.import} onClose={onClose}>
+    <Dialog title={t.import} onClose={leave} actions={question}>
       {failure ? <Notice tone="danger" text={failure} /> : null}
       <Text>{t.fileHint}</Text>
       <Button
