@@ -1,5 +1,4 @@
 import { readFile, stat } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import {
   type ErrorCode,
   MAX_READ_QUESTIONS,
@@ -71,9 +70,7 @@ async function paperAt(path: string) {
 }
 
 /** Prints what an import of the file would give. */
-export async function checkPaper(file: string) {
-  // npm runs a script from the project's root, wherever it was called.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
+export async function checkPaper(path: string) {
   const { questions, warnings } = await paperAt(path).catch((error: unknown) => stop(causeOf(error)));
   const report = {
     questions: questions.map((question) => ({

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { Email, toInstant } from '@online-classes/contract';
 import { Command } from 'commander';
 import * as z from 'zod';
@@ -7,6 +8,9 @@ import { checkPaper } from './checkPaper';
 import { checkRoster } from './checkRoster';
 import { DatabaseUrl, readSettings } from './settings';
 import { openMigratedDatabase, stop } from './startup';
+
+/** npm runs a script from the project's root, wherever it was called. */
+const fromCaller = (file: string) => resolve(process.env.INIT_CWD ?? '', file);
 
 const program = new Command('npm run cli --').showHelpAfterError();
 
@@ -32,13 +36,13 @@ program
 program
   .command('check-roster')
   .description('read a CSV or Excel roster, with no database, and print it as JSON')
-  .argument('<file>')
+  .argument('<file>', 'the roster', fromCaller)
   .action(checkRoster);
 
 program
   .command('check-paper')
   .description('read a Word, Excel, CSV or text paper, with no database, and print it as JSON')
-  .argument('<file>')
+  .argument('<file>', 'the paper', fromCaller)
   .action(checkPaper);
 
 await program.parseAsync();

@@ -1,7 +1,10 @@
 import { execFile } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { accounts } from '@online-classes/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { standInToken } from '../dev/standInIdentity';
 import { sharedInstitute } from '../test/harness';
 
@@ -19,6 +22,14 @@ test('grant-admin makes the first admin, who then skips Role Setup', async () =>
     body: { idToken: standInToken('owner@gmail.com'), keepIn: 'token' },
   });
   expect(user.role).toBe('admin');
+});
+
+test('check-roster looks for its file in the folder where npm was called', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'roster-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, 'roster.csv'), 'Name\nAsha Rao\n');
+  const { stdout } = await run(['server/entry/cli.ts', 'check-roster', 'roster.csv'], { INIT_CWD: folder });
+  expect(JSON.parse(stdout).students).toMatchObject([{ name: 'Asha Rao' }]);
 });
 
 test('the production server names each setting that is missing or wrong', async () => {
