@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAccount, useDevice } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { Button } from '../../ui';
-import { FormDialog, TextField, useForm } from '../../ui/form';
+import { CodeField, FormDialog, useForm } from '../../ui/form';
 import { accountStrings } from './strings';
 
 function ClaimDialog({ onClose }: { onClose: () => void }) {
@@ -19,15 +19,7 @@ function ClaimDialog({ onClose }: { onClose: () => void }) {
   });
   return (
     <FormDialog title={t.haveCode} action={t.useCode} form={form} onClose={onClose}>
-      <TextField
-        form={form}
-        name="code"
-        label={t.oneTimeCode}
-        hint={t.oneTimeCodeHint}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus
-      />
+      <CodeField form={form} name="code" label={t.oneTimeCode} hint={t.oneTimeCodeHint} autoFocus />
     </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import { enrolment, EVERYTHING, Id, type User } from '@online-classes/contract';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useFeedback } from '../../ui';
-import { FormDialog, TextField, useForm } from '../../ui/form';
+import { CodeField, FormDialog, useForm } from '../../ui/form';
 import { accountStrings } from '../accounts/strings';
 import { BatchField } from '../batches/BatchPicker';
 import { enrolmentStrings } from './strings';
@@ -41,17 +41,7 @@ export function EnrolDialog({
       form={form}
       onClose={onClose}
     >
-      {!student && (
-        <TextField
-          form={form}
-          name="code"
-          label={enrolmentCode}
-          hint={t.codeHint}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoFocus
-        />
-      )}
+      {!student && <CodeField form={form} name="code" label={enrolmentCode} hint={t.codeHint} autoFocus />}
       {!batchId && <BatchField form={form} name="batchId" />}
     </FormDialog>
   );

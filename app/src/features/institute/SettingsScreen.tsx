@@ -3,7 +3,7 @@ import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { Button, Card, Loaded, Row, Screen, Text, useFeedback } from '../../ui';
-import { FormFailure, TextField, useForm } from '../../ui/form';
+import { CodeField, FormFailure, TextField, useForm } from '../../ui/form';
 import { LogoCard } from './LogoCard';
 import { useInstitute } from './queries';
 import { StateField } from './StateField';
@@ -26,14 +26,7 @@ function DetailsForm({ details }: { details: InstituteDetails | null }) {
       <TextField form={form} name="address" label={t.address} multiline />
       <StateField form={form} name="stateCode" />
       <TextField form={form} name="contact" label={t.contact} />
-      <TextField
-        form={form}
-        name="gstin"
-        label={t.gstin}
-        hint={t.gstinHint}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CodeField form={form} name="gstin" label={t.gstin} hint={t.gstinHint} />
       <FormFailure form={form} />
       <Row justify="end">
         <Button label={common.save} onPress={form.submit} />

@@ -6,7 +6,7 @@ import { useAccount, useDevice, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { Button, Card, FrameContext, IconButton, Screen, Text } from '../../ui';
-import { ChipsField, FormFailure, TextField, useForm } from '../../ui/form';
+import { ChipsField, CodeField, FormFailure, TextField, useForm } from '../../ui/form';
 import { ClaimButton } from '../accounts/ClaimButton';
 import { SignOutButton } from '../accounts/SignOutButton';
 import { accountStrings } from '../accounts/strings';
@@ -53,14 +53,7 @@ function RoleForm({ onLeave }: { onLeave: () => void }) {
           inputMode="tel"
         />
         {role === 'parent' && (
-          <TextField
-            form={form}
-            name="childCode"
-            label={childCode}
-            hint={childCodeHint}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+          <CodeField form={form} name="childCode" label={childCode} hint={childCodeHint} />
         )}
         <FormFailure form={form} />
         <Button label={t.proceed} onPress={form.submit} />

@@ -19,7 +19,7 @@ import {
   Tile,
   useFeedback,
 } from '../../ui';
-import { FormFailure, TextField, useForm } from '../../ui/form';
+import { CodeField, FormFailure, useForm } from '../../ui/form';
 import { parentStrings } from './strings';
 
 function LinkRow({ link: { id, status, child, createdAt } }: { link: ParentLink }) {
@@ -79,14 +79,7 @@ export function ChildrenScreen() {
       </Paged>
       <Section title={t.linkChild}>
         <Card gap="lg">
-          <TextField
-            form={form}
-            name="childCode"
-            label={t.childCode}
-            hint={t.childCodeHint}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+          <CodeField form={form} name="childCode" label={t.childCode} hint={t.childCodeHint} />
           <FormFailure form={form} />
           <Button label={t.askForLink} onPress={form.submit} />
         </Card>

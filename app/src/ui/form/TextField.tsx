@@ -58,6 +58,10 @@ export const TextField = <Values extends FieldValues>(props: Props<Values, strin
   <ParsedField<Values, string> toText={String} fromText={String} {...props} />
 );
 
+export const CodeField = <Values extends FieldValues>(props: Props<Values, string>) => (
+  <TextField autoCapitalize="characters" autoCorrect={false} {...props} />
+);
+
 export const NumberField = <Values extends FieldValues>({
   ignoreSign,
   ...props
