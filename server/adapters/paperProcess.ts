@@ -2,7 +2,7 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, getPriority, setPriority } from 'node:os';
 import { type ErrorCode, MINUTE, Refusal, SECOND } from '@online-classes/contract';
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import type { PaperFile, PaperWorker } from '../src/core/paperWorker';
 
 type Task = keyof PaperWorker;
@@ -14,7 +14,6 @@ const MEMORY_LIMITS = ['--max-old-space-size=1024', '--wasm-max-mem-pages=24576'
 
 /** One task at a time in one process, which starts on demand and gives its memory back after `idleMs`. */
 function lane(entry: URL, task: Task, idleMs: number) {
-  const turn = new Mutex();
   const execArgv = [...MEMORY_LIMITS, ...(entry.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [])];
   let running: ChildProcess | undefined;
   let stopping: NodeJS.Timeout | undefined;
@@ -46,17 +45,13 @@ function lane(entry: URL, task: Task, idleMs: number) {
     return Promise.race([replied, ended]).finally(() => settled.abort());
   }
 
-  return async (input: unknown) => {
-    await turn.acquire();
-    const reply = await ask(input).finally(() => {
-      stopIn(idleMs).unref();
-      turn.release();
-    });
+  return limitAsync(async (input: unknown) => {
+    const reply = await ask(input).finally(() => stopIn(idleMs).unref());
     if ('result' in reply) return reply.result;
     throw 'refusal' in reply
       ? new Refusal(reply.refusal)
       : new Error(`The paper worker failed to ${task}`, { cause: reply.failure });
-  };
+  }, 1);
 }
 
 /** `entry` is a program that calls `servePaperTasks`. Previews have a process of their own, so no import delays them. */

@@ -1,15 +1,10 @@
-import { noop } from 'es-toolkit';
+import { limitAsync, noop } from 'es-toolkit';
 import type { Alerts } from '../capabilities';
 import type { SessionKey } from './connection';
 
 /** Changes the device's alerts one step at a time, so that nothing begun before a sign-out outlasts it. */
 export function createAlertTurns(alerts: Alerts, currentSession: () => SessionKey | undefined) {
-  let last = Promise.resolve();
-  function inTurn(work: () => Promise<void>) {
-    const turn = last.then(work);
-    last = turn.catch(noop);
-    return turn;
-  }
+  const inTurn = limitAsync((work: () => Promise<void>) => work(), 1);
 
   return {
     /** Runs `work` unless the session has ended by its turn. It must not wait for the network. */

@@ -1,5 +1,5 @@
 import { type FilePurpose, SECOND, type SignedFile, Unreachable } from '@online-classes/contract';
-import { delay, Mutex } from 'es-toolkit';
+import { delay, limitAsync } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { createStore, useStore } from 'zustand';
@@ -23,7 +23,7 @@ export interface Upload {
 function createUploads(account: Account, purpose: FilePurpose) {
   const unfinished = createStore<Upload[]>(() => []);
   // One at a time, so that files arrive in the order picked, and the first is ready soonest.
-  const line = new Mutex();
+  const inTurn = limitAsync((send: () => Promise<void>) => send(), 1);
 
   function start(file: Upload['file'], onUploaded: OnUploaded) {
     const cancelling = new AbortController();
@@ -47,10 +47,7 @@ function createUploads(account: Account, purpose: FilePurpose) {
       file,
       retry() {
         replaceWith(upload);
-        void line
-          .acquire()
-          .then(send)
-          .finally(() => line.release());
+        void inTurn(send);
       },
       cancel() {
         cancelling.abort();

@@ -8,7 +8,7 @@ import {
   UPLOAD_RULES,
   uploadProblem,
 } from '@online-classes/contract';
-import { Semaphore } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import type { Caller } from '../../core/context';
 import type { Feature } from '../../core/feature';
 import { bareRoute, found } from '../../core/route';
@@ -74,17 +74,12 @@ const startUpload = bareRoute(files.startUpload, {
 
 /** Each feature's `fileHolders` say who may read the files that are attached to its rows. */
 export function filesFeature(features: Feature[]): Feature {
-  const checks = new Semaphore(CONCURRENT_CHECKS);
+  const admitInTurn = limitAsync(admitUpload, CONCURRENT_CHECKS);
 
   const finishUpload = bareRoute(files.finishUpload, {
     authorize: (ctx, { params }) => ownFile(ctx, params.id),
     async handle(ctx, file) {
-      if (!file.folder) {
-        await ctx.memo.share(`upload/${file.id}`, async () => {
-          await checks.acquire();
-          await admitUpload(ctx, file).finally(() => checks.release());
-        });
-      }
+      if (!file.folder) await ctx.memo.share(`upload/${file.id}`, () => admitInTurn(ctx, file));
       const stored = await storedFiles(ctx.db).where('id', '=', file.id).executeTakeFirst();
       if (!stored) throw new Refusal('file_not_uploaded');
       return sign(ctx, stored);
