@@ -67,8 +67,11 @@ export function ApprovalsScreen() {
     link.status === 'pending' && selection.tick(link.id, link.parent.name);
 
   async function approveTicked() {
-    for (const id of selection.ids) await call(parents.approveLink, { params: { id } });
-    await refresh(parents);
+    try {
+      for (const id of selection.ids) await call(parents.approveLink, { params: { id } });
+    } finally {
+      await refresh(parents);
+    }
   }
 
   return (
