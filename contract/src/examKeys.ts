@@ -1,3 +1,4 @@
+import { plainNumerals } from './core/numerals';
 import { type AnswerKey, type KeyedQuestion, keysOf, type StudentResponse } from './questionShapes';
 
 // Keys and responses as people write them: "B", "BD", "2.35", "2.3 to 2.4", "A or C".
@@ -28,11 +29,6 @@ export const spellKeysWith = (words: Words, question: Keys) =>
 export const spellKey = (key: AnswerKey) => spellKeyWith(IN_ENGLISH, key);
 
 export const spellKeys = (question: Keys) => spellKeysWith(IN_ENGLISH, question);
-
-const OTHER_DIGITS = '०१२३४५६७८९０１２３４５６７８９';
-
-export const plainNumerals = (typed: string) =>
-  typed.replace(/[०-९０-９]/g, (digit) => String(OTHER_DIGITS.indexOf(digit) % 10)).replace(/[−–—]/g, '-');
 
 /** A comma may group thousands or lakhs. "2,5" is no number, since it could mean two things. */
 const NUMBER = String.raw`[+-]?(?:(?:[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}|\d+)(?:\.\d*)?|\.\d+)(?:e[+-]?\d{1,2})?`;

@@ -4,6 +4,7 @@ export * from './core/endpoint';
 export * from './core/errors';
 export * from './core/fields';
 export * from './core/money';
+export * from './core/numerals';
 export * from './core/paging';
 export * from './core/scrubbing';
 export * from './core/time';

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { plainNumerals } from './numerals';
 
 export const Id = z.uuid().toLowerCase();
 export const ById = z.object({ id: Id });
@@ -16,12 +17,9 @@ export const ShortName = z.string().trim().min(1).max(80);
 export const Search = z.string().trim().max(100).optional();
 export const Email = z.string().trim().toLowerCase().max(254).check(z.email('email_invalid'));
 
-const DEVANAGARI_ZERO = 0x966;
-
 function bareMobileNumber(typed: string) {
   return (
-    typed
-      .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    plainNumerals(typed)
       // A number copied from a contact card comes wrapped in invisible direction marks.
       .replace(/[\s().\u2010-\u2015\u200e\u202a-\u202e-]/g, '')
       // A prefix goes only when ten digits follow it, since 9198765432 is itself a number.
