@@ -12,12 +12,15 @@ export async function tellBatch(
 ) {
   const everyone = await withSubstitute(tx.db, id, await audience(tx, 'everyone', [batchId]));
   for (const topic of [classes, timetable]) publish(tx, everyone, topic);
-  if (event)
-    notify(tx, await audience(tx, event === 'recording_failed' ? 'staff' : 'students', [batchId]), {
-      type: 'class',
-      event,
-      classId: id,
-      title,
-      at: startAt,
-    });
+  if (!event) return;
+  const members = await audience(tx, event === 'recording_failed' ? 'staff' : 'students', [batchId]);
+  // Saving a class tells its substitute by itself, since it knows whether they are new to it.
+  const concernsSubstitute = event === 'cancelled' || event === 'recording_failed';
+  notify(tx, concernsSubstitute ? await withSubstitute(tx.db, id, members) : members, {
+    type: 'class',
+    event,
+    classId: id,
+    title,
+    at: startAt,
+  });
 }

@@ -40,7 +40,14 @@ export async function saveClass(tx: Caller & Tx, id: string, details: z.infer<ty
   const event = before ? 'moved' : 'scheduled';
   await tellBatch(tx, saved, timeIsNew ? event : undefined);
   if (before) publish(tx, [before.teacherId], classes);
-  if (row.substitute && before?.teacherId !== teacherId)
-    notify(tx, [teacherId], { type: 'class', event: 'scheduled', classId: id, title, at: startAt });
+  const teacherIsNew = before?.teacherId !== teacherId;
+  if (row.substitute && (teacherIsNew || timeIsNew))
+    notify(tx, [teacherId], {
+      type: 'class',
+      event: teacherIsNew ? 'scheduled' : 'moved',
+      classId: id,
+      title,
+      at: startAt,
+    });
   return saved;
 }

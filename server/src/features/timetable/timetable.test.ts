@@ -82,6 +82,15 @@ test('booking a teacher or a batch twice is held back with a warning, unless it 
   expect(await held()).toHaveLength(8);
 });
 
+test('a substitute hears once each that their class is theirs, is moved and is cancelled', async () => {
+  const { teacher, save, coming } = await mondaysAndThursdays();
+  const [[first], substitute] = [await coming(), await institute.person('teacher')];
+  for (const hours of [1, 2, 2])
+    await save({ ...first, teacherId: substitute.id, startAt: plus(first.startAt, hours * HOUR) });
+  await teacher.call(classes.cancel, byId(first));
+  expect(await feedOf(substitute, 'class')).toEqual(['cancelled', 'moved', 'scheduled']);
+});
+
 test('a substitute can teach that one class, and sees nothing else of the batch', async () => {
   const { id, save, coming } = await mondaysAndThursdays();
   const [[first, second], substitute] = [await coming(), await institute.person('teacher')];
