@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card, Row } from './Layout';
+import { Card, Row, Stack } from './Layout';
 import { List, ListRow, type ListRowProps } from './List';
 import { Text } from './Text';
 import { space, TOUCH_TARGET, useColors, useWide } from './theme';
@@ -29,9 +29,18 @@ export function Table<Item extends { id: string }>({ label, items, columns, row,
   if (!useWide())
     return (
       <List>
-        {items.map((item) => (
-          <ListRow key={item.id} leading={tick?.(item)} {...row(item)} />
-        ))}
+        {items.map((item) =>
+          tick ? (
+            <Row key={item.id} gap="none" style={{ paddingLeft: space.sm }}>
+              {tick(item)}
+              <Stack grow>
+                <ListRow {...row(item)} />
+              </Stack>
+            </Row>
+          ) : (
+            <ListRow key={item.id} {...row(item)} />
+          ),
+        )}
       </List>
     );
 

@@ -7,7 +7,7 @@ export const enrolmentStrings = catalogue({
     enrol: 'Enrol',
     import: 'Import',
     rollNumber: 'Roll number',
-    searchEveryone: 'Search by name, phone, roll number or code',
+    searchEveryone: 'Search name, phone, roll no. or code',
     enrolMany: (amount: number) => `Enrol ${amount} in a batch`,
     moveMany: (amount: number) => `Move ${amount} to another batch`,
     invoiceHint: 'They are invoiced for any fee plan of this batch that they have not had.',
