@@ -22,13 +22,16 @@ import { PersonPicker } from '../accounts/PersonPicker';
 import { accountStrings } from '../accounts/strings';
 import { privacyStrings } from './strings';
 
-function Decision({ request: { id, name, byOffice } }: { request: DeletionRequest }) {
+function Decision({ request: { id, name, byOffice, owedMinor } }: { request: DeletionRequest }) {
   const t = useStrings(privacyStrings);
   const { write } = useAccount();
+  const { money } = useFormat();
   const { confirm, toast } = useFeedback();
 
   async function erase() {
-    if (!(await confirm({ ...t.deleteQuestion(name), destructive: true }))) return;
+    const question = t.deleteQuestion(name);
+    const detail = lines(question.detail, owedMinor > 0 && t.debtStays(money(owedMinor)));
+    if (!(await confirm({ ...question, detail, destructive: true }))) return;
     await write(privacy.erase, { params: { id } });
     toast(t.deleted);
   }

@@ -59,6 +59,8 @@ export const privacyStrings = catalogue({
         'This cannot be undone. Their name, contacts, files, doubts and chats go. Marks and amounts stay without a name, and tax invoices stay as issued.',
       action: 'Delete for good',
     }),
+    debtStays: (amount: string) =>
+      `They owe ${amount}. It will stay due under “Deleted user”, until it is paid or waived.`,
     deleted: 'The data is deleted.',
     record: 'Record a request',
     recordHint: `They are told in the app. Their data is deleted after ${DELETION_WAIT_DAYS} days, unless you or they withdraw the request.`,
@@ -118,6 +120,8 @@ export const privacyStrings = catalogue({
         'इसे पलटा नहीं जा सकता। उनका नाम, संपर्क, फ़ाइलें, डाउट और चैट मिट जाएँगे। अंक और रकम बिना नाम के रहेंगे, और टैक्स इनवॉइस जैसे बने थे वैसे।',
       action: 'हमेशा के लिए मिटाएँ',
     }),
+    debtStays: (amount) =>
+      `इन पर ${amount} बाकी हैं। जमा या माफ़ होने तक यह रकम “Deleted user” के नाम पर बाकी दिखेगी।`,
     deleted: 'डेटा मिटा दिया गया है।',
     record: 'अनुरोध दर्ज करें',
     recordHint: `उन्हें ऐप में सूचना मिलेगी। आप या वे अनुरोध वापस न लें, तो ${DELETION_WAIT_DAYS} दिन बाद उनका डेटा मिट जाएगा।`,
