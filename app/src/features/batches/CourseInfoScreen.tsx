@@ -4,10 +4,12 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { useRead } from '../../core/queries';
 import { Card, EmptyState, Fact, LoadedScreen, Screen, Text } from '../../ui';
 import { EnrolmentCodeCard } from '../accounts/EnrolmentCodeCard';
+import { useMyBatches } from './queries';
 import { batchStrings } from './strings';
 
 export function CourseInfoScreen({ id }: { id: string }) {
   const t = useStrings(batchStrings);
+  const joined = useMyBatches().data?.some(({ course }) => course.id === id);
   return (
     <LoadedScreen title={t.newCourse} reading={useRead(batches.course, { params: { id } })}>
       {({ title, description, subjects }) => (
@@ -16,9 +18,11 @@ export function CourseInfoScreen({ id }: { id: string }) {
             {description ? <Text>{description}</Text> : null}
             <Fact icon={BookOpen} text={subjects.join(', ')} />
           </Card>
-          <EmptyState title={t.wantToJoin} detail={t.wantToJoinDetail}>
-            <EnrolmentCodeCard />
-          </EmptyState>
+          {!joined && (
+            <EmptyState title={t.wantToJoin} detail={t.wantToJoinDetail}>
+              <EnrolmentCodeCard />
+            </EmptyState>
+          )}
         </Screen>
       )}
     </LoadedScreen>

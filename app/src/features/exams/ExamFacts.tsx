@@ -15,6 +15,7 @@ export function ExamFacts({ exam }: { exam: Exam }) {
   const t = useStrings(examStrings);
   const format = useFormat();
   const { badge, when } = useExamSummary()(exam);
+  const opened = useFromClock(SECOND, (now) => exam.published && now >= Date.parse(exam.opensAt));
   const closed = useFromClock(SECOND, (now) => now >= Date.parse(exam.closesAt));
   const schemes = exam.markings.map(({ negativeMarks, partialMarks = 0 }) =>
     facts(t.penalty(negativeMarks), partialMarks > 0 && t.partial(partialMarks)),
@@ -44,7 +45,7 @@ export function ExamFacts({ exam }: { exam: Exam }) {
           {(new Set(schemes).size > 1 ? bySection : schemes.slice(0, 1)).map((text, index) => (
             <Fact key={index} icon={CircleMinus} text={text} />
           ))}
-          <Fact icon={Calendar} text={t.opens(format.when(exam.opensAt))} />
+          <Fact icon={Calendar} text={(opened ? t.opened : t.opens)(format.when(exam.opensAt))} />
           <Fact icon={CalendarX} text={(closed ? t.closed : t.closes)(format.when(exam.closesAt))} />
         </>
       )}

@@ -8,7 +8,11 @@ export function SavedScreen() {
   const t = useStrings(fileStrings);
   const saved = useAllSaved();
   return (
-    <Screen title={t.savedTitle} subtitle={t.savedTotal(saved.length, totalSize(saved))} width="form">
+    <Screen
+      title={t.savedTitle}
+      subtitle={saved.length > 0 ? t.savedTotal(saved.length, totalSize(saved)) : undefined}
+      width="form"
+    >
       {saved.length === 0 ? (
         <EmptyState title={t.nothingSaved} detail={t.nothingSavedDetail} />
       ) : (

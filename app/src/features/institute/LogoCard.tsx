@@ -1,7 +1,7 @@
 import { institute } from '@online-classes/contract';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { Button, Card, Row } from '../../ui';
+import { Button, Card, Row, Text } from '../../ui';
 import { PickingProblems } from '../files/AddFiles';
 import { UploadRows } from '../files/UploadRows';
 import { usePicking } from '../files/usePicking';
@@ -23,6 +23,7 @@ export function LogoCard() {
   return (
     <Card>
       <Brand />
+      <Text variant="caption">{t.logoHint}</Text>
       <Row wrap gap="sm">
         <Button kind="secondary" label={t.chooseLogo} onPress={picking.gallery} />
         {useInstitute().data?.logo && (

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useNow, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { facts, inIst, useFormat } from '../../core/i18n/format';
+import { facts, lines, inIst, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import {
@@ -41,13 +41,14 @@ function Slot({
   const { statuses } = useStrings(classStrings);
   const format = useFormat();
   const go = useGo();
+  const join = useWide() ? lines : facts;
   const card = (
     <Card padding="md" gap="none" style={{ borderRadius: radius.tile }}>
       <Text variant="tag" tone={status === 'cancelled' ? 'danger' : 'accent'}>
         {facts(format.time(startAt), (status === 'cancelled' || status === 'live') && statuses[status])}
       </Text>
       <Text variant="label">{title}</Text>
-      <Text variant="caption">{facts(subject, teacherName, batchName)}</Text>
+      <Text variant="caption">{join(subject, teacherName, batchName)}</Text>
     </Card>
   );
   return useUser().role === 'parent' ? (

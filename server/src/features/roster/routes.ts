@@ -149,15 +149,15 @@ export const rosterFeature: Feature = {
       authorize: families,
       async handle(ctx, rows) {
         const waiting = rows.flatMap(({ id, name, batch, rollNumber, parentId, ...row }) => {
-          const place = [batch, rollNumber].filter(Boolean).join(' · ');
+          const captionOf = (who: string) => [who, batch, rollNumber].filter(Boolean).join(' · ');
           const parentWaits =
             parentId &&
             !row.parentSub &&
             needsSlip({ email: row.parentEmail, emailVouched: row.parentVouched });
           return [
-            ...(!row.googleSub && needsSlip(row) ? [{ id, name, caption: `Student · ${place}` }] : []),
+            ...(!row.googleSub && needsSlip(row) ? [{ id, name, caption: captionOf('Student') }] : []),
             ...(parentWaits
-              ? [{ id: parentId, name: row.parentName ?? '', caption: `Parent of ${name} · ${place}` }]
+              ? [{ id: parentId, name: row.parentName ?? '', caption: captionOf(`Parent of ${name}`) }]
               : []),
           ];
         });

@@ -1,6 +1,7 @@
 import { NO_FORMULAS, papers, texIn, type Typeset } from '@online-classes/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { delay } from 'es-toolkit';
+import { delay, isEqual } from 'es-toolkit';
+import { useState } from 'react';
 import { useAccount } from '../../../core/context';
 
 const TYPING_PAUSE_MS = 200;
@@ -10,11 +11,12 @@ const NOTHING: Typeset = { formulas: NO_FORMULAS, failures: [] };
 export function useTypeset(texts: string[]) {
   const { call } = useAccount();
   const tex = texIn(texts);
+  const [atFirst] = useState(tex);
+  const pauseMs = isEqual(tex, atFirst) ? 0 : TYPING_PAUSE_MS;
   const { data = NOTHING } = useQuery<Typeset>({
     queryKey: [papers.typeset.feature, papers.typeset.name, tex],
     // The next keystroke cancels the wait, so only a pause sends a request.
-    queryFn: ({ signal }) =>
-      delay(TYPING_PAUSE_MS, { signal }).then(() => call(papers.typeset, { body: { tex } })),
+    queryFn: ({ signal }) => delay(pauseMs, { signal }).then(() => call(papers.typeset, { body: { tex } })),
     enabled: tex.length > 0,
     placeholderData: keepPreviousData,
     gcTime: 0,

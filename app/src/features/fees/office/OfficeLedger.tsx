@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { useFormat } from '../../../core/i18n/format';
 import { useGo } from '../../../core/routes';
-import { Button, List, ListRow, Row } from '../../../ui';
+import { Button, ButtonsFill, List, ListRow, Row, useWide } from '../../../ui';
 import { History } from '../History';
 import type { FullInvoice } from '../queries';
 import { feeStrings } from '../strings';
@@ -43,9 +43,11 @@ export function OfficeLedger({ invoice }: { invoice: FullInvoice }) {
   return (
     <>
       <Row wrap gap="sm">
-        {owed && add('payment')}
-        {owed && add('concession')}
-        {held ? add('refund') : owed && add('cancellation')}
+        <ButtonsFill value={!useWide()}>
+          {owed && add('payment')}
+          {owed && add('concession')}
+          {held ? add('refund') : owed && add('cancellation')}
+        </ButtonsFill>
       </Row>
       <History entries={invoice.entries} actionFor={reverseButton} />
       <List>
