@@ -1,5 +1,5 @@
 import { sampleRoster } from '../bench/roster/sample';
-import { expect, test } from './support/fixtures';
+import { expect, PHONE, test } from './support/fixtures';
 import { saveInstituteSettings } from './support/institute';
 
 test('an empty institute gets 1,200 students with parents, invoices and a timetable, and the families sign in', async ({
@@ -60,6 +60,12 @@ test('an empty institute gets 1,200 students with parents, invoices and a timeta
   await expect(student.role('button', /Mechanics/)).toHaveCount(3);
 
   const parent = await open({ email: 'parent8@gmail.com' });
+  await parent.sees('Assignment average');
+  await expect(parent.role('main')).toContainText(/Fee due.*Weekly summary.*Tests/);
+  await parent.page.setViewportSize(PHONE.viewport);
+  await parent.page.addStyleTag({ content: '[role=group] * { font: 28px/40px sans-serif !important }' });
+  // At twice its size, the word still takes one line.
+  await expect(parent.text(/^Attendance$/)).toHaveCSS('height', '40px');
   await parent.press('Weekly summary');
   for (const text of ['Student 8', 'No assignment is missing', '₹20,000']) await parent.sees(text);
 
