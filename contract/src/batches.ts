@@ -63,7 +63,13 @@ export const batches = feature('batches', {
     path: '/courses/:id',
     roles: ['admin'],
     params: ById,
-    body: CourseDetails,
+    body: CourseDetails.extend({
+      /** The course's classes and doubts take these new names. */
+      renamedSubjects: z
+        .array(z.object({ from: ShortName, to: ShortName }))
+        .max(30)
+        .optional(),
+    }),
     reply: Done,
   },
   list: {

@@ -1,6 +1,8 @@
 import { batches, type Course, CourseDetails } from '@online-classes/contract';
+import { difference, minBy } from 'es-toolkit';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
+import { useFeedback } from '../../ui';
 import { CheckField, FormDialog, ParsedField, TextField, useForm, useIdOf } from '../../ui/form';
 import { batchStrings } from './strings';
 
@@ -14,11 +16,30 @@ export function CourseDialog({ course, onClose }: { course?: Course; onClose: ()
   const t = useStrings(batchStrings);
   const { write } = useAccount();
   const id = useIdOf(course);
+  const { confirm } = useFeedback();
+
+  /** Only the admin knows whether a subject was respelt or replaced by another. */
+  async function askOfRenames(before: string[], after: string[]) {
+    const renames = [];
+    let added = difference(after, before);
+    for (const from of difference(before, after)) {
+      const to = minBy(added, (each) => Math.abs(after.indexOf(each) - before.indexOf(from)));
+      if (!to || !(await confirm(t.renameQuestion(from, to)))) continue;
+      renames.push({ from, to });
+      added = difference(added, [to]);
+    }
+    return renames;
+  }
+
   const form = useForm({
     schema: CourseDetails,
     initial: course ?? { title: '', description: '', subjects: [], archived: false },
     refusals: { name_taken: 'title' },
-    onSubmit: (body) => write(batches.saveCourse, { params: { id }, body }).then(onClose),
+    async onSubmit(details) {
+      const renamedSubjects = await askOfRenames(course?.subjects ?? [], details.subjects);
+      await write(batches.saveCourse, { params: { id }, body: { ...details, renamedSubjects } });
+      onClose();
+    },
   });
   return (
     <FormDialog title={course ? t.editCourse : t.newCourse} form={form} onClose={onClose}>

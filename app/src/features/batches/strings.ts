@@ -27,6 +27,12 @@ export const batchStrings = catalogue({
     description: 'Description (optional)',
     subjects: 'Subjects',
     subjectsHint: 'Separate them with commas, like Physics, Chemistry.',
+    renameQuestion: (from: string, to: string) => ({
+      title: `Is “${to}” the new name of “${from}”?`,
+      detail: 'If so, its classes and doubts take the new name too.',
+      action: 'Yes, rename it',
+      decline: 'No, another subject',
+    }),
     archive: 'Archived',
     archiveCourseHint: 'It leaves the lists, and can be restored.',
 
@@ -88,6 +94,12 @@ export const batchStrings = catalogue({
     description: 'ब्योरा (ज़रूरी नहीं)',
     subjects: 'विषय',
     subjectsHint: 'कॉमा से अलग करें, जैसे Physics, Chemistry',
+    renameQuestion: (from, to) => ({
+      title: `क्या “${from}” का नया नाम “${to}” है?`,
+      detail: 'अगर हाँ, तो इसकी क्लास और डाउट में भी नया नाम दिखेगा।',
+      action: 'हाँ, नाम बदलें',
+      decline: 'नहीं, अलग विषय है',
+    }),
     archive: 'आर्काइव',
     archiveCourseHint: 'यह सूचियों से हट जाएगा, और वापस लाया जा सकता है।',
     copyMaterial: 'सामग्री कॉपी करें',

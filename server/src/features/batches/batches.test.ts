@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { batches, classes, enrolment } from '@online-classes/contract';
+import { batches, classes, doubts, enrolment } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { aBatch, aGroup, byId, courseDetails, enrol, unenrol } from '../../../test/factories/batches';
 import { aClass } from '../../../test/factories/classes';
+import { aDoubt } from '../../../test/factories/doubts';
 import { sharedInstitute } from '../../../test/harness';
 import { feedOf, itemsOf } from '../../../test/reading';
 
@@ -29,6 +30,23 @@ test('leaving a batch ends access to it, and the student can be enrolled again',
 
   await enrol(institute, batch, batch.student);
   expect(await batch.student.call(classes.get, byId(liveClass))).toMatchObject({ id: liveClass.id });
+});
+
+test('a renamed subject is renamed on the course’s classes and doubts, and a dropped one stays on them', async () => {
+  const [batch, other] = [await aBatch(institute), await aBatch(institute)];
+  const made = [
+    [classes.get, await aClass(institute, batch, { subject: 'Phisics' })],
+    [doubts.get, await aDoubt(institute, batch, { subject: 'Phisics' })],
+    [classes.get, await aClass(institute, batch, { subject: 'Botany' })],
+    [classes.get, await aClass(institute, other, { subject: 'Phisics' })],
+  ];
+  const { course } = await institute.admin.call(batches.get, byId(batch));
+  await institute.admin.call(batches.saveCourse, {
+    ...byId(course),
+    body: { ...course, subjects: ['Physics'], renamedSubjects: [{ from: 'Phisics', to: 'Physics' }] },
+  });
+  const read = await Promise.all(made.map(([endpoint, each]) => institute.admin.call(endpoint, byId(each))));
+  expect(read.map(({ subject }) => subject)).toEqual(['Physics', 'Physics', 'Botany', 'Phisics']);
 });
 
 test('students and teachers get no contact details', async () => {

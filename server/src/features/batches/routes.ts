@@ -9,6 +9,7 @@ import { publish, type Tx } from '../../core/transaction';
 import { groupRoutes } from './groupRoutes';
 import { newCourseNews, tellingOfChanges } from './news';
 import { describedBatches, studentsIn, taughtBatch } from './queries';
+import { renameSubjects } from './subjects';
 
 async function setTeachers({ db }: Tx, batchId: string, teacherIds: string[]) {
   await db.deleteFrom('batchTeachers').where('batchId', '=', batchId).execute();
@@ -54,7 +55,7 @@ export const batchesFeature: Feature = {
 
     route(batches.saveCourse, {
       authorize: adminOnly,
-      async handle(tx, _, { params: { id }, body }) {
+      async handle(tx, _, { params: { id }, body: { renamedSubjects = [], ...body } }) {
         const details = { ...body, subjects: uniqBy(body.subjects, (subject) => subject.toLowerCase()) };
         const created = await tx.db
           .insertInto('courses')
@@ -73,7 +74,9 @@ export const batchesFeature: Feature = {
           .execute();
         if (body.archived && running.length > 0) throw new Refusal('course_has_batches');
         const batchIds = running.map((batch) => batch.id);
-        publish(tx, await audience(tx, 'everyone', batchIds), batches);
+        const members = await audience(tx, 'everyone', batchIds);
+        await renameSubjects(tx, id, renamedSubjects, members);
+        publish(tx, members, batches);
       },
     }),
 
