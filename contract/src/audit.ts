@@ -23,6 +23,7 @@ export const AuditFacts = z.discriminatedUnion('type', [
     /** The numbers of the corrected questions. */
     questions: z.array(z.int()).optional(),
   }),
+  z.object({ type: z.literal('class'), event: z.enum(['not_held', 'held']), title }),
   z.object({ type: z.literal('ledger'), kind: LedgerEntry.shape.kind, title, amountMinor: z.int() }),
   z.object({ type: z.literal('plan'), title, amountMinor: z.int(), concessionMinor: z.int() }),
   z.object({ type: z.literal('deletion'), event: z.enum(['requested', 'withdrawn', 'done']) }),
@@ -44,6 +45,7 @@ export const AUDIT_TOPIC_OF: Record<AuditFacts['type'], AuditTopic> = {
   link: 'links',
   grade: 'marks',
   exam: 'marks',
+  class: 'marks',
   ledger: 'money',
   plan: 'money',
   deletion: 'deletions',

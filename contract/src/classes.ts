@@ -27,8 +27,12 @@ export const LiveClass = ClassDetails.extend({
   /** It is one of a weekly series. */
   repeats: z.boolean().default(false),
   teacherName: z.string(),
+  /** The caller is a substitute, who has this class and not its batch. */
+  standsIn: z.boolean().default(false),
   /** Why an ended class is not Recorded. Null if no recording of it is to come. */
   recording: z.enum(['preparing', 'failed']).nullable(),
+  /** It went live by mistake, so it counts in nobody's attendance. */
+  notHeld: z.boolean().default(false),
   /** A student's own, once a class that was held during their enrolment is over. */
   attendance: Attendance.nullable(),
 });
@@ -107,6 +111,15 @@ export const classes = feature('classes', {
     path: '/classes/:id/end',
     roles: STAFF,
     params: ById,
+    reply: Done,
+  },
+  setNotHeld: {
+    summary: 'Take a class that is over out of everyone’s attendance, or count it again',
+    method: 'PUT',
+    path: '/classes/:id/not-held',
+    roles: STAFF,
+    params: ById,
+    body: z.object({ notHeld: z.boolean() }),
     reply: Done,
   },
   join: {

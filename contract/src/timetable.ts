@@ -44,6 +44,7 @@ export const WeekClass = LiveClass.pick({
   subject: true,
   startAt: true,
   status: true,
+  notHeld: true,
   batchName: true,
   teacherName: true,
 });

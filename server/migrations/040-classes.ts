@@ -20,6 +20,8 @@ create table classes (
   ended_at timestamptz check (ended_at >= started_at),
   recording text check (recording in ('preparing', 'failed')),
   recording_seconds int,
+  -- It went live by mistake, and is in nobody's attendance.
+  not_held boolean not null default false,
   -- It is counted in attendance_tallies.
   tallied boolean not null default false,
   check (recording is null or status = 'ended'),

@@ -45,6 +45,11 @@ export const rows = [
     }),
   ],
   [classes.attendance, OWN_STAFF, live],
+  [
+    classes.setNotHeld,
+    OWN_STAFF,
+    async (...scene) => ({ ...(await ended(...scene)), body: { notHeld: true } }),
+  ],
   [classes.recording, BATCH, ended],
   [classes.retryRecording, OWN_STAFF, ended],
   [

@@ -62,6 +62,10 @@ export const auditStrings = catalogue({
     questions: (numbers: string) => `Question no. ${numbers}`,
     ledger: (kind: string, amount: string) => `${kind}: ${amount}`,
     invoiced: (amount: string) => `Invoiced: ${amount}`,
+    class: {
+      not_held: (title: string) => `Class marked as not held: ${title}`,
+      held: (title: string) => `Class counted again: ${title}`,
+    },
     deletion: {
       requested: 'Deletion requested',
       withdrawn: 'Deletion request withdrawn',
@@ -131,6 +135,10 @@ export const auditStrings = catalogue({
     questions: (numbers) => `प्रश्न संख्या ${numbers}`,
     ledger: (kind, amount) => `${kind}: ${amount}`,
     invoiced: (amount) => `बिल बना: ${amount}`,
+    class: {
+      not_held: (title) => `क्लास को “नहीं हुई” माना गया: ${title}`,
+      held: (title) => `क्लास फिर से गिनी गई: ${title}`,
+    },
     deletion: {
       requested: 'डेटा मिटाने का अनुरोध हुआ',
       withdrawn: 'डेटा मिटाने का अनुरोध वापस हुआ',

@@ -31,6 +31,8 @@ export function useDescription() {
           t.exam[about.event](about.title),
           about.questions?.length ? t.questions(about.questions.join(', ')) : null,
         );
+      case 'class':
+        return t.class[about.event](about.title);
       case 'ledger':
         return facts(t.ledger(kinds[about.kind], money(about.amountMinor)), about.title);
       case 'plan':

@@ -21,7 +21,8 @@ export function AttendanceBadge({ attendance: { present } }: { attendance: Atten
 export function useClassBadge() {
   const { statuses } = useStrings(classStrings);
   const now = useNow(MINUTE);
-  return ({ status, startAt, durationMin, attendance, recording }: LiveClass) => {
+  return ({ status, startAt, durationMin, attendance, recording, notHeld }: LiveClass) => {
+    if (notHeld) return <Badge label={statuses.notHeld} />;
     if (status === 'ended' || status === 'recorded') {
       const state = recording ?? status;
       return (

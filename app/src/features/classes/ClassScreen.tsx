@@ -16,6 +16,7 @@ import {
   EmptyLine,
   Fact,
   LoadedScreen,
+  Notice,
   Paged,
   Row,
   Screen,
@@ -26,6 +27,7 @@ import {
 import { AttendanceBadge, useClassBadge } from './ClassBadge';
 import { EnterButton } from './EnterButton';
 import { Countdown } from './NextClassCard';
+import { notHeldStrings } from './notHeldStrings';
 import { useClass } from './queries';
 import { Recording } from './recording/Recording';
 import { classStrings } from './strings';
@@ -67,13 +69,15 @@ function Register({ id }: { id: string }) {
 
 function ClassPage({ liveClass }: { liveClass: LiveClass }) {
   const t = useStrings(classStrings);
+  const mistake = useStrings(notHeldStrings);
   const format = useFormat();
   const go = useGo();
   const staff = isStaff(useUser());
   const { write, refresh } = useAccount();
   const { confirm } = useFeedback();
   const badge = useClassBadge()(liveClass);
-  const { id, status, attendance } = liveClass;
+  const { id, status, attendance, notHeld, standsIn } = liveClass;
+  const over = status === 'ended' || status === 'recorded';
   const changeable = staff && status === 'scheduled';
 
   async function cancelFollowing() {
@@ -87,6 +91,11 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
       await write(classes.cancel, { params: { id } });
   }
 
+  const setNotHeld = (to: boolean) => write(classes.setNotHeld, { params: { id }, body: { notHeld: to } });
+  async function markNotHeld() {
+    if (await confirm(mistake.question)) await setNotHeld(true);
+  }
+
   return (
     <Screen
       title={liveClass.title}
@@ -94,7 +103,12 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
       width="form"
       actions={(changeable || status === 'live') && <EnterButton liveClass={liveClass} />}
     >
-      {(status === 'ended' || status === 'recorded') && <Recording liveClass={liveClass} />}
+      {notHeld && (
+        <Notice text={mistake.notice}>
+          {staff && <Button kind="raised" label={mistake.countAgain} onPress={() => setNotHeld(false)} />}
+        </Notice>
+      )}
+      {over && <Recording liveClass={liveClass} />}
       <Card>
         <Row>{badge || <Countdown startAt={liveClass.startAt} />}</Row>
         <Fact icon={Calendar} text={format.when(liveClass.startAt)} />
@@ -105,12 +119,19 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
       </Card>
       {changeable && (
         <Row wrap gap="sm">
-          <Button kind="secondary" label={t.edit} onPress={() => go.to('EditClass', { id })} />
+          {!standsIn && <Button kind="secondary" label={t.edit} onPress={() => go.to('EditClass', { id })} />}
           <Button kind="danger" label={t.cancel} onPress={cancel} />
-          {liveClass.repeats && <Button kind="danger" label={t.cancelFollowing} onPress={cancelFollowing} />}
+          {liveClass.repeats && !standsIn && (
+            <Button kind="danger" label={t.cancelFollowing} onPress={cancelFollowing} />
+          )}
         </Row>
       )}
-      {staff && status !== 'scheduled' && status !== 'cancelled' && <Register id={id} />}
+      {staff && over && !notHeld && (
+        <Row>
+          <Button kind="secondary" label={mistake.question.action} onPress={markNotHeld} />
+        </Row>
+      )}
+      {staff && (over || status === 'live') && !notHeld && <Register id={id} />}
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ import { timetableStrings } from './strings';
 const later = (day: string, days: number) => dayInIndia(plus(day, days * DAY));
 
 function Slot({
-  liveClass: { id, title, subject, startAt, status, batchName, teacherName },
+  liveClass: { id, title, subject, startAt, status, notHeld, batchName, teacherName },
 }: {
   liveClass: WeekClass;
 }) {
@@ -45,7 +45,11 @@ function Slot({
   const card = (
     <Card padding="md" gap="none" style={{ borderRadius: radius.tile }}>
       <Text variant="tag" tone={status === 'cancelled' ? 'danger' : 'accent'}>
-        {facts(format.time(startAt), (status === 'cancelled' || status === 'live') && statuses[status])}
+        {facts(
+          format.time(startAt),
+          (status === 'cancelled' || status === 'live') && statuses[status],
+          notHeld && statuses.notHeld,
+        )}
       </Text>
       <Text variant="label">{title}</Text>
       <Text variant="caption">{join(subject, teacherName, batchName)}</Text>

@@ -32,7 +32,7 @@ export async function recordWatching({ db, user }: Caller, classId: string, minu
 
 // The expressions below read `classes` from the query that they are placed in.
 
-export const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.batch_id
+export const heldDuringEnrolment = sql<SqlBool>`enrolments.batch_id = classes.batch_id and not classes.not_held
   and classes.started_at < coalesce(enrolments.ended_at, 'infinity')
   and enrolments.started_at <= coalesce(classes.ended_at, 'infinity')`;
 

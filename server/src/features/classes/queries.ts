@@ -28,6 +28,7 @@ export const classesIn = ({ db, now, user }: Caller, batches: ReturnType<typeof 
       'classes.roomId',
       'classes.hostId',
       'classes.recording',
+      'classes.notHeld',
       statusAt(now).as('status'),
     ]);
 
@@ -44,6 +45,11 @@ export function requireStatus(liveClass: { status: ClassStatus }, status: 'sched
   if (liveClass.status !== status) throw new Refusal(`class_not_${status}`);
 }
 
+const standsIn = (ctx: Caller) =>
+  ctx.user.role === 'teacher'
+    ? sql<boolean>`not ${isAmong('classes.batchId', taughtBatches(ctx).select('batches.id'))}`
+    : sql.lit(false);
+
 export const describedClasses = (ctx: Caller) =>
   visibleClasses(ctx)
     .innerJoin('batches', 'batches.id', 'classes.batchId')
@@ -52,6 +58,7 @@ export const describedClasses = (ctx: Caller) =>
       'batches.name as batchName',
       sql<boolean>`classes.series_id is not null`.as('repeats'),
       'teacher.name as teacherName',
+      standsIn(ctx).as('standsIn'),
       ownAttendance(ctx).as('attendance'),
     ]);
 

@@ -1,12 +1,14 @@
-import { classes } from '@online-classes/contract';
+import { classes, Refusal } from '@online-classes/contract';
+import { audit } from '../../core/audit';
 import { alphabetical } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import { route } from '../../core/route';
 import { taughtBatch } from '../batches/queries';
 import { register } from './attendance';
 import { tellBatch } from './news';
-import { belongsUnder, describedClasses, requireStatus, taughtClass } from './queries';
+import { belongsUnder, describedClasses, isOver, requireStatus, taughtClass } from './queries';
 import { saveClass } from './saving';
+import { untally } from './tallies';
 
 export const scheduleRoutes = [
   route(classes.list, {
@@ -42,6 +44,18 @@ export const scheduleRoutes = [
         .where('id', '=', liveClass.id)
         .execute();
       await tellBatch(tx, liveClass, 'cancelled');
+    },
+  }),
+
+  route(classes.setNotHeld, {
+    authorize: (ctx, { params }) => taughtClass(ctx, params.id).forNoKeyUpdate().executeTakeFirst(),
+    async handle(tx, liveClass, { body: { notHeld } }) {
+      if (!isOver(liveClass)) throw new Refusal('class_not_over');
+      if (liveClass.notHeld === notHeld) return;
+      await untally(tx, liveClass.id);
+      await tx.db.updateTable('classes').set({ notHeld }).where('id', '=', liveClass.id).execute();
+      await audit(tx, { type: 'class', event: notHeld ? 'not_held' : 'held', title: liveClass.title });
+      await tellBatch(tx, liveClass);
     },
   }),
 

@@ -92,12 +92,15 @@ test('a substitute hears once each that their class is theirs, is moved and is c
 });
 
 test('a substitute can teach that one class, and sees nothing else of the batch', async () => {
-  const { id, save, coming } = await mondaysAndThursdays();
+  const { id, teacher, save, coming } = await mondaysAndThursdays();
   const [[first, second], substitute] = [await coming(), await institute.person('teacher')];
   await save({ ...first, teacherId: substitute.id });
   await expect(substitute.call(classes.get, byId(second))).toBeRefused('no_access');
   await expect(substitute.call(batches.students, byId({ id }))).toBeRefused('no_access');
   await expect(substitute.call(timetable.cancelFollowing, byId(first))).toBeRefused('no_access');
+
+  expect(await substitute.call(classes.get, byId(first))).toMatchObject({ standsIn: true });
+  expect(await teacher.call(classes.get, byId(first))).toMatchObject({ standsIn: false });
 
   await substitute.call(classes.start, byId(first));
   const { token } = await substitute.call(classes.join, byId(first));

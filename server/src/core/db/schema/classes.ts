@@ -21,6 +21,7 @@ export interface ClassTables {
     endedAt: string | null;
     recording: LiveClass['recording'];
     recordingSeconds: number | null;
+    notHeld: Generated<boolean>;
     tallied: Generated<boolean>;
   };
   attendanceTallies: { enrolmentId: string; held: number; attended: number };

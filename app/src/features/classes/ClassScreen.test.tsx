@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { classes, files, MEGABYTE, MINUTE } from '@online-classes/contract';
 import { act, screen } from '@testing-library/react-native';
-import { pass, press, sees, tap } from '../../../../test/acting';
-import { aLocalPhoto, aSignedFile } from '../../../../test/files';
-import { aPhone, aUser } from '../../../../test/phone';
-import { page } from '../../../../test/scriptedServer';
+import { pass, press, sees, tap } from '../../../test/acting';
+import { aLocalPhoto, aSignedFile } from '../../../test/files';
+import { aPhone, aUser } from '../../../test/phone';
+import { page } from '../../../test/scriptedServer';
 
-async function aHeldClass(role, state) {
+async function onAClassPage(role, state) {
   const { server, capabilities, signIn } = aPhone(aUser(role));
   const held = {
     ...{ id: randomUUID(), title: 'Friction', subject: 'Physics', startAt: server.in(0), durationMin: 60 },
@@ -27,7 +27,7 @@ async function aHeldClass(role, state) {
 }
 
 test('minutes that are watched offline are counted once the network is back, and skipped ones never', async () => {
-  const { server } = await aHeldClass('student', { status: 'recorded' });
+  const { server } = await onAClassPage('student', { status: 'recorded' });
   const watched = server.on(classes.watched);
   await press('Save for offline (96 MB)');
   await sees('Saved offline');
@@ -49,14 +49,32 @@ test('minutes that are watched offline are counted once the network is back, and
   expect(watched.mock.calls.flatMap(([{ body }]) => body.minutes)).toEqual([0, 1, 20]);
 });
 
+test('a teacher takes a class that went live by mistake out of attendance, and can count it again', async () => {
+  const { server, held } = await onAClassPage('teacher');
+  server.on(classes.setNotHeld, ({ body }) => void Object.assign(held, body));
+  await press('Mark as not held');
+  await press('Mark as not held');
+  await sees(/counts in nobody’s attendance/);
+  expect(screen.queryByText('Attendance')).toBeNull();
+
+  await press('Count it again');
+  await sees('Attendance');
+});
+
+test('a substitute is offered only what they may do with a class that is yet to start', async () => {
+  await onAClassPage('teacher', { status: 'scheduled', standsIn: true, repeats: true });
+  await sees('Cancel class');
+  expect(screen.queryByRole('button', { name: /Move or edit|and following/ })).toBeNull();
+});
+
 test('a student is told that a recording failed, and is offered nothing to do about it', async () => {
-  await aHeldClass('student', { recording: 'failed' });
+  await onAClassPage('student', { recording: 'failed' });
   await sees(/Your teacher has been told/);
   expect(screen.queryByRole('button', { name: /Prepare again|Upload/ })).toBeNull();
 });
 
 test('a teacher has a failed recording prepared again, or uploads one', async () => {
-  const { server, capabilities, held } = await aHeldClass('teacher', { recording: 'failed' });
+  const { server, capabilities, held } = await onAClassPage('teacher', { recording: 'failed' });
   const retries = server.on(classes.retryRecording);
   await press('Prepare again');
   expect(retries).toHaveBeenCalledTimes(1);
