@@ -1,17 +1,11 @@
 export const events = /* sql */ `
+-- An event has no content, so only the newest of each topic is kept, as {topic: [seq, spread in ms]}.
+-- Topics hold no ids, so a row stays small. Half of each page is left free, so that an update touches no index.
 create table event_counters (
   user_id uuid primary key references users,
-  seq bigint not null
-);
-
--- An event has no content, so only the newest of each topic is kept and the table never needs pruning.
-create table events (
-  user_id uuid not null references users,
-  topic text not null,
   seq bigint not null,
-  spread_ms int not null,
-  primary key (user_id, topic)
-);
+  topics jsonb not null
+) with (fillfactor = 50);
 
 -- It starts with the time, so a batch's new rows share a page of the index. Random ids would dirty a page each.
 create function rising_uuid() returns uuid language sql volatile

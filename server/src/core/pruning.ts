@@ -11,9 +11,10 @@ export const pruneOldRows: Sweep = {
     await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
     // An event tells a device that its cache is stale, and a device that signs in starts with none.
     await sql`
-      delete from events where (user_id, topic) in (
-        select user_id, topic from events
-        where not exists (select from sessions where user_id = events.user_id) for update skip locked
+      update event_counters set topics = '{}' where user_id in (
+        select user_id from event_counters as counter
+        where topics <> '{}' and not exists (select from sessions where user_id = counter.user_id)
+        for no key update skip locked
       )
     `.execute(db);
     await db.deleteFrom('notifications').where('createdAt', '<', plus(now, -NOTIFICATIONS_KEPT_MS)).execute();

@@ -5,7 +5,6 @@ import { chunk, noop } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { Db } from './db/database';
 
 /** `users`: these people have new events. `rooms`: something changed in these live classes. */
 const CHANNELS = ['users', 'rooms'] as const;
@@ -16,9 +15,10 @@ const IDS_PER_SIGNAL = 200;
 
 export type Signals = ReturnType<typeof listenForSignals>;
 
-export async function sendSignal(db: Db, channel: Channel, ids: string[]) {
+/** The statement that sends a signal. */
+export function signalling(channel: Channel, ids: string[]) {
   const payloads = chunk(ids, IDS_PER_SIGNAL).map((some) => some.join());
-  await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+  return sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`;
 }
 
 /** A signal only says where to look. After a gap in listening, listeners hear `'all'` and look everywhere. */

@@ -65,7 +65,9 @@ test('lapsed sessions, the events that only they could read, and old notificatio
   await student.call(accounts.me);
   clock.advance(40 * DAY);
   await background.catchUp();
-  for (const table of ['sessions', 'events']) expect(await peopleIn(table)).toEqual([student.id]);
+  expect(await peopleIn('sessions')).toEqual([student.id]);
+  const withEvents = db.selectFrom('eventCounters').select('userId').where('topics', '<>', '{}');
+  expect(await withEvents.execute()).toEqual([{ userId: student.id }]);
   expect(await peopleIn('notifications')).toContain(student.id);
 
   clock.advance(330 * DAY);

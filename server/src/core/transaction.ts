@@ -2,7 +2,7 @@ import { type NotificationContent, notifications, type Topic, topicKey } from '@
 import type { Db } from './db/database';
 import { type Notified, writeNotifications } from './events/notifications';
 import { writeEvents } from './events/store';
-import { type Channel, sendSignal } from './signals';
+import { type Channel, signalling } from './signals';
 
 /** What a change causes beyond its own rows. */
 interface Effects {
@@ -46,7 +46,7 @@ export function signal({ effects }: Tx, channel: Channel, ids: string[]) {
 }
 
 async function writeEffects({ db, now, effects }: Tx) {
-  for (const { channel, ids } of effects.signals) await sendSignal(db, channel, ids);
+  for (const { channel, ids } of effects.signals) await signalling(channel, ids).execute(db);
   // These come last, because they lock each reader's counter until commit.
   if (effects.events.size > 0) await writeEvents(db, effects.events, effects.crowd);
   if (effects.notifications.length > 0) await writeNotifications(db, now, effects.notifications);

@@ -1,7 +1,7 @@
 import { type ClassDataMessage, coalesced, type Dismissal, SECOND } from '@online-classes/contract';
 import { throttle } from 'es-toolkit/compat';
 import { type Context, newContext, type Runtime } from '../../core/context';
-import { sendSignal } from '../../core/signals';
+import { signalling } from '../../core/signals';
 import { transact } from '../../core/transaction';
 import { readRoom, type SeatView } from './roomView';
 import { markSeen } from './seats';
@@ -42,7 +42,7 @@ function openRoom(runtime: Runtime, liveClass: { id: string; batchId: string }) 
     },
     /** Once a second at most, or 300 students who join together would cause 45,000 updates. */
     announceTraffic: throttle(
-      () => void sendSignal(runtime.services.database.db, 'rooms', [liveClass.id]).catch(warn),
+      () => void signalling('rooms', [liveClass.id]).execute(runtime.services.database.db).catch(warn),
       SECOND,
     ),
   };

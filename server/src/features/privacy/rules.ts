@@ -159,7 +159,6 @@ export const DELETION_RULES: Partial<Record<Column, Rule>> = {
 
   // Bare counters. The deletion itself moves them on, which is what closes the person's sockets.
   'eventCounters.userId': 'keep',
-  'events.userId': 'keep',
   'notifications.userId': eraseNotifications,
   'mutedAlerts.userId': 'delete',
   'announcements.authorId': eraseAnnouncements,

@@ -2,8 +2,11 @@ import type { NotificationContent } from '@online-classes/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface EventTables {
-  eventCounters: { userId: string; seq: number };
-  events: { userId: string; topic: string; seq: number; spreadMs: number };
+  eventCounters: {
+    userId: string;
+    seq: number;
+    topics: JSONColumnType<Record<string, [seq: number, spreadMs: number]>>;
+  };
   notifications: {
     id: Generated<string>;
     userId: string;
