@@ -1,4 +1,5 @@
 import { DAY, MINUTE, type PaymentOrder, plus, Refusal } from '@online-classes/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import type { Sweep } from '../../core/jobs';
 import type { GatewayPayment } from '../../core/payments';
@@ -30,13 +31,31 @@ const withInvoice = <Result>(
 const updateOpenOrder = ({ db }: Tx, invoiceId: string) =>
   db.updateTable('paymentOrders').where('invoiceId', '=', invoiceId).where('state', '=', 'open');
 
-/** Gives the invoice's one open order, and makes one for its balance if there is none. */
-export async function openOrder(
-  ctx: Context,
-  invoiceId: string,
-  fresh?: { id: string; amountMinor: number },
-): Promise<PaymentOrder> {
+/** It looks without a lock, so the invoice may no longer want the order by the time that it is made. */
+async function orderIfWanted(ctx: Context, invoiceId: string) {
   const gateway = gatewayOf(ctx);
+  const openOrders = ctx.db
+    .selectFrom('paymentOrders')
+    .select('id')
+    .where('invoiceId', '=', invoiceId)
+    .where('state', '=', sql.lit('open'));
+  const wanted = await ctx.db
+    .selectFrom('invoices')
+    .select('balanceMinor as amountMinor')
+    .where('id', '=', invoiceId)
+    .where('balanceMinor', '>=', MIN_ORDER_MINOR)
+    .where((eb) => eb.not(eb.exists(openOrders)))
+    .executeTakeFirst();
+  if (!wanted) return;
+  const id = await gateway
+    .createOrder({ invoiceId, ...wanted })
+    .catch((cause: unknown) => Promise.reject(new Refusal('gateway_unavailable', { cause })));
+  return { id, ...wanted };
+}
+
+/** Gives the invoice's one open order, and makes one for its balance if there is none. */
+export async function openOrder(ctx: Context, invoiceId: string): Promise<PaymentOrder> {
+  const fresh = await orderIfWanted(ctx, invoiceId);
   const { order, amountMinor } = await withInvoice(ctx, invoiceId, async (tx, invoice) => {
     if (invoice.balanceMinor < MIN_ORDER_MINOR) throw new Refusal('nothing_to_pay');
     const started = {
@@ -56,12 +75,7 @@ export async function openOrder(
     if (open) await tellFamilies(tx, [{ invoice }]);
     return { order: open, amountMinor: invoice.balanceMinor };
   });
-  if (order) return { orderId: order.id, invoiceId, amountMinor, currency: 'INR' };
-
-  const id = await gateway
-    .createOrder({ invoiceId, amountMinor })
-    .catch((cause: unknown) => Promise.reject(new Refusal('gateway_unavailable', { cause })));
-  return openOrder(ctx, invoiceId, { id, amountMinor });
+  return order ? { orderId: order.id, invoiceId, amountMinor, currency: 'INR' } : openOrder(ctx, invoiceId);
 }
 
 /** The order stays open, since its checkout may be open somewhere else too. */
