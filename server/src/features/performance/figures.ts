@@ -100,33 +100,28 @@ export const workWanted = (ctx: Context, subject: Subject) =>
     .where('batches.archived', 'is', false)
     .whereRef('assignments.dueAt', '>=', 'enrolments.startedAt');
 
-const markFigures = (ctx: Context, subject: Subject) =>
-  workHandedIn(ctx, subject)
-    .select(['studentId', sql<number | null>`avg(100 * marks / max_marks)`.as('average')])
-    .groupBy('studentId');
-
-const missingFigures = (ctx: Context, subject: Subject) =>
+const workDue = (ctx: Context, subject: Subject) =>
   workWanted(ctx, subject)
-    .leftJoin('submissions', (join) =>
-      join
-        .onRef('submissions.assignmentId', '=', 'assignments.id')
-        .onRef('submissions.studentId', '=', 'enrolments.studentId'),
-    )
-    .select(['enrolments.studentId', sql<number>`count(*)`.as('count')])
-    .where(isMissing(ctx.now))
-    .groupBy('enrolments.studentId');
+    .select(['enrolments.studentId', 'assignments.id'])
+    .where('assignments.dueAt', '<', ctx.now);
 
 /** In the order of the subject's students. */
 export async function figuresOf(ctx: Context, subject: Subject) {
+  const handedIn = workHandedIn(ctx, subject).select(['studentId', 'assignments.id', 'marks', 'maxMarks']);
   const { rows } = await sql<Figures>`
+    with handed_in as ${handedIn},
+    marks as (select student_id, avg(100 * marks / max_marks) as average from handed_in group by 1),
+    missing as (
+      select student_id, count(*) from (${workDue(ctx, subject)} except select student_id, id from handed_in) as work group by 1
+    )
     select coalesce(tests.sat, 0) as tests_sat, tests.average as test_average,
       coalesce(held, 0) as classes_held, coalesce(attended, 0) as classes_attended, 100.0 * attended / held as attendance,
       marks.average as assignment_average, coalesce(missing.count, 0) as missing_work
     from unnest(${subject.studentIds}::uuid[]) with ordinality as student(student_id, position)
     left join ${testFigures(ctx, subject)} as tests using (student_id)
     left join ${attendanceFigures(ctx, subject)} as classes using (student_id)
-    left join ${markFigures(ctx, subject)} as marks using (student_id)
-    left join ${missingFigures(ctx, subject)} as missing using (student_id)
+    left join marks using (student_id)
+    left join missing using (student_id)
     order by position
   `.execute(ctx.db);
   return rows;
