@@ -42,6 +42,7 @@ export const examDetails = ({ clock }, batch, { questions = 4, negativeMarks = 1
   holdsScores: false,
   published: true,
   pdfId: null,
+  preset: null,
   sections: [
     {
       id: randomUUID(),
