@@ -2,30 +2,26 @@ import { SECOND } from '@online-classes/contract';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStrings } from '../core/i18n/catalogue';
-import { commonStrings } from '../core/i18n/common';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { type Feedback, FeedbackContext, type Question } from './feedback';
+import { type Feedback, FeedbackContext } from './feedback';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { useQuestion } from './useQuestion';
 
 const TOAST_MS = 5 * SECOND;
 const CLEAR_OF_TAB_BAR = 88;
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
-  const t = useStrings(commonStrings);
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string }>();
-  const [asking, setAsking] = useState<Question & { resolve: (yes: boolean) => void }>();
+  const { confirm, dialog } = useQuestion();
 
   const feedback = useMemo<Feedback>(
     () => ({
       toast: (message) => setToast({ message }),
-      confirm: (question) => new Promise((resolve) => setAsking({ ...question, resolve })),
+      confirm,
     }),
-    [],
+    [confirm],
   );
 
   useEffect(() => {
@@ -34,32 +30,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function answer(yes: boolean) {
-    setAsking(undefined);
-    asking?.resolve(yes);
-  }
-
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {asking && (
-        <Dialog
-          title={asking.title}
-          onClose={() => answer(false)}
-          actions={
-            <>
-              <Button kind="quiet" label={asking.decline ?? t.cancel} onPress={() => answer(false)} />
-              <Button
-                kind={asking.destructive ? 'danger' : 'primary'}
-                label={asking.action}
-                onPress={() => answer(true)}
-              />
-            </>
-          }
-        >
-          <Text>{asking.detail}</Text>
-        </Dialog>
-      )}
+      {dialog}
       <View
         aria-live="polite"
         style={{

@@ -22,3 +22,4 @@ export * from './theme';
 export * from './ToggleRow';
 export * from './Touchable';
 export * from './useArrowKeys';
+export * from './useQuestion';

@@ -21,6 +21,6 @@ test('the admin says of each changed subject whether it was renamed or replaced'
   await sees('Is “Physics” the new name of “Phisics”?');
   await press('Yes, rename it');
   await sees('Is “Biology” the new name of “Maths”?');
-  await press('No, another subject');
+  await press('No, it is new');
   expect(saves.mock.lastCall[0].body.renamedSubjects).toEqual([{ from: 'Phisics', to: 'Physics' }]);
 });

@@ -2,7 +2,7 @@ import { batches, type Course, CourseDetails } from '@online-classes/contract';
 import { difference, minBy } from 'es-toolkit';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { useFeedback } from '../../ui';
+import { useQuestion } from '../../ui';
 import { CheckField, FormDialog, ParsedField, TextField, useForm, useIdOf } from '../../ui/form';
 import { batchStrings } from './strings';
 
@@ -16,7 +16,7 @@ export function CourseDialog({ course, onClose }: { course?: Course; onClose: ()
   const t = useStrings(batchStrings);
   const { write } = useAccount();
   const id = useIdOf(course);
-  const { confirm } = useFeedback();
+  const { confirm, dialog } = useQuestion();
 
   /** Only the admin knows whether a subject was respelt or replaced by another. */
   async function askOfRenames(before: string[], after: string[]) {
@@ -54,6 +54,7 @@ export function CourseDialog({ course, onClose }: { course?: Course; onClose: ()
       />
       <TextField form={form} name="description" label={t.description} multiline />
       {course && <CheckField form={form} name="archived" label={t.archive} hint={t.archiveCourseHint} />}
+      {dialog}
     </FormDialog>
   );
 }

@@ -31,7 +31,7 @@ export const batchStrings = catalogue({
       title: `Is “${to}” the new name of “${from}”?`,
       detail: 'If so, its classes and doubts take the new name too.',
       action: 'Yes, rename it',
-      decline: 'No, another subject',
+      decline: 'No, it is new',
     }),
     archive: 'Archived',
     archiveCourseHint: 'It leaves the lists, and can be restored.',
