@@ -72,6 +72,8 @@ export interface Transfers {
     from: { url: string; headers: Record<string, string> },
     watch: TransferWatch,
   ) => Promise<{ status: number; bytes: Bytes }>;
+  /** A file's last bytes, as text in which only ASCII can be relied on. */
+  readTail: (file: LocalFile, length: number) => Promise<string>;
   /** Hands a download to the user's own folders, or to another app. Cancelling is no failure. */
   handOver: (bytes: Bytes, as: { name: string; type: string }, how: 'save' | 'share') => Promise<void>;
   /** Has a browser ask before it reloads or closes the app. It returns the way to stop asking. */

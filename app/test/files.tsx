@@ -41,7 +41,12 @@ export function scriptedFiles(server) {
       measure: async () => ({ width: 3000, height: 4000 }),
       toJpeg: async ({ uri }) => ({ uri, size: 500_000 }),
     },
-    transfers: { upload: jest.fn(transfer), download: jest.fn(transfer), handOver: jest.fn() },
+    transfers: {
+      upload: jest.fn(transfer),
+      download: jest.fn(transfer),
+      handOver: jest.fn(),
+      readTail: async () => '%%EOF',
+    },
     VideoView: Shown,
     PdfView: Shown,
   };

@@ -3,6 +3,9 @@ import { feature, Role } from './core/endpoint';
 import { ById, Done, Id, Instant } from './core/fields';
 import { FileKind, FilePurpose } from './fileRules';
 
+/** A whole PDF has this marker near its end. Readers allow some junk after it, and download scripts do add it. */
+export const PDF_END = { marker: '%%EOF', withinBytes: 8192 };
+
 export const FileFacts = z.object({
   id: Id,
   name: z.string(),

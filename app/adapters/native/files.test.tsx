@@ -189,3 +189,12 @@ test('the PDF view turns to the same page again, and takes its download along wh
   await unmount();
   expect(BlobUtil.fs.unlink).toHaveBeenLastCalledWith(`/cache/${Pdf.mock.lastCall[0].source.cacheFileName}`);
 });
+
+test('only the end of a large file is read, through a copy that is then removed', async () => {
+  // Both platforms give `ascii` as an array of signed bytes.
+  Object.assign(BlobUtil.fs, { slice: jest.fn(), readFile: async () => [-1, ...Buffer.from('%%EOF')] });
+  expect(await transfers.readTail({ uri: 'file:///cache/picked', size: 9000 }, 1000)).toContain('%%EOF');
+  const [source, copy, ...range] = BlobUtil.fs.slice.mock.lastCall;
+  expect([source, ...range]).toEqual(['/cache/picked', 8000, 9000]);
+  expect(BlobUtil.fs.unlink).toHaveBeenLastCalledWith(copy);
+});

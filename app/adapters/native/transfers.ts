@@ -39,6 +39,14 @@ export const transfers: Transfers = {
     }
   },
 
+  async readTail({ uri, size }, length) {
+    const tail = `${BlobUtil.fs.dirs.CacheDir}/${newId()}`;
+    await BlobUtil.fs.slice(pathOf(uri), tail, Math.max(0, size - length), size);
+    const bytes = (await BlobUtil.fs.readFile(tail, 'ascii')) as number[];
+    await BlobUtil.fs.unlink(tail);
+    return String.fromCharCode(...bytes);
+  },
+
   async handOver({ uri }, { name, type }, how) {
     // Other apps show the name that the file has on disk.
     const folder = `${downloads()}/${newId()}`;

@@ -28,6 +28,7 @@ function askBeforeClosing() {
 
 export const transfers: Transfers = {
   askBeforeClosing,
+  readTail: (file, length) => blobOf(file).slice(-length).text(),
   upload: (target, bytes, watch) => transfer(target, watch, blobOf(bytes)).finally(askBeforeClosing()),
   async download(from, watch) {
     const request = await transfer(from, watch);

@@ -1,6 +1,7 @@
 import {
   type FileKind,
   type FilePurpose,
+  PDF_END,
   PHOTO_MAX_BYTES,
   PHOTO_MAX_INPUT_PIXELS,
   PHOTO_QUALITIES,
@@ -9,7 +10,7 @@ import {
   UPLOAD_RULES,
   uploadProblem,
 } from '@online-classes/contract';
-import type { LocalFile, Photos } from '../../fileCapabilities';
+import type { FileCapabilities, LocalFile, Photos } from '../../fileCapabilities';
 
 /** The device's guess, good enough to refuse early. The server goes by the bytes. */
 export function guessKind({ type, name }: Pick<LocalFile, 'type' | 'name'>): FileKind | undefined {
@@ -33,11 +34,20 @@ async function compress(photos: Photos, photo: LocalFile): Promise<LocalFile> {
 }
 
 /** Makes a picked file ready to upload, or throws the refusal that the server would give after the upload. */
-export async function prepare(photos: Photos, purpose: FilePurpose, picked: LocalFile) {
-  const kind = guessKind(picked);
+export async function prepare(
+  { photos, transfers }: FileCapabilities,
+  purpose: FilePurpose,
+  picked: LocalFile,
+) {
+  let kind = guessKind(picked);
   if (picked.size === 0) throw new Refusal('file_empty');
   if (kind ? kind === 'video' && !PLAYABLE.test(picked.type) : !UNKNOWN_TYPES.includes(picked.type))
     throw new Refusal('file_wrong_type');
+  if (kind === 'pdf' && !(await transfers.readTail(picked, PDF_END.withinBytes)).includes(PDF_END.marker)) {
+    if (!UPLOAD_RULES[purpose].limits.image) throw new Refusal('file_damaged');
+    // Students who are asked for a PDF do rename a photo.
+    kind = 'image';
+  }
 
   const file =
     kind === 'image' && UPLOAD_RULES[purpose].limits.image

@@ -27,7 +27,8 @@ export function usePicking({ purpose, room, takesPaste, onPicked, onPreparing }:
   const t = useStrings(fileStrings);
   const errorText = useErrorText();
   const { toast } = useFeedback();
-  const { pickers, photos, permissions } = useCapabilities();
+  const device = useCapabilities();
+  const { pickers, permissions } = device;
   const [problems, setProblems] = useState<string[]>([]);
   const [cameraDenied, setCameraDenied] = useState(false);
   const documentTypes = (['pdf', 'video'] as const).filter((kind) => UPLOAD_RULES[purpose].limits[kind]);
@@ -45,7 +46,7 @@ export function usePicking({ purpose, room, takesPaste, onPicked, onPreparing }:
     // One at a time, since a cheap phone has the memory for only one decoded photo.
     for (const file of picked.slice(0, room)) {
       try {
-        good.push(await prepare(photos, purpose, file));
+        good.push(await prepare(device, purpose, file));
       } catch (error) {
         found.push(explain(file, error));
       }

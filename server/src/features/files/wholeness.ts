@@ -1,12 +1,11 @@
+import { PDF_END } from '@online-classes/contract';
+
 /** Reads up to `length` bytes of a file. */
 export type ReadAt = (start: number, length: number) => Promise<Buffer>;
 
-/** Readers allow some junk after a PDF's end marker, and download scripts do add it. */
-const PDF_TAIL_BYTES = 8192;
-
 export async function isWholePdf(readAt: ReadAt, size: number) {
-  const tail = await readAt(Math.max(0, size - PDF_TAIL_BYTES), PDF_TAIL_BYTES);
-  return tail.includes('%%EOF');
+  const tail = await readAt(Math.max(0, size - PDF_END.withinBytes), PDF_END.withinBytes);
+  return tail.includes(PDF_END.marker);
 }
 
 /** A file with more boxes than this is in fragments, each of which plays without those after it. */
