@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { feature, STAFF } from './core/endpoint';
+import { feature, MEMBERS, STAFF } from './core/endpoint';
 import { ById, Done, Id, Instant, Person, Title } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import { SignedFile } from './files';
@@ -73,8 +73,6 @@ export const Grade = z.object({
   feedback: Feedback,
 });
 export const Redo = z.object({ version: z.int32(), feedback: Feedback.min(1) });
-
-const MEMBERS = ['student', ...STAFF] as const;
 
 export const assignments = feature('assignments', {
   list: {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { feature, STAFF } from './core/endpoint';
+import { feature, MEMBERS, STAFF } from './core/endpoint';
 import { ById, Done, Id, Instant, Person, Search, ShortName, Title } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 
@@ -53,7 +53,7 @@ export const batches = feature('batches', {
     summary: 'What a running course is about, for anyone who might join it',
     method: 'GET',
     path: '/courses/:id',
-    roles: ['student', ...STAFF],
+    roles: MEMBERS,
     params: ById,
     reply: Course,
   },
@@ -76,7 +76,7 @@ export const batches = feature('batches', {
     summary: 'The batches that one studies in, teaches or runs',
     method: 'GET',
     path: '/batches',
-    roles: ['student', ...STAFF],
+    roles: MEMBERS,
     query: Listing.extend({ courseId: Id.optional() }),
     reply: pageOf(Batch),
   },
@@ -84,7 +84,7 @@ export const batches = feature('batches', {
     summary: 'One batch',
     method: 'GET',
     path: '/batches/:id',
-    roles: ['student', ...STAFF],
+    roles: MEMBERS,
     params: ById,
     reply: Batch,
   },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { RoomEvent } from './classRoom';
-import { feature, STAFF } from './core/endpoint';
+import { feature, MEMBERS, STAFF } from './core/endpoint';
 import { ById, Done, Id, Instant, Person, Search, ShortName, Title } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import { SignedFile } from './files';
@@ -60,8 +60,6 @@ export const Recording = z.object({
 export type Recording = z.infer<typeof Recording>;
 
 const MINUTES_IN_A_DAY = 24 * 60;
-
-const MEMBERS = ['student', ...STAFF] as const;
 
 export const classes = feature('classes', {
   list: {

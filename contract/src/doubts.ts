@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { feature, STAFF } from './core/endpoint';
+import { feature, MEMBERS } from './core/endpoint';
 import { ById, Done, Id, Instant, ShortName } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import { HOUR, plus } from './core/time';
@@ -46,8 +46,6 @@ export const DoubtFilter = z.object({
   subject: ShortName.optional(),
 });
 export type DoubtFilter = z.infer<typeof DoubtFilter>;
-
-const MEMBERS = ['student', ...STAFF] as const;
 
 export const doubts = feature('doubts', {
   list: {

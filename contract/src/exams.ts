@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { feature, STAFF } from './core/endpoint';
+import { feature, MEMBERS, STAFF } from './core/endpoint';
 import { ById, Done, Download, Id, Instant } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import {
@@ -22,7 +22,7 @@ export const exams = feature('exams', {
     summary: 'One’s tests: those still to sit or running, or those that are over',
     method: 'GET',
     path: '/exams',
-    roles: ['student', ...STAFF],
+    roles: MEMBERS,
     query: PageQuery.extend({ when: z.enum(['current', 'past']) }),
     reply: pageOf(Exam),
   },
@@ -30,7 +30,7 @@ export const exams = feature('exams', {
     summary: 'One test, without its questions',
     method: 'GET',
     path: '/exams/:id',
-    roles: ['student', ...STAFF],
+    roles: MEMBERS,
     params: ById,
     reply: Exam,
   },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { feature, STAFF } from './core/endpoint';
+import { feature, MEMBERS, STAFF } from './core/endpoint';
 import { ById, Done, Id, Instant, Search, Title } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import { FileFacts } from './files';
@@ -51,8 +51,6 @@ export type Material = z.infer<typeof Material>;
 
 /** Counted from 0. */
 const Move = z.object({ to: z.int().min(0) });
-
-const MEMBERS = ['student', ...STAFF] as const;
 
 export const study = feature('study', {
   courses: {

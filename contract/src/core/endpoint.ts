@@ -5,6 +5,9 @@ export type Role = z.infer<typeof Role>;
 
 export const STAFF: readonly Role[] = ['teacher', 'admin'];
 
+/** Those who can belong to a batch. */
+export const MEMBERS: readonly Role[] = ['student', ...STAFF];
+
 export const isStaff = (user: { role: Role | null }) => user.role !== null && STAFF.includes(user.role);
 
 export interface EndpointDefinition {
