@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { type Role, STAFF } from './core/endpoint';
+import { MEMBERS, type Role, STAFF } from './core/endpoint';
 import { MINUTE } from './core/time';
 
 export const MEGABYTE = 1024 * 1024;
@@ -42,7 +42,7 @@ export const UPLOAD_RULES: Record<
   assignment: { roles: STAFF, limits: { image, pdf: book } },
   submission: { roles: ['student'], limits: { image, pdf: 10 * MEGABYTE } },
   doubt: { roles: ['student'], limits: { image } },
-  doubtReply: { roles: ['student', ...STAFF], limits: { image } },
+  doubtReply: { roles: MEMBERS, limits: { image } },
   chat: { roles: ['parent', ...STAFF], limits: { image } },
   import: { roles: STAFF, limits: { document: 30 * MEGABYTE } },
   logo: { roles: ['admin'], limits: { image } },

@@ -1,4 +1,4 @@
-import { CHAT_ROLES, Role, STAFF } from '@online-classes/contract';
+import { CHAT_ROLES, MEMBERS, Role, STAFF } from '@online-classes/contract';
 import type { ScreenName, ScreenParams } from '../core/routes';
 import { type LazyScreen, lazyScreen } from './lazyScreen';
 
@@ -13,7 +13,6 @@ export interface ScreenEntry<Props> {
 
 const EVERYONE = Role.options;
 const PAYERS: Role[] = ['student', 'parent', 'admin'];
-const MEMBERS: Role[] = ['student', ...STAFF];
 
 export const SCREENS: {
   [Name in ScreenName]: ScreenEntry<ScreenParams[Name] extends object ? ScreenParams[Name] : object>;
