@@ -1,8 +1,8 @@
-import { assignments, chat, doubts, MINUTE, parents, toInstant } from '@online-classes/contract';
+import { assignments, chat, dayInIndia, doubts, MINUTE, parents, toInstant } from '@online-classes/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { useFromClock, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { facts, inIst, useFormat } from '../../core/i18n/format';
+import { facts, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import { Avatar, Columns, EmptyLine, ListRow, Loaded, Stack } from '../../ui';
@@ -21,11 +21,10 @@ import { homeStrings } from './strings';
 function TodaysClasses() {
   const t = useStrings(homeStrings);
   const go = useGo();
-  const dateOf = (instant: string) => inIst(instant).toFormat('yyyy-MM-dd');
-  const today = useFromClock(MINUTE, (now) => dateOf(toInstant(now)));
+  const today = useFromClock(MINUTE, (now) => dayInIndia(toInstant(now)));
   const [past, coming] = [useClasses('past'), useComingClasses()];
   const all = coming.data && uniqBy([...(past.data ?? []), ...coming.data], ({ id }) => id);
-  const data = all && sortBy(all, ['startAt']).filter(({ startAt }) => dateOf(startAt) === today);
+  const data = all && sortBy(all, ['startAt']).filter(({ startAt }) => dayInIndia(startAt) === today);
   return (
     <Preview
       title={t.todaysClasses}
