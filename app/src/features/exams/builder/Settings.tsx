@@ -1,4 +1,4 @@
-import { type KeyedSection, type PresetName } from '@online-classes/contract';
+import { type KeyedSection, parseNumber, type PresetName } from '@online-classes/contract';
 import { useWatch } from 'react-hook-form';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { Card, Chips, Section, useFeedback } from '../../../ui';
@@ -28,7 +28,7 @@ export function MarkingFields({
           hint={t.partialHint}
           inputMode="decimal"
           toText={String}
-          fromText={Number}
+          fromText={(text) => parseNumber(text || '0') ?? NaN}
         />
       )}
     </>

@@ -27,7 +27,7 @@ export type QuestionPath = `details.sections.${number}.questions.${number}`;
 const USUAL_OPTIONS = 4;
 
 /** The form fills a field that has no value from the question that first stood in that place, so none is left out. */
-export const withAllFields = (question: KeyedQuestion): KeyedQuestion => ({
+const withAllFields = (question: KeyedQuestion): KeyedQuestion => ({
   pictures: [],
   solutionPictures: [],
   otherKeys: [],
