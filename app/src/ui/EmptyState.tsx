@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { Tile } from './Badges';
 import { Kites } from './Kites';
 import { Card, Stack } from './Layout';
-import { Tile } from './Marks';
 import { Heading, Text } from './Text';
 
 interface Props {

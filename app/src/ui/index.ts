@@ -1,3 +1,4 @@
+export * from './Badges';
 export * from './Button';
 export * from './Chips';
 export * from './Dialog';
@@ -9,7 +10,6 @@ export * from './Layout';
 export * from './LineChart';
 export * from './List';
 export * from './Loaded';
-export * from './Marks';
 export * from './Notice';
 export * from './PickerButton';
 export * from './Progress';
