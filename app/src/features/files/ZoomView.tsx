@@ -47,7 +47,13 @@ export function ZoomView({ ZoomArea, uri, file, label, onClose }: ZoomViewProps)
   const frame = turns % 2 === 0 ? { width, height } : { width: height, height: width };
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <View style={{ flex: 1, overflow: 'hidden', backgroundColor: paper.night }}>
         <ZoomArea ref={zoomable} stepScale={2.5} maxScale={6}>
           <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}>
