@@ -1,7 +1,9 @@
 import { type ClassDetails, classes, MINUTE, plus, Refusal, STAFF } from '@online-classes/contract';
+import type { Selectable } from 'kysely';
 import type * as z from 'zod';
 import { audience } from '../../core/access';
 import type { Caller } from '../../core/context';
+import type { Schema } from '../../core/db/schema';
 import { found } from '../../core/route';
 import { notify, publish, type Tx } from '../../core/transaction';
 import { requireActive, taughtBatch } from '../batches/queries';
@@ -50,4 +52,16 @@ export async function saveClass(tx: Caller & Tx, id: string, details: z.infer<ty
       at: startAt,
     });
   return saved;
+}
+
+/** Says whether it did so, since the class may have been cancelled already. */
+export async function cancelClass(
+  tx: Tx,
+  liveClass: Pick<Selectable<Schema['classes']>, 'id' | 'batchId' | 'title' | 'startAt' | 'status'>,
+) {
+  if (liveClass.status === 'cancelled') return false;
+  requireStatus(liveClass, 'scheduled');
+  await tx.db.updateTable('classes').set({ status: 'cancelled' }).where('id', '=', liveClass.id).execute();
+  await tellBatch(tx, liveClass, 'cancelled');
+  return true;
 }

@@ -6,8 +6,8 @@ import { route } from '../../core/route';
 import { taughtBatch } from '../batches/queries';
 import { register } from './attendance';
 import { tellBatch } from './news';
-import { belongsUnder, describedClasses, isOver, requireStatus, taughtClass } from './queries';
-import { saveClass } from './saving';
+import { belongsUnder, describedClasses, isOver, taughtClass } from './queries';
+import { cancelClass, saveClass } from './saving';
 import { untally } from './tallies';
 
 export const scheduleRoutes = [
@@ -36,14 +36,7 @@ export const scheduleRoutes = [
   route(classes.cancel, {
     authorize: (ctx, { params }) => taughtClass(ctx, params.id).forNoKeyUpdate().executeTakeFirst(),
     async handle(tx, liveClass) {
-      if (liveClass.status === 'cancelled') return;
-      requireStatus(liveClass, 'scheduled');
-      await tx.db
-        .updateTable('classes')
-        .set({ status: 'cancelled' })
-        .where('id', '=', liveClass.id)
-        .execute();
-      await tellBatch(tx, liveClass, 'cancelled');
+      await cancelClass(tx, liveClass);
     },
   }),
 

@@ -18,8 +18,8 @@ import type { Feature } from '../../core/feature';
 import { adminOnly, bareRoute, found, route } from '../../core/route';
 import { notify, publish, transact, type Tx } from '../../core/transaction';
 import { taughtBatch } from '../batches/queries';
-import { tellBatch } from '../classes/news';
-import { classesIn, requireStatus, taughtClass, visibleClasses } from '../classes/queries';
+import { classesIn, taughtClass, visibleClasses } from '../classes/queries';
+import { cancelClass } from '../classes/saving';
 import { clashesOf, following, observeHolidays, schedule } from './series';
 
 /** Thrown to undo a schedule that was saved only in order to find its clashes. */
@@ -86,16 +86,9 @@ export const timetableFeature: Feature = {
       async handle(tx, liveClass) {
         // A substitute has this one class, and not the series.
         await found(taughtBatch(tx, liveClass.batchId));
-        if (liveClass.status === 'cancelled') return;
-        requireStatus(liveClass, 'scheduled');
-        await tx.db
-          .updateTable('classes')
-          .set({ status: 'cancelled' })
-          .where('id', '=', liveClass.id)
-          .execute();
+        if (!(await cancelClass(tx, liveClass))) return;
         // The rest go altogether, or months of cancelled classes would crowd every list.
         await tx.db.deleteFrom('classes').where('id', 'in', following(tx, liveClass.id)).execute();
-        await tellBatch(tx, liveClass, 'cancelled');
       },
     }),
 
@@ -104,7 +97,8 @@ export const timetableFeature: Feature = {
         db
           .selectFrom('users')
           .select(['id', 'name'])
-          .where(hasRole(...STAFF)),
+          .where(hasRole(...STAFF))
+          .where('disabled', 'is', false),
       handle: (_, staff, { query }) =>
         paginate(staff.where(matches(query.search, ['name'])), query, [alphabetical('name'), 'id']),
     }),

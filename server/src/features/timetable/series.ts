@@ -10,7 +10,7 @@ import { saveClass } from '../classes/saving';
 
 const CLASHES_SHOWN = 10;
 
-export const onHoliday = sql<SqlBool>`exists (
+const onHoliday = sql<SqlBool>`exists (
   select from holidays where (classes.start_at at time zone 'Asia/Kolkata')::date between first_day and last_day
 )`;
 

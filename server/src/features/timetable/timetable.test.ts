@@ -1,4 +1,4 @@
-import { batches, classes, HOUR, MINUTE, plus, timetable } from '@online-classes/contract';
+import { accounts, batches, classes, HOUR, MINUTE, plus, timetable } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { aBatch, aParent, byId } from '../../../test/factories/batches';
 import { aHoliday, scheduling } from '../../../test/factories/roster';
@@ -107,4 +107,13 @@ test('a substitute can teach that one class, and sees nothing else of the batch'
   const socket = await substitute.socket(classes.room, byId(first));
   socket.send({ type: 'hello', token });
   await expect.poll(() => socket.messages.find(({ type }) => type === 'state')?.state.hostPresent).toBe(true);
+});
+
+test('a teacher whose account is disabled is not offered as a substitute', async () => {
+  const { teacher } = await aBatch(institute);
+  const offered = async () =>
+    (await itemsOf(institute.admin, timetable.teachers, { query: {} })).map(({ id }) => id);
+  expect(await offered()).toContain(teacher.id);
+  await institute.admin.call(accounts.setDisabled, { ...byId(teacher), body: { disabled: true } });
+  expect(await offered()).not.toContain(teacher.id);
 });
