@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import { type ComponentRef, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { useGo } from '../core/routes';
@@ -64,6 +65,7 @@ export function Sidebar({ current }: { current: string }) {
   const unread = useUnreadCount();
   const unreadBehind = useUnreadBehind();
   const { all } = useMenu();
+  const { top, bottom, left } = useSafeAreaInsets();
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // Where the menu still does not fit, a reload would hide where they are.
@@ -77,7 +79,13 @@ export function Sidebar({ current }: { current: string }) {
       role="navigation"
       gap="none"
       padding="md"
-      style={{ width: 248, backgroundColor: useColors().surface }}
+      style={{
+        width: 248 + left,
+        paddingTop: space.md + top,
+        paddingBottom: space.md + bottom,
+        paddingLeft: space.md + left,
+        backgroundColor: useColors().surface,
+      }}
     >
       <Stack padding="sm" style={{ marginBottom: space.sm }}>
         <Brand />
