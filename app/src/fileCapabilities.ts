@@ -55,7 +55,7 @@ export interface PixelSize {
 export interface Photos {
   /** Reads only the header. Undefined for a format that just the server can read; it rejects what is no picture. */
   measure: (photo: LocalFile) => Promise<PixelSize | undefined>;
-  /** An upright JPEG with no metadata. `quality` runs to 100. */
+  /** `quality` runs to 100. On Android the camera's tags go along, and the server strips them. */
   toJpeg: (photo: LocalFile, size: PixelSize, quality: number) => Promise<Bytes & { size: number }>;
 }
 

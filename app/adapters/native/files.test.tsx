@@ -1,4 +1,4 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
+import ImageEditor from '@react-native-community/image-editor';
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { render } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
@@ -10,7 +10,7 @@ import Video from 'react-native-video';
 import { fileCapabilities } from './files';
 import { createFileShelf } from './fileShelf';
 
-jest.mock('@bam.tech/react-native-image-resizer', () => ({ createResizedImage: jest.fn() }));
+jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
@@ -76,14 +76,21 @@ test('a document is copied and keeps its name, a cancel gives nothing, and a fai
   expect(await pickers.documents(['pdf'], 5)).toEqual([]);
 });
 
-test('a photo is resized whichever way up it is, and a HEIC that the phone cannot read is left to the server', async () => {
-  ImageResizer.createResizedImage.mockResolvedValue({ uri: 'file:///small', size: 7 });
+test('a photo is scaled down whole, and a HEIC that the phone cannot read is left to the server', async () => {
+  jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 300, height: 400 });
+  ImageEditor.cropImage.mockResolvedValue({ uri: 'file:///small', size: 7 });
   expect(await photos.toJpeg({ uri: 'file:///big' }, { width: 30, height: 40 }, 80)).toEqual({
     uri: 'file:///small',
     size: 7,
   });
-  expect(ImageResizer.createResizedImage).toHaveBeenCalledWith('file:///big', 40, 40, 'JPEG', 80);
-  jest.spyOn(Image, 'getSize').mockRejectedValue(new Error('Unknown format'));
+  expect(ImageEditor.cropImage).toHaveBeenCalledWith('file:///big', {
+    offset: { x: 0, y: 0 },
+    size: { width: 300, height: 400 },
+    displaySize: { width: 30, height: 40 },
+    format: 'jpeg',
+    quality: 0.8,
+  });
+  Image.getSize.mockRejectedValue(new Error('Unknown format'));
   expect(await photos.measure({ type: 'image/heic' })).toBeUndefined();
   await expect(photos.measure({ type: 'image/jpeg' })).rejects.toThrow();
 });

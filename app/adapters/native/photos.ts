@@ -1,4 +1,4 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
+import ImageEditor from '@react-native-community/image-editor';
 import { Image } from 'react-native';
 import type { Photos } from '../../src/fileCapabilities';
 
@@ -10,10 +10,15 @@ export const photos: Photos = {
       throw error;
     }),
 
-  async toJpeg(photo, { width, height }, quality) {
-    // The library fits the photo in a box and turns it upright. A square box fits it whichever way up it is.
-    const side = Math.max(width, height);
-    const { uri, size } = await ImageResizer.createResizedImage(photo.uri, side, side, 'JPEG', quality);
-    return { uri, size };
+  async toJpeg(photo, displaySize, quality) {
+    // The library takes its number types from a path that React Native no longer exports.
+    const jpeg: { uri: string; size: number } = await ImageEditor.cropImage(photo.uri, {
+      offset: { x: 0, y: 0 },
+      size: await Image.getSize(photo.uri),
+      displaySize,
+      format: 'jpeg',
+      quality: quality / 100,
+    });
+    return { uri: jpeg.uri, size: jpeg.size };
   },
 };
