@@ -123,6 +123,10 @@ test('a closed browser gets a Web Push, which opens a long thread that scrolls b
   await parent.press('Gallery');
   await (await choosing).setFiles({ name: 'paper.jpg', mimeType: 'image/jpeg', buffer: await aPhoto() });
   await parent.press('Send');
+  await expect(parent.role('log').locator('img')).toHaveCount(1);
+  // The sender's own copy may stay on the screen, so only a reload shows the server's.
+  await parent.page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/outbox/')));
+  await parent.page.reload();
   await expect(parent.role('log').locator('img[src*="signature"]')).toHaveCount(1);
   await parent.findsItAccessible();
 

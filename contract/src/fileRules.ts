@@ -78,3 +78,6 @@ export function photoSize({ width, height }: { width: number; height: number }) 
   const scale = Math.min(1, Math.sqrt(PHOTO_PIXELS / (width * height)));
   return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
 }
+
+/** Without the characters that some file system refuses, or reads as a path. */
+export const safeFileName = (name: string) => name.replace(/[\\/:*?"<>|]/g, '-');

@@ -32,7 +32,7 @@ export function createQueryCache(store: Store) {
   const isRestored = createState(() => false);
   async function restoreAndKeep() {
     const persister = createAsyncStoragePersister({ storage: store.documents, key: QUERY_CACHE_KEY });
-    const kept = { queryClient: client as never, persister, buster: version };
+    const kept = { queryClient: client, persister, buster: version };
     // A copy that cannot be read is dropped, and the cache starts empty.
     await persistQueryClientRestore({ ...kept, maxAge: Infinity }).catch(noop);
     // The app may have been killed between hearing of a change and storing it, so nothing restored counts as fresh.

@@ -1,3 +1,4 @@
+import { MAX_QUESTIONS } from '@online-classes/contract';
 import type { core } from 'zod';
 import { catalogue, useStrings } from './catalogue';
 
@@ -21,6 +22,9 @@ const validationStrings = catalogue({
       key_missing: 'Mark the correct option.',
       value_missing: 'Enter a number, or a range like 2.3 to 2.4.',
       option_count: 'A question needs at least two options.',
+      all_dropped: 'At least one question must count.',
+      too_many_questions: `A test can have up to ${MAX_QUESTIONS} questions.`,
+      repeated_id: 'A question or a section is here twice. Remove one.',
       closes_before_opening: 'This must not be before the opening time.',
     },
     number: 'Enter a number.',
@@ -49,6 +53,9 @@ const validationStrings = catalogue({
       key_missing: 'सही विकल्प चुनें।',
       value_missing: 'संख्या लिखें, या सीमा, जैसे 2.3 to 2.4',
       option_count: 'प्रश्न में कम से कम दो विकल्प चाहिए।',
+      all_dropped: 'कम से कम एक प्रश्न गिना जाना चाहिए।',
+      too_many_questions: `एक टेस्ट में ${MAX_QUESTIONS} तक प्रश्न हो सकते हैं।`,
+      repeated_id: 'कोई प्रश्न या खंड दो बार है। एक हटाएँ।',
       closes_before_opening: 'यह खुलने के समय से पहले नहीं हो सकता।',
     },
     number: 'संख्या लिखें।',

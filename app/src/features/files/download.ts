@@ -1,4 +1,4 @@
-import { Refusal, Unreachable } from '@online-classes/contract';
+import { Refusal, safeFileName, Unreachable } from '@online-classes/contract';
 import type { Account } from '../../core/account';
 import { absoluteUrl, succeeded, watched } from './transfer';
 
@@ -21,6 +21,6 @@ export async function exportFile(
   { url, name, type }: { url: string; name: string; type: string },
   how: 'save' | 'share' = 'save',
 ) {
-  const safeName = name.replace(/[\\/:*?"<>|]/g, '-');
+  const safeName = safeFileName(name);
   await account.capabilities.transfers.handOver(await download(account, url), { name: safeName, type }, how);
 }

@@ -52,10 +52,10 @@ export function useSource(file: KeptFile | SignedFile, thumbnail = false) {
   return {
     ...reading,
     hasExpired: () => data?.expiresAt !== undefined && expiresSoon(account, { expiresAt: data.expiresAt }),
-    /** For the view's failure. A view cannot tell a 403 from the rest, so any failure earns one fresh URL. */
+    /** For the view's failure. It cannot tell a 403, or a copy that the outbox has let go, from the rest, so any earns one fresh look. */
     recover: () => {
       const now = account.clock.now();
-      if (now - renewedAt.current < RENEW_AT_MOST_EVERY_MS || !data?.expiresAt)
+      if (now - renewedAt.current < RENEW_AT_MOST_EVERY_MS)
         return setState({ error: new Error('The file could not be shown') });
       renewedAt.current = now;
       void refetch();

@@ -1,7 +1,8 @@
 import { onboarding } from '@online-classes/contract';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
 import { useAccount, useDevice, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
@@ -73,6 +74,15 @@ function RoleForm({ onLeave }: { onLeave: () => void }) {
 export function RoleSetupScreen() {
   const { back } = useStrings(commonStrings);
   const [leaving, setLeaving] = useState(false);
+  // There is no navigator yet to hear Android's Back.
+  useEffect(() => {
+    if (!leaving || Platform.OS !== 'android') return;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      setLeaving(false);
+      return true;
+    });
+    return () => listening.remove();
+  }, [leaving]);
   if (!leaving) return <RoleForm onLeave={() => setLeaving(true)} />;
   return (
     <FrameContext

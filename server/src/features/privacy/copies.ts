@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { dayInIndia, HOUR, MINUTE, plus, privacy } from '@online-classes/contract';
+import { dayInIndia, HOUR, MINUTE, plus, privacy, safeFileName } from '@online-classes/contract';
 import { Zip, ZipPassThrough } from 'fflate';
 import type { Caller, Context } from '../../core/context';
 import { enqueue, type Job, type Sweep } from '../../core/jobs';
@@ -30,7 +30,7 @@ async function* entriesFor(ctx: Caller): AsyncGenerator<Entry> {
     .orderBy('touchedAt')
     .execute();
   for (const [index, { purpose, touchedAt, name, folder }] of uploads.entries()) {
-    const path = `${purpose}/${dayInIndia(touchedAt)} ${index + 1} ${name.replace(/[\\/:*?"<>|]/g, '-')}`;
+    const path = `${purpose}/${dayInIndia(touchedAt)} ${index + 1} ${safeFileName(name)}`;
     yield [path, await ctx.services.files.read(contentKey(folder))];
   }
 }
