@@ -28,6 +28,17 @@ test('a running server takes up jobs under the name by which it reports itself a
   await expect.poll(() => holders).toHaveLength(1);
 });
 
+test('the jobs of a lane follow one another without waiting for a poll', async () => {
+  const { background, db } = await withWaitingJob();
+  await sql`
+    select graphile_worker.add_job(task_identifier, payload, queue_name => 'lane')
+    from graphile_worker.jobs join graphile_worker._private_jobs using (id), generate_series(1, 20)
+  `.execute(db);
+  await background.start();
+  const waiting = sql`select from graphile_worker.jobs where queue_name = 'lane'`;
+  await expect.poll(async () => (await waiting.execute(db)).rows, { timeout: 10 * SECOND }).toEqual([]);
+});
+
 test('a job whose server died is freed within a minute, and not while it may be alive', async () => {
   const { background, clock, db, job } = await withWaitingJob();
   await db

@@ -2,7 +2,15 @@ import { EventEmitter, setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { plus, SECOND } from '@online-classes/contract';
 import { noop, partition } from 'es-toolkit';
-import { type JobHelpers, Logger, run, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
+import {
+  type JobHelpers,
+  Logger,
+  run,
+  runOnce,
+  type TaskList,
+  type WorkerEvents,
+  type WorkerPool,
+} from 'graphile-worker';
 import { sql } from 'kysely';
 import { type Context, newContext, type Runtime } from './context';
 import type { Tx } from './transaction';
@@ -32,6 +40,7 @@ export interface Sweep {
 const RUNNER_HEARTBEAT_MS = 10 * SECOND;
 const RUNNER_DEAD_AFTER_MS = 40 * SECOND;
 const CONCURRENT_JOBS = 4;
+const LANE_LOOKS_MS = [10, 40, 200];
 
 /** The job exists only if the transaction commits. Jobs of one lane run one at a time, across all servers. */
 export async function enqueue<Payload>(
@@ -109,6 +118,14 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
     }
   }
 
+  /** A worker looks for its next job before its lane has been freed, and would then wait two seconds to look again. */
+  async function lookAgain(pool: WorkerPool) {
+    for (const afterMs of LANE_LOOKS_MS) {
+      await pause(afterMs, undefined, { signal });
+      pool.nudge(1);
+    }
+  }
+
   async function runWaitingJobs() {
     const lanes: (number | null)[] = [];
     const events = new EventEmitter() as WorkerEvents;
@@ -123,6 +140,9 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
       for (const some of partition(jobs, ({ long }) => long === true)) {
         const events = new EventEmitter() as WorkerEvents;
         events.on('pool:create', ({ workerPool }) => running.push(repeat(reportAlive(workerPool.id))));
+        events.on('job:complete', ({ job, worker }) => {
+          if (job.job_queue_id) lookAgain(worker.workerPool).catch(noop);
+        });
         const runner = await run({
           ...options,
           taskList: tasksOf(some),
