@@ -1,4 +1,4 @@
-import { assignments, DAY, files, HOUR } from '@online-classes/contract';
+import { assignments, DAY, files, HOUR, privacy } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import {
   anAssignment,
@@ -105,6 +105,21 @@ test('the queue is oldest first, and the tally accounts for every student', asyn
   for (const student of students.slice(0, 2)) await unenrol(institute, batch, student);
   await enrol(institute, batch, students[0]);
   expect(await listed(teacher, 'pending')).toMatchObject([{ tally: { toGrade: 2, graded: 1, missing: 1 } }]);
+});
+
+test('the tally follows work that is handed in twice, sent back, graded and erased', async () => {
+  const { students, teacher, assignment } = await setUp({}, 3);
+  const tally = async () => Object.values((await teacher.call(assignments.get, byId(assignment))).tally);
+  expect(await tally()).toEqual([0, 0, 3]);
+  const [first, second] = await Promise.all(students.map((each) => aSubmission(institute, each, assignment)));
+  await aSubmission(institute, students[2], assignment);
+  expect(await tally()).toEqual([3, 0, 0]);
+  await teacher.call(assignments.sendBack, { ...byId(first), body: { version: 1, feedback: 'Blurred' } });
+  for (const marks of [1, 2]) await grade(teacher, second, marks);
+  expect(await tally()).toEqual([1, 1, 1]);
+  await students[2].call(privacy.requestDeletion, byId(students[2]));
+  await institute.admin.call(privacy.erase, byId(students[2]));
+  expect(await tally()).toEqual([0, 1, 1]);
 });
 
 test('a classmate can neither see nor hand in another’s pages, nor displace them by reusing an id', async () => {

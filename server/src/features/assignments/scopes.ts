@@ -41,11 +41,12 @@ const handedInByLeavers = sql`(
 /** It counts `missingStudents` by subtraction, which spares matching every student to their work. */
 const tally = sql<AssignmentSummary['tally']>`(
   select json_build_object(
-    'toGrade', count(*) filter (where state = 'submitted'),
-    'graded', count(*) filter (where state = 'graded'),
-    'missing', (select count(*) from enrolments where batch_id = assignments.batch_id and ended_at is null) - count(*) + ${handedInByLeavers}
+    'toGrade', coalesce(to_grade, 0),
+    'graded', coalesce(graded, 0),
+    'missing', (select count(*) from enrolments where batch_id = assignments.batch_id and ended_at is null)
+      - coalesce(to_grade + graded, 0) + ${handedInByLeavers}
   )
-  from submissions where assignment_id = assignments.id and state <> 'returned'
+  from (select) as assignment left join submission_tallies on assignment_id = assignments.id
 )`;
 
 const ownStanding = (ctx: Caller) =>
@@ -76,15 +77,8 @@ export function describedAssignments(ctx: Caller) {
   ]);
 }
 
-/** It hops through the index from one assignment with ungraded work to the next, which `distinct` does not. */
 const dueOrUngraded = (now: string) => sql`(
-  with recursive ungraded(id) as (
-    (select assignment_id from submissions where state = 'submitted' order by 1 limit 1)
-    union all
-    select (select assignment_id from submissions where state = 'submitted' and assignment_id > ungraded.id order by 1 limit 1)
-    from ungraded where id is not null
-  )
-  select id from ungraded where id is not null union all select id from assignments where due_at >= ${now}
+  select assignment_id from submission_tallies where to_grade > 0 union all select id from assignments where due_at >= ${now}
 )`;
 
 export const isPending = ({ user, now }: Caller) =>

@@ -11,6 +11,7 @@ export interface AssignmentTables {
     maxMarks: number;
     createdAt: string;
   };
+  submissionTallies: { assignmentId: string; toGrade: number; graded: number };
   submissions: {
     id: Generated<string>;
     assignmentId: string;
