@@ -19,6 +19,7 @@ create table exams (
   rescorings jsonb not null default '[]'
 );
 create index on exams (opens_at, id);
+create index exams_unreleased on exams (opens_at, id) where not released;
 
 create table exam_batches (
   exam_id uuid not null references exams on delete cascade,
