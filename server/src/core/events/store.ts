@@ -1,4 +1,5 @@
 import { type EventBatch, SECOND } from '@online-classes/contract';
+import { groupBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { signalling } from '../signals';
@@ -6,28 +7,44 @@ import { signalling } from '../signals';
 const SPREAD_MS_PER_READER = 2;
 const MAX_SPREAD_MS = 20 * SECOND;
 
+/** People who get the same topics, which are written as they would be in a new counter's row. */
+function groupByNews(audiences: Map<string, Set<string>>, crowd?: number) {
+  const published = [...audiences];
+  const newsOf = (id: string) => published.filter(([, audience]) => audience.has(id));
+  const spreadOf = (readers: number) => Math.min((readers - 1) * SPREAD_MS_PER_READER, MAX_SPREAD_MS);
+  const everyone = uniq(published.flatMap(([, audience]) => [...audience]));
+  const groups = groupBy(everyone, (id) =>
+    newsOf(id)
+      .map(([topic]) => topic)
+      .join(),
+  );
+  return Object.values(groups).map((audience) => ({
+    audience,
+    topics: Object.fromEntries(
+      newsOf(audience[0] ?? '').map(([topic, { size }]) => [topic, [1, spreadOf(crowd ?? size)]]),
+    ),
+  }));
+}
+
 /**
  * Numbers events from a counter row per user, which stays locked until commit. So one user's events become
  * visible in order, and a cursor can skip none. Locking in id order rules out deadlock.
  */
 export async function writeEvents(db: Db, audiences: Map<string, Set<string>>, crowd?: number) {
-  const topics = [...audiences].map(([topic, audience]) => ({
-    topic,
-    audience: [...audience],
-    spread: Math.min(((crowd ?? audience.size) - 1) * SPREAD_MS_PER_READER, MAX_SPREAD_MS),
-  }));
+  const groups = groupByNews(audiences, crowd);
   await sql`
-    with published as (
-      select unnest(audience) as user_id, topic, jsonb_build_array(1, spread) as event
-      from jsonb_to_recordset(${JSON.stringify(topics)}) as given(topic text, audience uuid[], spread int)
-    ), written as (
+    with written as (
       insert into event_counters as counter (user_id, seq, topics)
-      select user_id, 1, jsonb_object_agg(topic, event) from published group by user_id order by user_id
+      select unnest(audience), 1, topics
+      from jsonb_to_recordset(${JSON.stringify(groups)}) as given(audience uuid[], topics jsonb) order by 1
       on conflict (user_id) do update set seq = counter.seq + 1, topics = counter.topics || (
         select jsonb_object_agg(key, array[counter.seq + 1, value[1]::bigint]) from jsonb_each(excluded.topics)
       )
     )
-    ${signalling('users', [...new Set(topics.flatMap(({ audience }) => audience))])}
+    ${signalling(
+      'users',
+      groups.flatMap(({ audience }) => audience),
+    )}
   `.execute(db);
 }
 
