@@ -13,7 +13,8 @@ export const Instant = z.iso
   .overwrite((value) => new Date(value).toISOString());
 
 export const Title = z.string().trim().min(1).max(120);
-export const ShortName = z.string().trim().min(1).max(80);
+/** Hindi keyboards spell a letter with a dot below in two ways, and a search has to find both. */
+export const ShortName = z.string().trim().normalize().min(1).max(80);
 export const Search = z.string().trim().max(100).optional();
 export const Email = z.string().trim().toLowerCase().max(254).check(z.email('email_invalid'));
 

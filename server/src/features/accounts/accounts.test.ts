@@ -115,3 +115,13 @@ test('a search takes any part of a name or address in any letter case, and knows
   for (const search of ['0%_k', '_', '\\', email])
     expect(await namesFor(search)).toEqual(['Zoya 100%_Khan\\']);
 });
+
+test.each([
+  ['Ojas Kumar Trivedi', 'trivedi   ojas'],
+  ["Anne D'Souza", 'd’souza'],
+  ['प्रिया \u0915\u093cुरैशी', '\u0958ुरैशी प्रिया'],
+])('a search finds %s when it is typed as %s', async (name, search) => {
+  await institute.person('student', name);
+
+  expect((await institute.admin.call(accounts.list, { query: { search } })).items).toMatchObject([{ name }]);
+});

@@ -32,11 +32,19 @@ export const managedPerson = (ctx: Caller, { params }: { params: { id: string } 
     .where('id', '=', params.id)
     .executeTakeFirst();
 
-/** True when the name, roll number, address, phone or enrolment code holds the typed text, and when nothing was typed. */
+/** True when the name, roll number, address, phone or enrolment code holds each typed word, and when nothing was typed. */
 export function personMatches(search: string | undefined) {
   if (!search) return sql<SqlBool>`true`;
-  const literal = (Phone.safeParse(search).data ?? search).replace(/[\\%_]/g, '\\$&');
-  return sql<SqlBool>`users.search_text like lower(${`%${literal}%`})`;
+  const pattern = (Phone.safeParse(search).data ?? search)
+    .normalize()
+    .replace(/\s+/g, ' ')
+    .replace(/[\\%_]/g, '\\$&')
+    // Phones curl an apostrophe and laptops do not.
+    .replace(/['’]/g, '_');
+  // An initial or a number stays with the word before it, since alone it would match nearly everyone.
+  const words = pattern.split(/ (?=[\p{L}\p{M}_]{3})/u);
+  const matches = words.map((word) => sql`users.search_text like lower(${`%${word}%`})`);
+  return sql<SqlBool>`(${sql.join(matches, sql` and `)})`;
 }
 
 /** One of 55 billion. A clash fails on the unique index, and trying again draws another. */
