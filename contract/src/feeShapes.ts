@@ -161,3 +161,9 @@ export const moneyHeld = (entries: Pick<LedgerEntry, 'method' | 'creditMinor'>[]
 /** The gateway really holds an online payment, so that can be refunded but was no mistake. */
 export const isReversible = ({ kind, method }: Pick<LedgerEntry, 'kind' | 'method'>) =>
   kind !== 'reversal' && !(kind === 'payment' && method === 'online');
+
+/** Money that went back and is no longer owed is a refund and then a concession, recorded together. */
+export function isWaiverOf(entry: LedgerEntry, previous: LedgerEntry | undefined) {
+  if (entry.kind !== 'concession' || previous?.kind !== 'refund') return false;
+  return entry.recordedAt === previous.recordedAt && entry.note === previous.note;
+}

@@ -1,4 +1,4 @@
-import { fees, type LedgerEntry } from '@online-classes/contract';
+import { fees, isWaiverOf, type LedgerEntry } from '@online-classes/contract';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
@@ -7,17 +7,17 @@ import { Badge, Card, Row, Section, Stack, Text } from '../../ui';
 import { DownloadButton } from '../files/DownloadButton';
 import { feeStrings } from './strings';
 
-function Entry({ entry, action }: { entry: LedgerEntry; action: ReactNode }) {
+function Entry({ entry, name, action }: { entry: LedgerEntry; name: string; action: ReactNode }) {
   const t = useStrings(feeStrings);
   const format = useFormat();
   const { call } = useAccount();
-  const { id, kind, method, receiptNumber } = entry;
+  const { id, method, receiptNumber } = entry;
   const detail = facts(entry.reference, entry.note);
   return (
     <Card gap="sm">
       <Row>
         <Stack grow gap="none">
-          <Text variant="strong">{facts(t.kinds[kind], method && t.methods[method])}</Text>
+          <Text variant="strong">{facts(name, method && t.methods[method])}</Text>
           <Text variant="caption">{facts(format.when(entry.recordedAt), entry.recordedBy)}</Text>
           {receiptNumber && <Text variant="caption">{t.receipt(receiptNumber)}</Text>}
           {detail ? <Text variant="caption">{detail}</Text> : null}
@@ -48,15 +48,18 @@ export function History({
   actionFor,
 }: {
   entries: LedgerEntry[];
-  actionFor?: (entry: LedgerEntry) => ReactNode;
+  actionFor?: (entry: LedgerEntry, name: string) => ReactNode;
 }) {
   const t = useStrings(feeStrings);
   if (entries.length === 0) return null;
   return (
     <Section title={t.history}>
-      {[...entries].reverse().map((entry) => (
-        <Entry key={entry.id} entry={entry} action={actionFor?.(entry)} />
-      ))}
+      {entries
+        .map((entry, index) => {
+          const name = isWaiverOf(entry, entries[index - 1]) ? t.waiver : t.kinds[entry.kind];
+          return <Entry key={entry.id} entry={entry} name={name} action={actionFor?.(entry, name)} />;
+        })
+        .reverse()}
     </Section>
   );
 }

@@ -40,6 +40,20 @@ test('a paid invoice leads with what was asked after the concession', async () =
   await sees('₹18,000');
 });
 
+test('what a refund waived is not called a concession', async () => {
+  const server = await atTheOffice();
+  const anEntry = (kind, creditMinor, method) => ({
+    ...{ id: randomUUID(), kind, creditMinor, method, reference: '', note: 'Left early', reversed: false },
+    ...{ recordedBy: 'Meera', recordedAt: '2027-01-05T06:00:00.000Z', receiptNumber: null },
+  });
+  const entries = [anEntry('refund', -50_000, 'cash'), anEntry('concession', 50_000, null)];
+  server.on(fees.invoice, () => ({ ...invoice, entries }));
+  await press(/Asha Verma/);
+  await sees('₹20,000, less a concession of ₹1,500');
+  await sees('₹500 was refunded, and is not owed');
+  await sees('Waived with the refund');
+});
+
 test('taking a plan back names those who keep it because they have paid', async () => {
   const server = await atTheOffice();
   const withdrawals = server.on(fees.withdrawPlan, () => ({ freedStudents: 2, keptBy: [student] }));

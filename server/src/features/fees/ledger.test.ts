@@ -51,6 +51,21 @@ test.each([
   expect(await invoice.read()).toMatchObject(expected);
 });
 
+test('reversing a refund also takes back what it waived', async () => {
+  const invoice = await anInvoice(institute);
+  await invoice.record('concession', 100_000);
+  await invoice.record('payment', 400_000);
+  const reversesId = await invoice.record('refund', 200_000, { stillOwed: false });
+
+  await invoice.record('reversal', undefined, { reversesId });
+
+  expect(await invoice.read()).toMatchObject({
+    balanceMinor: 0,
+    concessionMinor: 100_000,
+    settledBy: 'office',
+  });
+});
+
 test('under any order of payments, failures, repeats, reversals and refunds, the books balance and receipts have no gap', async () => {
   const { gateway, db } = institute;
   const step = fc.record({

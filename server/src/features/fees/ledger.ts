@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   isReversible,
+  isWaiverOf,
   moneyHeld,
   type OfficeEntry,
   type PaymentMethod,
@@ -206,9 +207,8 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
     }
 
     case 'reversal': {
-      const { kind, method, creditMinor, note, reversed } = await found(
-        ledger.find(({ id }) => id === entry.reversesId),
-      );
+      const mistake = await found(ledger.find(({ id }) => id === entry.reversesId));
+      const { kind, method, creditMinor, note, reversed } = mistake;
       if (reversed) return;
       if (!isReversible({ kind, method })) throw new Refusal('not_reversible');
       const [held, balance] = [heldMinor - (method ? creditMinor : 0), balanceMinor + creditMinor];
@@ -221,6 +221,15 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
         method,
         reversesId: entry.reversesId,
       });
+      // Left standing, a refund's waiver would show as money owed to the family.
+      const next = ledger[ledger.indexOf(mistake) + 1];
+      if (next && isWaiverOf(next, mistake) && !next.reversed && !cancelled)
+        await append(tx, invoice, {
+          ...signed,
+          id: undefined,
+          creditMinor: -next.creditMinor,
+          reversesId: next.id,
+        });
       // The roster's figure was wrong, so the rest of it must not pay the next invoice.
       if (kind === 'opening' || (kind === 'concession' && !note))
         await tx.db

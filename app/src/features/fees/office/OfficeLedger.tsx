@@ -6,14 +6,12 @@ import { useGo } from '../../../core/routes';
 import { Button, ButtonsFill, List, ListRow, Row, useWide } from '../../../ui';
 import { History } from '../History';
 import type { FullInvoice } from '../queries';
-import { feeStrings } from '../strings';
 import { EntryDialog, type NewEntry } from './EntryDialog';
 import { officeStrings } from './strings';
 
 /** An invoice's history, with what the office can add to it. */
 export function OfficeLedger({ invoice }: { invoice: FullInvoice }) {
   const t = useStrings(officeStrings);
-  const { kinds } = useStrings(feeStrings);
   const { money } = useFormat();
   const go = useGo();
   const [adding, setAdding] = useState<NewEntry>();
@@ -27,9 +25,9 @@ export function OfficeLedger({ invoice }: { invoice: FullInvoice }) {
     />
   );
 
-  function reverseButton(entry: LedgerEntry) {
+  function reverseButton(entry: LedgerEntry, name: string) {
     if (entry.reversed || !isReversible(entry)) return null;
-    const title = t.reverseNamed(`${kinds[entry.kind]} ${money(entry.creditMinor)}`);
+    const title = t.reverseNamed(`${name} ${money(entry.creditMinor)}`);
     return (
       <Button
         kind="quiet"
