@@ -126,13 +126,19 @@ for (const [device, size] of Object.entries({ phone: PHONE, laptop: LAPTOP })) {
     await expect(admin.role('button', 'Alpha 0 students')).toBeVisible();
     await admin.findsItAccessible();
 
-    await admin.page.goBack();
+    if (device === 'phone') await admin.page.goBack();
     await admin.goTo('Role Grants');
     await admin.press(/^Meera Iyer/);
     await admin.press('Change role');
     await admin.choose('Teacher');
     await admin.press('Save');
     await admin.sees('The institute needs an admin.');
+
+    await admin.page.goBack();
+    await admin.press('Grant a role');
+    await admin.page.goBack();
+    await expect(admin.role('heading', device === 'phone' ? 'More' : /^Morning/)).toBeVisible();
+    await expect(admin.role('dialog')).toHaveCount(0);
   });
 }
 

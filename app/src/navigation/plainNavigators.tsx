@@ -1,19 +1,27 @@
 import {
   createNavigatorFactory,
   type NavigationState,
-  StackRouter,
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import type { Navigator } from '../capabilities';
+import { ScreenIsShown } from '../ui';
+import { browserStackRouter } from './browserStackRouter';
 
 /** Drawn when it is first shown, and kept from then on. While it is hidden, the keyboard cannot reach it. */
 function Scene({ shown, children }: { shown: boolean; children: ReactNode }) {
   const [visited, setVisited] = useState(shown);
+  const parentIsShown = use(ScreenIsShown);
   if (shown && !visited) setVisited(true);
-  return visited && <View style={{ flex: 1, display: shown ? 'flex' : 'none' }}>{children}</View>;
+  return (
+    visited && (
+      <View style={{ flex: 1, display: shown ? 'flex' : 'none' }}>
+        <ScreenIsShown value={shown && parentIsShown}>{children}</ScreenIsShown>
+      </View>
+    )
+  );
 }
 
 interface Built {
@@ -31,7 +39,8 @@ const scenesOf = ({ state, descriptors, render }: Built) =>
     )),
   );
 
-const Stack = (options: { children: ReactNode }) => scenesOf(useNavigationBuilder(StackRouter, options));
+const Stack = (options: { children: ReactNode }) =>
+  scenesOf(useNavigationBuilder(browserStackRouter, options));
 
 const Tabs = (options: { children: ReactNode }) =>
   scenesOf(useNavigationBuilder(TabRouter, { ...options, backBehavior: 'fullHistory' }));

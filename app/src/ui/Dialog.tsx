@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../core/i18n/catalogue';
@@ -9,6 +9,9 @@ import { Card, Row } from './Layout';
 import { Heading } from './Text';
 import { space, useColors, useWide } from './theme';
 import { Touchable } from './Touchable';
+
+/** Hiding a screen does not hide its modals, and a browser's Back can leave a screen while one is open. */
+export const ScreenIsShown = createContext(true);
 
 interface Props {
   title: string;
@@ -27,6 +30,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
 
   return (
     <Modal
+      visible={use(ScreenIsShown)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

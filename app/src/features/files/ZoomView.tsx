@@ -2,14 +2,14 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ComponentType, useRef, useState } from 'react';
+import { type ComponentType, use, useRef, useState } from 'react';
 import { Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ZoomAreaProps, ZoomControls } from '../../capabilities';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import type { KeptFile } from '../../core/store';
-import { IconButton, paper, Row, space } from '../../ui';
+import { IconButton, paper, Row, ScreenIsShown, space } from '../../ui';
 import { useSource } from './source';
 import { fileStrings } from './strings';
 
@@ -48,6 +48,7 @@ export function ZoomView({ ZoomArea, uri, file, label, onClose }: ZoomViewProps)
 
   return (
     <Modal
+      visible={use(ScreenIsShown)}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
