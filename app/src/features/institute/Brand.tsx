@@ -1,4 +1,5 @@
 import type { SignedFile } from '@online-classes/contract';
+import { clamp } from 'es-toolkit';
 import { Image } from 'react-native';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
@@ -7,6 +8,9 @@ import { useSource } from '../files/source';
 import { useInstitute } from './queries';
 
 const SIZE = 40;
+const WIDEST = 4;
+
+const aspectOf = ({ width, height }: SignedFile) => (width && height ? clamp(width / height, 1, WIDEST) : 1);
 
 function OwnLogo({ file }: { file: SignedFile }) {
   const uri = useSource(file, true).data?.uri;
@@ -15,7 +19,7 @@ function OwnLogo({ file }: { file: SignedFile }) {
       aria-hidden
       source={uri ? { uri } : undefined}
       resizeMode="contain"
-      style={{ width: SIZE, height: SIZE, borderRadius: space.sm }}
+      style={{ width: SIZE * aspectOf(file), height: SIZE, borderRadius: space.sm }}
     />
   );
 }
@@ -25,7 +29,7 @@ export function Brand() {
   const { appName } = useStrings(commonStrings);
   const { details, logo } = useInstitute().data ?? {};
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap={!!logo && aspectOf(logo) > 2}>
       {logo ? <OwnLogo key={logo.id} file={logo} /> : <Logo size={SIZE} />}
       <Text variant="strong" numberOfLines={2}>
         {details?.name ?? appName}
