@@ -11,7 +11,19 @@ import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { useRead } from '../../../core/queries';
-import { Badge, Button, Card, Heading, InParts, Loaded, Notice, Row, Screen, Text } from '../../../ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Heading,
+  InParts,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Spinner,
+  Text,
+} from '../../../ui';
 import { useExam } from '../queries';
 import { Solved } from '../question/Solved';
 import { resultStrings } from '../result/strings';
@@ -39,6 +51,7 @@ function Analysed({
   const { verdicts } = useStrings(resultStrings);
   const [correcting, setCorrecting] = useState(false);
   const manages = useRead(exams.progress, { params: { id: examId } }).data?.manages;
+  const { formulas, isLoading } = useTypeset(allTexts([question]));
   return (
     <Card>
       <Row wrap justify="between">
@@ -55,8 +68,8 @@ function Analysed({
       </Row>
       <Text variant="caption">{t.howAnswered(correct, answered, sat - answered)}</Text>
       {doubt && <Notice tone="warning" text={t.doubt(doubt.gaveIt, doubt.of, doubt.answer)} />}
-      <WithFormulas formulas={useTypeset(allTexts([question])).formulas}>
-        <Solved question={question} notes={optionCounts.map(t.choseIt)} />
+      <WithFormulas formulas={formulas}>
+        {isLoading ? <Spinner /> : <Solved question={question} notes={optionCounts.map(t.choseIt)} />}
       </WithFormulas>
       {correcting && (
         <CorrectionDialog {...{ examId, paper, question, number }} onClose={() => setCorrecting(false)} />

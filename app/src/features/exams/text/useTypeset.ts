@@ -13,7 +13,7 @@ export function useTypeset(texts: string[]) {
   const tex = texIn(texts);
   const [atFirst] = useState(tex);
   const pauseMs = isEqual(tex, atFirst) ? 0 : TYPING_PAUSE_MS;
-  const { data = NOTHING } = useQuery<Typeset>({
+  const { data = NOTHING, isLoading } = useQuery<Typeset>({
     queryKey: [papers.typeset.feature, papers.typeset.name, tex],
     // The next keystroke cancels the wait, so only a pause sends a request.
     queryFn: ({ signal }) => delay(pauseMs, { signal }).then(() => call(papers.typeset, { body: { tex } })),
@@ -21,5 +21,9 @@ export function useTypeset(texts: string[]) {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return { formulas: data.formulas, failures: data.failures.filter((failure) => tex.includes(failure.tex)) };
+  return {
+    isLoading,
+    formulas: data.formulas,
+    failures: data.failures.filter((failure) => tex.includes(failure.tex)),
+  };
 }
