@@ -124,10 +124,9 @@ test('a closed browser gets a Web Push, which opens a long thread that scrolls b
   await (await choosing).setFiles({ name: 'paper.jpg', mimeType: 'image/jpeg', buffer: await aPhoto() });
   await parent.press('Send');
   await expect(parent.role('log').locator('img')).toHaveCount(1);
-  // The sender's own copy may stay on the screen, so only a reload shows the server's.
-  await parent.page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/outbox/')));
-  await parent.page.reload();
-  await expect(parent.role('log').locator('img[src*="signature"]')).toHaveCount(1);
+  // The sender may be shown their own copy, so only the other side proves the server's.
+  const teacher = await open(people.teacher, { path: new URL(parent.page.url()).pathname });
+  await expect(teacher.role('log').locator('img[src*="signature"]')).toHaveCount(1);
   await parent.findsItAccessible();
 
   await parent.role('log').hover();
