@@ -5,7 +5,7 @@ export const statusStrings = catalogue({
   en: {
     title: 'Server Status',
     version: (version: string) => `Version ${version}`,
-    allWell: 'Everything is working.',
+    allWell: 'Everything that is set up is working.',
     needsAttention: 'Something below needs the person who runs the server.',
 
     services: 'Services',
@@ -53,7 +53,7 @@ export const statusStrings = catalogue({
   hi: {
     title: 'सर्वर की स्थिति',
     version: (version) => `वर्शन ${version}`,
-    allWell: 'सब ठीक चल रहा है।',
+    allWell: 'जो भी सेट किया गया है, वह ठीक चल रहा है।',
     needsAttention: 'नीचे कुछ ऐसा है, जिसे सर्वर चलाने वाले को देखना होगा।',
 
     services: 'सेवाएँ',

@@ -94,6 +94,16 @@ test('a student watches, raises a hand, and has the microphone on only while the
   expect(client.leave).toHaveBeenCalledTimes(1);
 });
 
+test('a student who leaves while speaking gives up the turn', async () => {
+  const { server, user, hands, enter, show } = await aLiveClass();
+  const lowered = server.on(classes.lowerHand);
+  hands.push({ id: randomUUID(), state: 'accepted' });
+  await enter();
+  await show(user);
+  await press('Leave');
+  expect(lowered.mock.calls).toMatchObject([[{ params: { id: hands[0].id } }]]);
+});
+
 test('with permissions denied, a student watches and is never unmuted', async () => {
   const { user, client, enter, show } = await aLiveClass({ allowed: false });
   await enter();
@@ -144,6 +154,7 @@ test('a teacher goes on air, accepts a hand, and stays muted through a lost conn
   expect(client.sending).toMatchObject({ microphone: true, camera: true });
 
   await press('Mute');
+  await sees(/You are muted/);
   const lost = server.socketTo('/room');
   await act(async () => lost.onclose());
   await pass(SECOND);

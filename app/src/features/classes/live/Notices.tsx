@@ -20,8 +20,15 @@ export function Notices({ state }: { state: VisitState }) {
   const user = useUser();
   const { phase, isHost, allowed, media, qualityLimit } = state;
   if (isHost) {
-    return (['microphone', 'camera'] as const).map(
-      (part) => allowed[part] === false && <Notice key={part} tone="warning" text={t.hostLacks[part]} />,
+    return (
+      <>
+        {(['microphone', 'camera'] as const).map(
+          (part) => allowed[part] === false && <Notice key={part} tone="warning" text={t.hostLacks[part]} />,
+        )}
+        {phase === 'in' && allowed.microphone !== false && !media.own.microphone && (
+          <Notice icon={MicOff} text={t.hostMuted} />
+        )}
+      </>
     );
   }
   return (

@@ -1,5 +1,8 @@
 import { classes, HandQuestion } from '@online-classes/contract';
+import { useNavigation } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
 import Hand from 'lucide-react-native/icons/hand';
+import { useEffect } from 'react';
 import { v4 as newId } from 'uuid';
 import type { Feed } from '../../../capabilities';
 import { useAccount } from '../../../core/context';
@@ -36,10 +39,22 @@ function RaiseHand({ classId, announce }: Props) {
   );
 }
 
+/** Or the microphone would be on when the student came back. A lost connection keeps the turn. */
+function useTurnEndsOnLeaving(handId: string | undefined) {
+  const { write } = useAccount();
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!handId) return;
+    const endTurn = () => void write(classes.lowerHand, { params: { id: handId } }).catch(noop);
+    return navigation.addListener('beforeRemove', endTurn);
+  }, [handId, navigation, write]);
+}
+
 export function OwnHand({ classId, camera, announce }: Props & { camera?: Feed }) {
   const t = useStrings(liveStrings);
   const { write } = useAccount();
   const hand = useHands(classId).data?.[0];
+  useTurnEndsOnLeaving(hand?.state === 'accepted' ? hand.id : undefined);
   if (!hand) return <RaiseHand classId={classId} announce={announce} />;
 
   const lower = () => write(classes.lowerHand, { params: { id: hand.id } }).then(() => announce(false));
