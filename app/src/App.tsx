@@ -11,7 +11,7 @@ import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
 import { lazyScreen } from './navigation/lazyScreen';
 import { Navigation } from './navigation/Navigation';
-import { palettes, ThemeContext, WIDE_FROM } from './ui';
+import { Later, palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
 /** A browser measures its insets only once something is drawn. They are nearly always zero, so it does not wait. */
@@ -50,7 +50,9 @@ function SignedInApp({ startAtHome }: { startAtHome: boolean }) {
   return (
     <>
       {role ? <Navigation key={role} startAtHome={startAtHome} /> : <RoleSetupScreen />}
-      <FollowUser />
+      <Later>
+        <FollowUser />
+      </Later>
     </>
   );
 }

@@ -23,6 +23,9 @@ const QUEUED_WRITES = [
 export function startDevice(capabilities: Capabilities) {
   const device = createDevice(capabilities, QUEUED_WRITES);
   const signedIn = device.signedIn.getState();
-  if (signedIn?.user.role === 'student') readHomeAhead(signedIn.account);
-  return device;
+  return {
+    ...device,
+    restoring: Promise.resolve(signedIn?.account.cache.restoring),
+    readingAhead: signedIn?.user.role === 'student' ? readHomeAhead(signedIn.account) : Promise.resolve(),
+  };
 }

@@ -73,11 +73,16 @@ export const usePages = <E extends Readable>(
   options?: ReadOptions,
 ): Pages<ItemOf<E>> => useInfiniteQuery({ ...pagesOf(useAccount().call, endpoint, input), ...options });
 
-export const readPagesAhead = <E extends Readable>(
+/** Reads a list that the device has no copy of, before its screen is there to ask. */
+export async function readPagesAhead<E extends Readable>(
   { cache, call }: Account,
   endpoint: E,
   input: InputOf<E>,
-) => cache.client.infiniteQuery(pagesOf(call, endpoint, input)).catch(noop);
+) {
+  const pages = pagesOf(call, endpoint, input);
+  await cache.restoring;
+  if (!cache.client.getQueryData(pages.queryKey)) await cache.client.infiniteQuery(pages).catch(noop);
+}
 
 /** A list that the server narrows as the user types. */
 export interface Searchable<Item> {

@@ -45,7 +45,7 @@ export function createQueryCache(store: Store) {
     });
     isRestored.setState(true);
   }
-  void restoreAndKeep();
+  const restoring = restoreAndKeep();
 
   async function invalidate(queryKey: string[]) {
     // A fetch in flight may predate the change, yet TanStack settles for a first one, or one that no screen shows.
@@ -67,5 +67,5 @@ export function createQueryCache(store: Store) {
       { cancelRefetch: false },
     );
 
-  return { client, isRestored, invalidate, refetchStale };
+  return { client, restoring, isRestored, invalidate, refetchStale };
 }

@@ -15,7 +15,7 @@ import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { facts } from '../core/i18n/format';
 import type { ScreenName, SectionName } from '../core/routes';
-import { palettes, useColors, useWide } from '../ui';
+import { Later, palettes, useColors, useWide } from '../ui';
 import { Alerting } from './Alerting';
 import { ScreenFrame, SectionFrame } from './Frames';
 import { useMenu } from './menus';
@@ -122,7 +122,9 @@ export function Navigation({ startAtHome }: { startAtHome: boolean }) {
           <Stack.Screen key={name} name={name} component={ScreenFrame} />
         ))}
       </Stack.Navigator>
-      <Alerting />
+      <Later>
+        <Alerting />
+      </Later>
     </NavigationContainer>
   );
 }

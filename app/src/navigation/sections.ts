@@ -1,10 +1,9 @@
 import type { SectionName } from '../core/routes';
-import { HomeScreen } from '../features/home/HomeScreen';
+import { Home } from './Home';
 import { type LazyScreen, lazyScreen } from './lazyScreen';
 
 export const SECTIONS: Record<SectionName, { path: string; View: LazyScreen<object> }> = {
-  // Home comes with the first download, since it is what most visits open on.
-  Home: { path: '', View: lazyScreen(() => Promise.resolve(HomeScreen), { View: HomeScreen }) },
+  Home: { path: '', View: lazyScreen(() => Promise.resolve(Home), { View: Home }) },
   Classes: {
     path: 'classes',
     View: lazyScreen(async () => (await import('../features/classes/ClassesScreen')).ClassesScreen),

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, use } from 'react';
+import { createContext, memo, use, useCallback, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useAction } from './feedback';
 import { Text } from './Text';
@@ -34,7 +34,7 @@ interface Props {
   busy?: boolean;
 }
 
-export function Button({
+const DrawnButton = memo(function DrawnButton({
   label,
   onPress,
   kind = 'primary',
@@ -80,6 +80,15 @@ export function Button({
       )}
     </Touchable>
   );
+});
+
+/** A screen makes a new `onPress` each time that it is drawn, which alone does not draw the button again. */
+export function Button({ onPress, ...look }: Props) {
+  const latest = useRef(onPress);
+  useLayoutEffect(() => {
+    latest.current = onPress;
+  });
+  return <DrawnButton {...look} onPress={useCallback(() => latest.current(), [])} />;
 }
 
 export const IconButton = (props: Props & { icon: LucideIcon }) => (

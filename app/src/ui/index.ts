@@ -6,6 +6,7 @@ export * from './EmptyState';
 export * from './feedback';
 export * from './Input';
 export * from './Kites';
+export * from './Later';
 export * from './Layout';
 export * from './LineChart';
 export * from './List';

@@ -1,3 +1,4 @@
+import { timerText } from './calendar';
 import { createFormat, formatStrings } from './format';
 
 // Just before midnight on 11 January, in India.
@@ -12,5 +13,5 @@ test.each([
 ])('%s reads "%s"', (instant, text) => expect(format.when(instant)).toBe(text));
 
 test('a timer rounds up, shows hours when it has them, and stops at zero', () => {
-  expect([599_001, 3 * 3_600_000, -5].map(format.timer)).toEqual(['10:00', '3:00:00', '00:00']);
+  expect([599_001, 3 * 3_600_000, -5].map(timerText)).toEqual(['10:00', '3:00:00', '00:00']);
 });

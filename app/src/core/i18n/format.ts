@@ -1,6 +1,5 @@
 import { DAY, HOUR, IST_OFFSET_MINUTES, MINUTE, rupees, SECOND } from '@online-classes/contract';
 import { round } from 'es-toolkit';
-import { DateTime, Duration, FixedOffsetZone } from 'luxon';
 import { useMemo } from 'react';
 import { useDevice } from '../context';
 import { catalogue, count, useStrings } from './catalogue';
@@ -30,24 +29,23 @@ export const formatStrings = catalogue({
   },
 });
 
-const IST = { zone: FixedOffsetZone.instance(IST_OFFSET_MINUTES), locale: 'en-US' };
-
-/** Reads an instant, or a date and time with no zone, in India's time. Every row has an instant, and `Date` reads those faster. */
-export const inIst = (iso: string) =>
-  iso.endsWith('Z') ? DateTime.fromMillis(Date.parse(iso), IST) : DateTime.fromISO(iso, IST);
+/** Of an instant or a day. Its UTC fields read as India's calendar and clock. */
+const wallClock = (iso: string) => new Date(Date.parse(iso) + IST_OFFSET_MINUTES * MINUTE);
 
 const dayNumber = (epochMs: number) => Math.floor((epochMs + IST_OFFSET_MINUTES * MINUTE) / DAY);
 
 export function createFormat(t: typeof formatStrings.en, now: () => number) {
   function time(instant: string) {
-    const { hour, minute } = inIst(instant);
+    const at = wallClock(instant);
+    const [hour, minute] = [at.getUTCHours(), at.getUTCMinutes()];
     return t.timeOfDay(`${hour % 12 || 12}:${String(minute).padStart(2, '0')}`, hour);
   }
 
   function spell(instant: string, withPart: 'weekday' | 'year') {
-    const { weekday, day: dayOfMonth, month, year } = inIst(instant);
-    const date = [dayOfMonth, t.months[month - 1]];
-    return (withPart === 'year' ? [...date, year] : [t.weekdays[weekday - 1], ...date]).join(' ');
+    const at = wallClock(instant);
+    const date = [at.getUTCDate(), t.months[at.getUTCMonth()]];
+    const weekday = t.weekdays.at(at.getUTCDay() - 1);
+    return (withPart === 'year' ? [...date, at.getUTCFullYear()] : [weekday, ...date]).join(' ');
   }
 
   function day(instant: string) {
@@ -78,11 +76,6 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
       if (ms >= 2 * DAY) return t.days(Math.floor(ms / DAY));
       if (ms >= DAY) return t.hours(Math.floor(ms / HOUR));
       return ms >= MINUTE ? minutes(Math.ceil(ms / MINUTE)) : t.seconds(Math.ceil(ms / SECOND));
-    },
-    /** "09:59" */
-    timer(ms: number) {
-      const left = Math.max(0, Math.ceil(ms / SECOND) * SECOND);
-      return Duration.fromMillis(left, { locale: 'en-US' }).toFormat(left >= HOUR ? 'h:mm:ss' : 'mm:ss');
     },
     number: (value: number) => String(round(value, 2)).replace('-', '−'),
   };

@@ -12,7 +12,7 @@ import * as z from 'zod';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
-import { inIst } from '../../core/i18n/format';
+import { inIst } from '../../core/i18n/calendar';
 import { useRead } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import { Button, Card, LoadedScreen, Row, Screen, Section, useFeedback } from '../../ui';

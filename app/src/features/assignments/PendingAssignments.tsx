@@ -4,18 +4,27 @@ import { useAccount, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { usePages, useRead } from '../../core/queries';
 import { useGo } from '../../core/routes';
-import { Button, EmptyLine, List, ListRow, Section } from '../../ui';
+import { Button, EmptyLine, Later, List, ListRow, Section } from '../../ui';
 import { pendingAssignments } from './queries';
 import { assignmentStrings } from './strings';
 import { useAssignmentRow } from './useAssignmentRow';
 
 const ROWS_SHOWN = 4;
 
-function PendingRow({ assignment }: { assignment: AssignmentSummary }) {
-  // Read ahead, so that it can be opened and handed in with no network.
-  useRead(assignments.get, { params: { id: assignment.id } }, { staleTime: Infinity });
-  return <ListRow {...useAssignmentRow()(assignment)} />;
+/** So that it can be opened and handed in with no network. */
+function ReadAhead({ id }: { id: string }) {
+  useRead(assignments.get, { params: { id } }, { staleTime: Infinity });
+  return null;
 }
+
+const PendingRow = ({ assignment }: { assignment: AssignmentSummary }) => (
+  <>
+    <ListRow {...useAssignmentRow()(assignment)} />
+    <Later>
+      <ReadAhead id={assignment.id} />
+    </Later>
+  </>
+);
 
 /** For a student's Home. */
 export function PendingAssignments() {

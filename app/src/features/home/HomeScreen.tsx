@@ -9,11 +9,7 @@ import { batchStrings } from '../batches/strings';
 import { FeeStatus } from '../fees/FeeStatus';
 import { Brand } from '../institute/Brand';
 import { AlertPrompt } from '../notifications/AlertPrompt';
-import { Overview } from './Owner';
-import { ParentHome } from './ParentHome';
-import { StaffHome } from './StaffHome';
 import { homeStrings } from './strings';
-import { StudentHome } from './StudentHome';
 
 function NoBatchYet() {
   const t = useStrings(homeStrings);
@@ -36,7 +32,7 @@ function NoBatchYet() {
   }
 }
 
-function OnceInABatch({ children }: { children: ReactNode }) {
+export function OnceInABatch({ children }: { children: ReactNode }) {
   const batches = useMyBatches();
   const inBatch = Boolean(batches.data?.length);
   return (
@@ -48,19 +44,14 @@ function OnceInABatch({ children }: { children: ReactNode }) {
   );
 }
 
-export function HomeScreen() {
+export function HomeScreen({ children }: { children: ReactNode }) {
   const t = useStrings(homeStrings);
-  const { name, role } = useUser();
+  const { name } = useUser();
   return (
     <Screen title={t.greeting(name)}>
       {!useWide() && <Brand />}
       <AlertPrompt />
-      {role === 'admin' && <Overview />}
-      {role === 'parent' ? (
-        <ParentHome />
-      ) : (
-        <OnceInABatch>{role === 'student' ? <StudentHome /> : <StaffHome />}</OnceInABatch>
-      )}
+      {children}
     </Screen>
   );
 }

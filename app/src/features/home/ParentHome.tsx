@@ -28,6 +28,7 @@ import { useSummary, useTests, useWhileInView, useWork } from '../performance/qu
 import { performanceStrings } from '../performance/strings';
 import { useTestRow } from '../performance/TestTable';
 import { WorkRow } from '../performance/WorkRow';
+import { HomeScreen } from './HomeScreen';
 import { ownerStrings } from './ownerStrings';
 import { LatestAnnouncements } from './parts';
 import { HomeSection, Preview, ROWS_SHOWN } from './Preview';
@@ -138,4 +139,8 @@ function ChildOverview({ child }: { child: Person }) {
   );
 }
 
-export const ParentHome = () => <ForChosenChild>{(child) => <ChildOverview child={child} />}</ForChosenChild>;
+export const ParentHome = () => (
+  <HomeScreen>
+    <ForChosenChild>{(child) => <ChildOverview child={child} />}</ForChosenChild>
+  </HomeScreen>
+);

@@ -13,7 +13,8 @@ import { NextClassCard } from '../classes/NextClassCard';
 import { useClasses } from '../classes/queries';
 import { DoubtRow } from '../doubts/DoubtRow';
 import { parentStrings } from '../parents/strings';
-import { Slipping } from './Owner';
+import { HomeScreen, OnceInABatch } from './HomeScreen';
+import { Overview, Slipping } from './Owner';
 import { CurrentTests, useComingClasses } from './parts';
 import { Preview, ROWS_SHOWN } from './Preview';
 import { homeStrings } from './strings';
@@ -117,7 +118,7 @@ function WaitingParents() {
   );
 }
 
-export function StaffHome() {
+function Agenda() {
   const t = useStrings(homeStrings);
   const user = useUser();
   return (
@@ -144,3 +145,12 @@ export function StaffHome() {
     </Stack>
   );
 }
+
+export const StaffHome = () => (
+  <HomeScreen>
+    {useUser().role === 'admin' && <Overview />}
+    <OnceInABatch>
+      <Agenda />
+    </OnceInABatch>
+  </HomeScreen>
+);

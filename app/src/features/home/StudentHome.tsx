@@ -1,8 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { useGo } from '../../core/routes';
-import { Columns, EmptyLine, Loaded, Stack } from '../../ui';
+import { Columns, EmptyLine, Later, Loaded, Stack } from '../../ui';
 import { PendingAssignments } from '../assignments/PendingAssignments';
 import { ClassRow } from '../classes/ClassRow';
 import { NextClassCard } from '../classes/NextClassCard';
@@ -11,6 +11,7 @@ import { FeeStatus } from '../fees/FeeStatus';
 import { FigureStats } from '../performance/FigureStats';
 import { useSummary } from '../performance/queries';
 import { NewMaterial } from '../study/NewMaterial';
+import { HomeScreen, OnceInABatch } from './HomeScreen';
 import { CurrentTests, LatestAnnouncements, useComingClasses } from './parts';
 import { HomeSection, Preview } from './Preview';
 import { homeStrings } from './strings';
@@ -52,10 +53,10 @@ function LaterClasses() {
 /** What lies further down leaves the network and a cheap phone's processor to the top of Home, until that is drawn. */
 function AfterTheTop({ children }: { children: ReactNode }) {
   const { data, error } = useExams('current');
-  return useDeferredValue(Boolean(data ?? error), false) && children;
+  return Boolean(data ?? error) && <Later>{children}</Later>;
 }
 
-export const StudentHome = () => (
+const Agenda = () => (
   <Stack gap="xl">
     <NextClass />
     <Columns>
@@ -76,4 +77,12 @@ export const StudentHome = () => (
       </AfterTheTop>
     </Columns>
   </Stack>
+);
+
+export const StudentHome = () => (
+  <HomeScreen>
+    <OnceInABatch>
+      <Agenda />
+    </OnceInABatch>
+  </HomeScreen>
 );

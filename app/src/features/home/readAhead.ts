@@ -6,13 +6,13 @@ import { classList } from '../classes/queries';
 import { examList } from '../exams/queries';
 
 /** Asks for the top of a student's Home, so that it can be drawn whole the first time. */
-export function readHomeAhead(account: Account) {
+export async function readHomeAhead(account: Account) {
   const lists = [
     myBatches,
-    classList('live'),
     classList('upcoming'),
     pendingAssignments,
     examList('current'),
+    classList('live'),
   ];
-  for (const [endpoint, input] of lists) void readPagesAhead(account, endpoint, input);
+  await Promise.all(lists.map(([endpoint, input]) => readPagesAhead(account, endpoint, input)));
 }

@@ -6,7 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useNow, useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { facts, lines, inIst, useFormat } from '../../core/i18n/format';
+import { inIst } from '../../core/i18n/calendar';
+import { facts, lines, useFormat } from '../../core/i18n/format';
 import { usePages } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import {

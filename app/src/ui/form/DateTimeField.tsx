@@ -4,7 +4,8 @@ import type { FieldValues } from 'react-hook-form';
 import { useCapabilities } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
-import { inIst, useFormat } from '../../core/i18n/format';
+import { inIst } from '../../core/i18n/calendar';
+import { useFormat } from '../../core/i18n/format';
 import { Row, Stack } from '../Layout';
 import { Field, type FieldProps, useField } from './Field';
 

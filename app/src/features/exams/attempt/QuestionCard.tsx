@@ -43,13 +43,7 @@ export function QuestionCard({ question, inPdf, response, marked, onAnswer, onTo
         )}
       </Text>
       {!inPdf && <Stem question={question} />}
-      <AnswerInput
-        key={question.id}
-        question={question}
-        lettersOnly={inPdf}
-        response={response}
-        onAnswer={answer}
-      />
+      <AnswerInput question={question} lettersOnly={inPdf} response={response} onAnswer={answer} />
       <Row wrap justify="between" gap="none" style={{ marginHorizontal: -space.md }}>
         <Button kind="quiet" label={marked ? t.unmark : t.mark} onPress={onToggleMark} />
         <Button kind="quiet" label={t.clear} disabled={!response} onPress={() => answer(null)} />

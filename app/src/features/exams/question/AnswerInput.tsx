@@ -66,16 +66,16 @@ function NumberInput({ response, onAnswer }: Props) {
   );
 }
 
-/** Key it by the question's id. With `lettersOnly`, the options are a row of an answer grid. */
+/** With `lettersOnly`, the options are a row of an answer grid. */
 export function AnswerInput({
-  question: { kind, options },
+  question: { id, kind, options },
   lettersOnly,
   ...props
 }: Props & { question: Question; lettersOnly?: boolean }) {
   const t = useStrings(questionStrings);
   const chosen = optionsIn(props.response);
   const arrowKeys = useArrowKeys();
-  if (kind === 'numeric') return <NumberInput {...props} />;
+  if (kind === 'numeric') return <NumberInput key={id} {...props} />;
   const several = kind === 'multiple';
   const Group = lettersOnly ? Row : Stack;
 

@@ -1,6 +1,7 @@
 import { type ReviewedQuestion, SECOND, sumMarks } from '@online-classes/contract';
 import { sumBy, uniq } from 'es-toolkit';
 import { useStrings } from '../../../core/i18n/catalogue';
+import { timerText } from '../../../core/i18n/calendar';
 import { facts, useFormat } from '../../../core/i18n/format';
 import { Card, Heading, Row, Stack, Stat, Text } from '../../../ui';
 import { resultStrings } from './strings';
@@ -37,7 +38,7 @@ function Part({ name, questions, whole }: { name: string; questions: ReviewedQue
           attempted > 0 && t.rightOf(correct, attempted),
           skipped > 0 && t.skipped(skipped),
           lost > 0 && t.lost(format.number(lost)),
-          ms > 0 && t.took(format.timer(ms)),
+          ms > 0 && t.took(timerText(ms)),
         )}
       </Text>
     </Stack>
@@ -59,7 +60,7 @@ export function Breakdown({ questions }: { questions: ReviewedQuestion[] }) {
     <>
       <Row wrap gap="sm" style={{ alignItems: 'stretch' }}>
         <Stat label={t.accuracy} value={accuracy} />
-        {ms > 0 && <Stat label={t.time} value={format.timer(ms)} />}
+        {ms > 0 && <Stat label={t.time} value={timerText(ms)} />}
         <Stat tone={lost > 0 ? 'danger' : undefined} label={t.lostToNegatives} value={format.number(lost)} />
       </Row>
       {labelled &&

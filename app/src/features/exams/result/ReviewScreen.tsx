@@ -2,6 +2,7 @@ import { exams, type ReviewedQuestion, SECOND, type Verdict } from '@online-clas
 import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
+import { timerText } from '../../../core/i18n/calendar';
 import { facts, useFormat } from '../../../core/i18n/format';
 import { useRead } from '../../../core/queries';
 import { useGo } from '../../../core/routes';
@@ -27,11 +28,7 @@ function Reviewed({ question }: { question: ReviewedQuestion & { number: number 
   const format = useFormat();
   const { number, verdict, earned, seconds } = question;
   const marks = earned !== 0 && (earned > 0 ? '+' : '') + format.number(earned);
-  const about = facts(
-    question.subject,
-    question.chapter,
-    seconds > 0 && t.took(format.timer(seconds * SECOND)),
-  );
+  const about = facts(question.subject, question.chapter, seconds > 0 && t.took(timerText(seconds * SECOND)));
   return (
     <Card>
       <Row justify="between">

@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
 import { useAccount, useNow } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { inIst } from '../../../core/i18n/format';
+import { inIst } from '../../../core/i18n/calendar';
 import { Button, Columns, IconButton, Notice, Row, Stack } from '../../../ui';
 import { CheckField, DayField, FormDialog, MoneyField, TextField, useForm, useIdOf } from '../../../ui/form';
 import { batchStrings } from '../../batches/strings';
