@@ -1,6 +1,6 @@
 import { accounts } from '@online-classes/contract';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,7 +11,7 @@ import { useRead } from './core/queries';
 import { SignInScreen } from './features/accounts/SignInScreen';
 import { lazyScreen } from './navigation/lazyScreen';
 import { Navigation } from './navigation/Navigation';
-import { Later, palettes, ThemeContext, WIDE_FROM } from './ui';
+import { palettes, ThemeContext, WIDE_FROM } from './ui';
 import { FeedbackProvider } from './ui/FeedbackProvider';
 
 /** A browser measures its insets only once something is drawn. They are nearly always zero, so it does not wait. */
@@ -43,17 +43,20 @@ function FollowUser() {
   return null;
 }
 
+/** The first screen is painted from the stored copy, and only then do its reads go to the server. */
+const PaintFirst = ({ children }: { children: ReactNode }) => (
+  <IsRestoringProvider value={useDeferredValue(false, true)}>{children}</IsRestoringProvider>
+);
+
 function SignedInApp({ startAtHome }: { startAtHome: boolean }) {
   const { role } = useUser();
   // Drawing Home once, with what is stored, is quicker than drawing it empty and then again.
   if (!useStore(useAccount().cache.isRestored)) return null;
   return (
-    <>
+    <PaintFirst>
       {role ? <Navigation key={role} startAtHome={startAtHome} /> : <RoleSetupScreen />}
-      <Later>
-        <FollowUser />
-      </Later>
-    </>
+      <FollowUser />
+    </PaintFirst>
   );
 }
 

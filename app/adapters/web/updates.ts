@@ -21,7 +21,7 @@ export function createUpdates(): Updates {
       onRegisteredSW: (_, registration) =>
         document.addEventListener(
           'visibilitychange',
-          () => void Promise.allSettled([registration?.update()]),
+          () => document.hidden || void Promise.allSettled([registration?.update()]),
         ),
     });
   // Installing fetches the whole app, which would hold up the first screen's own requests.

@@ -3,7 +3,7 @@ import { useNow } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { useGo } from '../../core/routes';
-import { Button, Card, Heading, Kites, Row, Stack, Text, useWide } from '../../ui';
+import { Button, Card, Heading, Kites, Later, Row, Stack, Text, useWide } from '../../ui';
 import { EnterButton } from './EnterButton';
 import { classStrings } from './strings';
 
@@ -25,6 +25,7 @@ export function NextClassCard({ liveClass }: { liveClass: LiveClass }) {
   const wide = useWide();
   const isLive = liveClass.status === 'live';
   const tone = isLive ? 'brand' : 'accent';
+  const kiteSize = wide ? 190 : 104;
   const buttons = (
     <Row wrap gap="sm">
       <EnterButton liveClass={liveClass} />
@@ -48,7 +49,11 @@ export function NextClassCard({ liveClass }: { liveClass: LiveClass }) {
           </Stack>
           {wide && buttons}
         </Stack>
-        <Kites size={wide ? 190 : 104} />
+        <Stack style={{ width: kiteSize, height: kiteSize }}>
+          <Later>
+            <Kites size={kiteSize} />
+          </Later>
+        </Stack>
       </Row>
       {!wide && buttons}
     </Card>
