@@ -7,6 +7,11 @@ export const withAlerts = (token, before) => ({
   async before(page) {
     await page.context().addInitScript((given) => {
       if (!isSecureContext) return;
+      // Chromium forgets a notification if the tray is read while it is being shown, so the two take turns.
+      const { showNotification } = ServiceWorkerRegistration.prototype;
+      ServiceWorkerRegistration.prototype.showNotification = function (...what) {
+        return navigator.locks.request('tray', () => showNotification.apply(this, what));
+      };
       PushManager.prototype.subscribe = async () =>
         given ? { toJSON: () => given } : Promise.reject(new DOMException('No push service', 'AbortError'));
     }, token);
@@ -33,7 +38,11 @@ export async function trayOf({ page }) {
 
   return {
     bodies: () =>
-      worker.evaluate(async () => (await self.registration.getNotifications()).map(({ body }) => body)),
+      worker.evaluate(() =>
+        navigator.locks.request('tray', async () =>
+          (await self.registration.getNotifications()).map(({ body }) => body),
+        ),
+      ),
 
     /** The last step of a push, from the browser to the worker, which no test can make a real service take. */
     async deliver(message) {
