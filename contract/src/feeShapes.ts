@@ -55,8 +55,9 @@ export const Invoice = z.object({
   student: Person,
   title: z.string(),
   amountMinor: z.int(),
-  /** The part of the amount that is waived. */
   concessionMinor: z.int(),
+  /** What was refunded, and is not owed again. */
+  waivedMinor: z.int(),
   currency: z.literal('INR'),
   /** What is still owed. Below zero, the institute owes a refund. */
   balanceMinor: z.int(),
@@ -72,8 +73,8 @@ export type PaymentMethod = z.infer<typeof PaymentMethod>;
 
 export const LedgerEntry = z.object({
   id: Id,
-  /** `opening` is what had been paid before the institute moved in. */
-  kind: z.enum(['payment', 'opening', 'concession', 'cancellation', 'refund', 'reversal']),
+  /** `opening` is what had been paid before the institute moved in. A `waiver` clears what its refund left owing. */
+  kind: z.enum(['payment', 'opening', 'concession', 'cancellation', 'refund', 'waiver', 'reversal']),
   /** By how much it lowers the balance. A refund's is below zero, and a reversal's is the opposite of what it reverses. */
   creditMinor: z.int(),
   /** Null where no money moved. */
@@ -161,9 +162,3 @@ export const moneyHeld = (entries: Pick<LedgerEntry, 'method' | 'creditMinor'>[]
 /** The gateway really holds an online payment, so that can be refunded but was no mistake. */
 export const isReversible = ({ kind, method }: Pick<LedgerEntry, 'kind' | 'method'>) =>
   kind !== 'reversal' && !(kind === 'payment' && method === 'online');
-
-/** Money that went back and is no longer owed is a refund and then a concession, recorded together. */
-export function isWaiverOf(entry: LedgerEntry, previous: LedgerEntry | undefined) {
-  if (entry.kind !== 'concession' || previous?.kind !== 'refund') return false;
-  return entry.recordedAt === previous.recordedAt && entry.note === previous.note;
-}

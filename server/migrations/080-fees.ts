@@ -82,11 +82,12 @@ create table ledger_entries (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
   invoice_id uuid not null references invoices,
-  kind text not null check (kind in ('payment', 'opening', 'concession', 'cancellation', 'refund', 'reversal')),
+  kind text not null check (kind in ('payment', 'opening', 'concession', 'cancellation', 'refund', 'waiver', 'reversal')),
   credit_minor int not null,
   method text check (method in ('online', 'cash', 'cheque', 'upi')),
   capture_id text unique references captures,
   reverses_id uuid unique references ledger_entries check ((reverses_id is not null) = (kind = 'reversal')),
+  refund_id uuid unique references ledger_entries check ((refund_id is not null) = (kind = 'waiver')),
   reference text not null default '',
   note text not null default '',
   recorded_by uuid references users,
@@ -108,7 +109,7 @@ begin
   raise exception 'The ledger is append-only. Add a reversal.';
 end $$;
 create trigger append_only
-  before delete or update of id, invoice_id, kind, credit_minor, method, capture_id, reverses_id, recorded_by, recorded_at
+  before delete or update of id, invoice_id, kind, credit_minor, method, capture_id, reverses_id, refund_id, recorded_by, recorded_at
   on ledger_entries for each row execute function refuse_ledger_change();
 
 -- A row and not a sequence, so that a rolled-back payment leaves no gap.

@@ -1,4 +1,4 @@
-import { fees, isWaiverOf, type LedgerEntry } from '@online-classes/contract';
+import { fees, type LedgerEntry } from '@online-classes/contract';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
@@ -55,8 +55,8 @@ export function History({
   return (
     <Section title={t.history}>
       {entries
-        .map((entry, index) => {
-          const name = isWaiverOf(entry, entries[index - 1]) ? t.waiver : t.kinds[entry.kind];
+        .map((entry) => {
+          const name = t.kinds[entry.kind];
           return <Entry key={entry.id} entry={entry} name={name} action={actionFor?.(entry, name)} />;
         })
         .reverse()}

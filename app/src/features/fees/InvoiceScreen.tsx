@@ -1,5 +1,3 @@
-import { isWaiverOf } from '@online-classes/contract';
-import { sumBy } from 'es-toolkit';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useEffect, useEffectEvent } from 'react';
 import { useUser } from '../../core/context';
@@ -19,10 +17,7 @@ function InvoicePage({ invoice }: { invoice: FullInvoice }) {
   const { money, date } = useFormat();
   const { role } = useUser();
   const { payable, failure, sheet, pay, openLink, shareLink } = usePaying(invoice);
-  const { amountMinor, balanceMinor, status, entries } = invoice;
-  const waivers = entries.filter((entry, index) => !entry.reversed && isWaiverOf(entry, entries[index - 1]));
-  const refundedMinor = sumBy(waivers, ({ creditMinor }) => creditMinor);
-  const concessionMinor = invoice.concessionMinor - refundedMinor;
+  const { amountMinor, concessionMinor, waivedMinor, balanceMinor, status, entries } = invoice;
   const charge = chargeOf(invoice);
   const owed = balanceMinor > 0;
 
@@ -46,7 +41,7 @@ function InvoicePage({ invoice }: { invoice: FullInvoice }) {
         {concessionMinor > 0 && (
           <Text muted>{t.afterConcession(money(amountMinor), money(concessionMinor))}</Text>
         )}
-        {refundedMinor > 0 && <Text muted>{t.refundedPart(money(refundedMinor))}</Text>}
+        {waivedMinor > 0 && <Text muted>{t.refundedPart(money(waivedMinor))}</Text>}
         <Text muted>{(owed ? t.dueBy : t.dated)(date(invoice.dueOn))}</Text>
       </Card>
       {balanceMinor < 0 && <Notice tone="warning" text={t.refundDue(money(-balanceMinor))} />}

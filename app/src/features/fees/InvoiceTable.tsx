@@ -18,7 +18,8 @@ const TONES = {
 } as const;
 
 /** What the family is asked for in all. */
-export const chargeOf = ({ amountMinor, concessionMinor }: Invoice) => amountMinor - concessionMinor;
+export const chargeOf = ({ amountMinor, concessionMinor, waivedMinor }: Invoice) =>
+  amountMinor - concessionMinor - waivedMinor;
 
 export function InvoiceBadge({ invoice: { status, settledBy } }: { invoice: Invoice }) {
   const t = useStrings(feeStrings);

@@ -18,7 +18,7 @@ const plan = {
   studentCount: 3,
 };
 const invoice = {
-  ...{ id: randomUUID(), student, title: 'Tuition', ...instalment, concessionMinor: 200_000 },
+  ...{ id: randomUUID(), student, title: 'Tuition', ...instalment, concessionMinor: 200_000, waivedMinor: 0 },
   ...{ balanceMinor: 0, currency: 'INR', status: 'paid', settledBy: null, entries: [], payableOn: [] },
 };
 
@@ -46,8 +46,8 @@ test('what a refund waived is not called a concession', async () => {
     ...{ id: randomUUID(), kind, creditMinor, method, reference: '', note: 'Left early', reversed: false },
     ...{ recordedBy: 'Meera', recordedAt: '2027-01-05T06:00:00.000Z', receiptNumber: null },
   });
-  const entries = [anEntry('refund', -50_000, 'cash'), anEntry('concession', 50_000, null)];
-  server.on(fees.invoice, () => ({ ...invoice, entries }));
+  const entries = [anEntry('refund', -50_000, 'cash'), anEntry('waiver', 50_000, null)];
+  server.on(fees.invoice, () => ({ ...invoice, concessionMinor: 150_000, waivedMinor: 50_000, entries }));
   await press(/Asha Verma/);
   await sees('₹20,000, less a concession of ₹1,500');
   await sees('₹500 was refunded, and is not owed');

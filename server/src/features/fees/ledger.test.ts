@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { audit } from '@online-classes/contract';
 import { range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anInvoice } from '../../../test/factories/fees';
 import { sharedInstitute } from '../../../test/harness';
+import { itemsOf } from '../../../test/reading';
 
 const institute = sharedInstitute();
 
@@ -51,6 +53,27 @@ test.each([
   expect(await invoice.read()).toMatchObject(expected);
 });
 
+test('what a refund waives is no concession, on the invoice or in the audit trail', async () => {
+  const invoice = await anInvoice(institute);
+  await invoice.record('payment', 500_000);
+  await invoice.record('refund', 200_000, { stillOwed: false });
+
+  expect(await invoice.read()).toMatchObject({ concessionMinor: 0, waivedMinor: 200_000 });
+  const [latest] = await itemsOf(institute.admin, audit.list);
+  expect(latest.facts).toMatchObject({ kind: 'waiver', amountMinor: 200_000 });
+});
+
+test('a concession given just after a refund, for the same reason, outlives that refund', async () => {
+  const invoice = await anInvoice(institute);
+  await invoice.record('payment', 300_000);
+  const reversesId = await invoice.record('refund', 100_000, { stillOwed: true });
+  await invoice.record('concession', 50_000);
+
+  await invoice.record('reversal', undefined, { reversesId });
+
+  expect(await invoice.read()).toMatchObject({ balanceMinor: 150_000, concessionMinor: 50_000 });
+});
+
 test('reversing a refund also takes back what it waived', async () => {
   const invoice = await anInvoice(institute);
   await invoice.record('concession', 100_000);
@@ -62,6 +85,7 @@ test('reversing a refund also takes back what it waived', async () => {
   expect(await invoice.read()).toMatchObject({
     balanceMinor: 0,
     concessionMinor: 100_000,
+    waivedMinor: 0,
     settledBy: 'office',
   });
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   isReversible,
-  isWaiverOf,
   moneyHeld,
   type OfficeEntry,
   type PaymentMethod,
@@ -200,8 +199,9 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
         await append(tx, invoice, {
           ...signed,
           id: undefined,
-          kind: 'concession',
+          kind: 'waiver',
           creditMinor: beyondExcess,
+          refundId: entry.id,
         });
       break;
     }
@@ -212,7 +212,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
       if (reversed) return;
       if (!isReversible({ kind, method })) throw new Refusal('not_reversible');
       const [held, balance] = [heldMinor - (method ? creditMinor : 0), balanceMinor + creditMinor];
-      const revivesCancelled = cancelled && kind === 'concession';
+      const revivesCancelled = cancelled && (kind === 'concession' || kind === 'waiver');
       if (held < 0 || -balance > held || revivesCancelled) throw new Refusal('reverse_later_entry_first');
       if (kind === 'cancellation') await restorePlan(tx, invoice);
       await append(tx, invoice, {
@@ -222,13 +222,13 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
         reversesId: entry.reversesId,
       });
       // Left standing, a refund's waiver would show as money owed to the family.
-      const next = ledger[ledger.indexOf(mistake) + 1];
-      if (next && isWaiverOf(next, mistake) && !next.reversed && !cancelled)
+      const waiver = ledger.find(({ refundId }) => refundId === mistake.id);
+      if (waiver && !waiver.reversed && !cancelled)
         await append(tx, invoice, {
           ...signed,
           id: undefined,
-          creditMinor: -next.creditMinor,
-          reversesId: next.id,
+          creditMinor: -waiver.creditMinor,
+          reversesId: waiver.id,
         });
       // The roster's figure was wrong, so the rest of it must not pay the next invoice.
       if (kind === 'opening' || (kind === 'concession' && !note))

@@ -40,6 +40,7 @@ export const describedEntries = (db: Db) =>
       'entry.kind',
       'entry.creditMinor',
       'entry.method',
+      'entry.refundId',
       'entry.reference',
       'entry.note',
       'entry.recordedAt',

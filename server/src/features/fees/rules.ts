@@ -25,12 +25,12 @@ export const isCancelled = (entries: Pick<LedgerEntry, 'kind' | 'reversed'>[]) =
 export function standingOf(
   { amountMinor, dueOn, entries, latestOrder }: InvoiceFacts,
   now: string,
-): Pick<Invoice, 'status' | 'settledBy' | 'concessionMinor'> {
+): Pick<Invoice, 'status' | 'settledBy' | 'concessionMinor' | 'waivedMinor'> {
   const standing = entries.filter(({ kind, reversed }) => kind !== 'reversal' && !reversed);
-  const concessionMinor = sumBy(standing, ({ kind, creditMinor }) =>
-    kind === 'concession' ? creditMinor : 0,
-  );
-  const plainly = (status: Invoice['status']) => ({ status, settledBy: null, concessionMinor });
+  const totalOf = (wanted: LedgerEntry['kind']) =>
+    sumBy(standing, ({ kind, creditMinor }) => (kind === wanted ? creditMinor : 0));
+  const [concessionMinor, waivedMinor] = [totalOf('concession'), totalOf('waiver')];
+  const plainly = (status: Invoice['status']) => ({ status, settledBy: null, concessionMinor, waivedMinor });
   if (isCancelled(entries)) return plainly('cancelled');
 
   let balance = amountMinor;
@@ -42,10 +42,10 @@ export function standingOf(
   if (clearedBy?.webhookAt) return plainly('paid');
   if (clearedBy) {
     const settled = (settledBy: Invoice['settledBy']) => ({ ...plainly('settled'), settledBy });
-    if (clearedBy.kind !== 'concession') return settled(clearedBy.method === 'online' ? 'gateway' : 'office');
-    // Money that went back and is no longer owed stands in the ledger as a refund and then a concession.
-    if (standing[standing.indexOf(clearedBy) - 1]?.kind !== 'refund') return settled('concession');
-    return settled(concessionMinor < amountMinor ? 'part_refund' : 'refund');
+    if (clearedBy.kind === 'concession') return settled('concession');
+    if (clearedBy.kind === 'waiver')
+      return settled(concessionMinor + waivedMinor < amountMinor ? 'part_refund' : 'refund');
+    return settled(clearedBy.method === 'online' ? 'gateway' : 'office');
   }
 
   const isAhead = (instant: string | null) => instant !== null && Date.parse(instant) > Date.parse(now);

@@ -55,6 +55,7 @@ export const KIND_NAMES = {
   concession: 'Concession',
   cancellation: 'Cancellation',
   refund: 'Refund',
+  waiver: 'Waived with the refund',
   reversal: 'Reversal',
 };
 

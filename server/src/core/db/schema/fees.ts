@@ -45,6 +45,7 @@ export interface FeeTables {
     method: PaymentMethod | null;
     captureId: string | null;
     reversesId: string | null;
+    refundId: string | null;
     reference: Generated<string>;
     note: Generated<string>;
     recordedBy: string | null;
