@@ -38,3 +38,6 @@ export async function aSubmission(institute, student, assignment, given) {
 
 export const grade = (teacher, { id, version }, marks, feedback = '') =>
   teacher.call(assignments.grade, { params: { id }, body: { version, marks, feedback } });
+
+export const sendBack = (teacher, { id, version }, feedback = 'Blurred') =>
+  teacher.call(assignments.sendBack, { params: { id }, body: { version, feedback } });

@@ -5,6 +5,7 @@ import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/acc
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
 import { isAmong } from '../../core/db/expressions';
+import { isHandedIn, isNotHandedIn } from './missingWork';
 
 const assignmentsIn = (batches: ReturnType<typeof visibleBatches>) =>
   batches.innerJoin('assignments', 'assignments.batchId', 'batches.id');
@@ -29,16 +30,16 @@ export const missingStudents = (db: Db, assignment: { id: string; batchId: strin
         .on('submissions.assignmentId', '=', assignment.id),
     )
     .where('enrolments.batchId', '=', assignment.batchId)
-    .where((eb) => eb('submissions.state', 'is', null).or('submissions.state', '=', 'returned'));
+    .where(isNotHandedIn);
 
 const handedInByLeavers = sql`(
-  select count(*) from submissions where assignment_id = assignments.id and state <> 'returned' and student_id in (
+  select count(*) from submissions where assignment_id = assignments.id and ${isHandedIn} and student_id in (
     select student_id from enrolments as past where batch_id = assignments.batch_id and ended_at is not null
       and not exists (select from enrolments where batch_id = past.batch_id and student_id = past.student_id and ended_at is null)
   )
 )`;
 
-/** It counts `missingStudents` by subtraction, which spares matching every student to their work. */
+/** It counts `missingStudents` by subtraction, which spares matching every student to their work. A test holds the two equal. */
 const tally = sql<AssignmentSummary['tally']>`(
   select json_build_object(
     'toGrade', coalesce(to_grade, 0),
@@ -84,4 +85,4 @@ const dueOrUngraded = (now: string) => sql`(
 export const isPending = ({ user, now }: Caller) =>
   isStaff(user)
     ? sql<SqlBool>`(not batches.archived and ${isAmong('assignments.id', dueOrUngraded(now))})`
-    : sql<SqlBool>`(assignments.id not in (select assignment_id from submissions where student_id = ${user.id} and state <> 'returned'))`;
+    : sql<SqlBool>`(assignments.id not in (select assignment_id from submissions where student_id = ${user.id} and ${isHandedIn}))`;

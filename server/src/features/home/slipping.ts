@@ -1,9 +1,9 @@
 import { DAY, MINUTE, plus, type SlippingStudent } from '@online-classes/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
+import { countsForStudent, isMissing } from '../assignments/missingWork';
 import { heldDuringEnrolment, isLiveAttendanceOf, wasPresent } from '../classes/attendance';
 import { disclosed } from '../exams/scopes';
-import { isMissing } from '../performance/figures';
 
 const ABSENCES = { days: 14, atLeast: 3, share: 0.4 };
 const FALL = { days: 90, points: 15, testsBefore: 3 };
@@ -37,10 +37,10 @@ async function findSlipping({ db, now }: Context) {
       ) as trend
       where before - latest >= ${FALL.points}
     ), behind as (
-      select studying.student_id, count(*) as missing_work
-      from studying join assignments using (batch_id)
-      left join submissions on assignment_id = assignments.id and submissions.student_id = studying.student_id
-      where assignments.due_at > greatest(${since(MISSING.days)}, studying.started_at) and ${isMissing(now)}
+      select enrolments.student_id, count(*) as missing_work
+      from enrolments join assignments using (batch_id) join batches on batches.id = batch_id
+      left join submissions on assignment_id = assignments.id and submissions.student_id = enrolments.student_id
+      where assignments.due_at > ${since(MISSING.days)} and ${countsForStudent} and ${isMissing(now)}
       group by 1 having count(*) >= ${MISSING.atLeast}
     )
     select student_id as id, absences, fall, missing_work

@@ -3,6 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/expressions';
 import { found } from '../../core/route';
+import { countsForStudent, isHandedIn, isPastDue } from '../assignments/missingWork';
 import { heldDuringEnrolment, isLiveAttendanceOf, wasPresent } from '../classes/attendance';
 import { statusAt } from '../classes/status';
 import { isUntallied } from '../classes/tallies';
@@ -79,9 +80,6 @@ function attendanceFigures(ctx: Context, subject: Subject) {
     .groupBy('studentId');
 }
 
-export const isMissing = (now: string) =>
-  sql<SqlBool>`(assignments.due_at < ${now} and coalesce(submissions.state = 'returned', true))`;
-
 /** It stays in a student's record after they have left its batch. */
 export const workHandedIn = ({ db }: Context, subject: Subject) =>
   db
@@ -89,25 +87,21 @@ export const workHandedIn = ({ db }: Context, subject: Subject) =>
     .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
     .where(isAnyOf('submissions.studentId', subject.studentIds))
     .where(inBatch('assignments.batchId', subject))
-    .where('submissions.state', '<>', sql.lit('returned'));
+    .where(isHandedIn);
 
-/** Nothing from before a student joined, or after they left. */
 export const workWanted = (ctx: Context, subject: Subject) =>
   enrolmentsOf(ctx, subject)
     .innerJoin('batches', 'batches.id', 'enrolments.batchId')
     .innerJoin('assignments', 'assignments.batchId', 'batches.id')
-    .where('enrolments.endedAt', 'is', null)
-    .where('batches.archived', 'is', false)
-    .whereRef('assignments.dueAt', '>=', 'enrolments.startedAt');
+    .where(countsForStudent);
 
 const workDue = (ctx: Context, subject: Subject) =>
-  workWanted(ctx, subject)
-    .select(['enrolments.studentId', 'assignments.id'])
-    .where('assignments.dueAt', '<', ctx.now);
+  workWanted(ctx, subject).select(['enrolments.studentId', 'assignments.id']).where(isPastDue(ctx.now));
 
 /** In the order of the subject's students. */
 export async function figuresOf(ctx: Context, subject: Subject) {
   const handedIn = workHandedIn(ctx, subject).select(['studentId', 'assignments.id', 'marks', 'maxMarks']);
+  // `isMissing` as a difference of sets, which reads each submission once. A test holds the two equal.
   const { rows } = await sql<Figures>`
     with handed_in as ${handedIn},
     marks as (select student_id, avg(100 * marks / max_marks) as average from handed_in group by 1),

@@ -1,6 +1,6 @@
-import { assignments, classes, DAY, exams, HOUR, MINUTE, performance, plus } from '@online-classes/contract';
+import { classes, DAY, exams, HOUR, MINUTE, performance, plus } from '@online-classes/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { anAssignment, aSubmission, grade } from '../../../test/factories/assignments';
+import { anAssignment, aSubmission, grade, sendBack } from '../../../test/factories/assignments';
 import { aBatch, aParent, byId, enrol, unenrol } from '../../../test/factories/batches';
 import { aClass, aLiveClass } from '../../../test/factories/classes';
 import {
@@ -72,11 +72,7 @@ describe('a term of a batch of three, which a fourth joins half-way', () => {
     const first = await setWork('First', 20);
     await grade(batch.teacher, await handIn(asha, first), 15);
     await holdClass(batch, [60, 29, 0]);
-    const redo = await handIn(asha, await setWork('Redo', 10));
-    await batch.teacher.call(assignments.sendBack, {
-      ...byId(redo),
-      body: { version: 1, feedback: 'Again' },
-    });
+    await sendBack(batch.teacher, await handIn(asha, await setWork('Redo', 10)));
     await holdClass(batch, [30, 60, 0]);
     await batch.teacher.call(classes.cancel, byId(await aClass(institute, batch)));
     await holdTest(batch, { title: 'One', questions: 4 }, ['+++-', '+++-', '+---']);

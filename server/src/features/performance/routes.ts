@@ -7,9 +7,10 @@ import { alphabetical, isAmong } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { route } from '../../core/route';
+import { isMissing, isPastDue } from '../assignments/missingWork';
 import { studentsIn, taughtBatch } from '../batches/queries';
 import { autoSubmitOverdue } from '../exams/scoring';
-import { enrolmentsOf, figuresOf, figuresOfOne, isMissing, workHandedIn, workWanted } from './figures';
+import { enrolmentsOf, figuresOf, figuresOfOne, workHandedIn, workWanted } from './figures';
 import { testsOf } from './tests';
 
 interface Asked {
@@ -50,7 +51,7 @@ export const performanceFeature: Feature = {
     route(performance.work, {
       authorize: settledStudent,
       handle(ctx, student, { query }) {
-        const unsubmitted = sql`case when due_at < ${ctx.now} then 'overdue' else 'pending' end`;
+        const unsubmitted = sql`case when ${isPastDue(ctx.now)} then 'overdue' else 'pending' end`;
         const theirs = workWanted(ctx, student)
           .select('assignments.id')
           .unionAll(workHandedIn(ctx, student).select('assignments.id'));
