@@ -2,15 +2,7 @@ import { EventEmitter, setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { plus, SECOND } from '@online-classes/contract';
 import { noop, partition } from 'es-toolkit';
-import {
-  type JobHelpers,
-  Logger,
-  run,
-  runOnce,
-  type TaskList,
-  type WorkerEvents,
-  type WorkerPool,
-} from 'graphile-worker';
+import { type JobHelpers, Logger, run, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import { type Context, newContext, type Runtime } from './context';
 import type { Tx } from './transaction';
@@ -40,7 +32,7 @@ export interface Sweep {
 const RUNNER_HEARTBEAT_MS = 10 * SECOND;
 const RUNNER_DEAD_AFTER_MS = 40 * SECOND;
 const CONCURRENT_JOBS = 4;
-const LANE_LOOKS_MS = [10, 40, 200];
+const POLL_MS = 2 * SECOND;
 
 /** The job exists only if the transaction commits. Jobs of one lane run one at a time, across all servers. */
 export async function enqueue<Payload>(
@@ -91,6 +83,7 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
   const options = {
     connectionString: runtime.services.database.url,
     noHandleSignals: true,
+    pollInterval: POLL_MS,
     logger: new Logger(() => (level: string, message, meta) => {
       if (level !== 'error') return;
       // The runner's own message about a job repeats the error's, which must go through the log's scrubbing.
@@ -118,21 +111,27 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
     }
   }
 
-  /** A worker looks for its next job before its lane has been freed, and would then wait two seconds to look again. */
-  async function lookAgain(pool: WorkerPool) {
-    for (const afterMs of LANE_LOOKS_MS) {
-      await pause(afterMs, undefined, { signal });
-      pool.nudge(1);
+  /**
+   * graphile-worker sends the statement that releases a job and its lane, but looks for the next job without
+   * awaiting it, and no event or NOTIFY follows. Only the job's row tells when the lane is free.
+   */
+  async function untilReleased({ id, attempts }: JobHelpers['job']) {
+    const held = sql`select from graphile_worker.jobs where id = ${id} and attempts = ${attempts} and locked_at is not null`;
+    for (let waitMs = 1; waitMs < POLL_MS; waitMs *= 2) {
+      const { rows } = await held.execute(runtime.services.database.db);
+      if (rows.length === 0) return;
+      await pause(waitMs);
     }
   }
 
   async function runWaitingJobs() {
-    const lanes: (number | null)[] = [];
+    const ofLanes: JobHelpers['job'][] = [];
     const events = new EventEmitter() as WorkerEvents;
-    events.on('job:success', ({ job }) => lanes.push(job.job_queue_id));
+    events.on('job:success', ({ job }) => job.job_queue_id && ofLanes.push(job));
     await runOnce({ ...options, events, taskList: tasksOf(jobs) });
-    // A pass can end before a lane has let its next job through.
-    if (lanes.some(Boolean)) await runWaitingJobs();
+    if (ofLanes.length === 0) return;
+    await Promise.all(ofLanes.map(untilReleased));
+    await runWaitingJobs();
   }
 
   return {
@@ -141,7 +140,10 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
         const events = new EventEmitter() as WorkerEvents;
         events.on('pool:create', ({ workerPool }) => running.push(repeat(reportAlive(workerPool.id))));
         events.on('job:complete', ({ job, worker }) => {
-          if (job.job_queue_id) lookAgain(worker.workerPool).catch(noop);
+          if (job.job_queue_id)
+            untilReleased(job)
+              .then(() => worker.workerPool.nudge(1))
+              .catch(noop);
         });
         const runner = await run({
           ...options,
