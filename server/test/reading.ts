@@ -1,4 +1,4 @@
-import { notifications } from '@online-classes/contract';
+import { events, notifications } from '@online-classes/contract';
 
 export const itemsOf = async (person, endpoint, input) =>
   (await person.call(endpoint, { query: {}, ...input })).items;
@@ -20,4 +20,12 @@ export async function alertsFor(person) {
     cursor = reply.cursor;
     return reply.alerts;
   };
+}
+
+export const cursorOf = async (person) => (await person.call(events.poll, { query: { after: 0 } })).cursor;
+
+/** Gives a way to read the topics that are published to a person from now on. */
+export async function topicsFor(person) {
+  const query = { after: await cursorOf(person) };
+  return async () => (await person.call(events.poll, { query })).events.map(({ topic }) => topic);
 }

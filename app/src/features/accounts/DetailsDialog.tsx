@@ -1,4 +1,4 @@
-import { accounts, batches, enrolment, fees, performance, type User } from '@online-classes/contract';
+import { accounts, type User } from '@online-classes/contract';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { FormDialog, ParsedField, TextField, useForm } from '../../ui/form';
@@ -13,14 +13,12 @@ export function DetailsDialog({
   onClose: () => void;
 }) {
   const t = useStrings(accountStrings);
-  const { write, refresh } = useAccount();
+  const { write } = useAccount();
   const form = useForm({
     schema: accounts.correct.body,
     initial: { name, phone },
     async onSubmit(body) {
       await write(accounts.correct, { params: { id }, body });
-      // The screens that lead here show the name too.
-      await Promise.all([batches, enrolment, fees, performance].map(refresh));
       onClose();
     },
   });

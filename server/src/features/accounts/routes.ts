@@ -1,4 +1,4 @@
-import { accounts } from '@online-classes/contract';
+import { accounts, EVERYTHING } from '@online-classes/contract';
 import type { Updateable } from 'kysely';
 import { audience } from '../../core/access';
 import { audit } from '../../core/audit';
@@ -73,7 +73,8 @@ export const accountsFeature: Feature = {
           .where('erasedAt', 'is', null)
           .execute();
         await audit(tx, { type: 'account', event: 'corrected' }, [id]);
-        publish(tx, [id, ...(await audience(tx, 'admins'))], accounts);
+        // Nearly every feature shows names.
+        publish(tx, [id, ...(await audience(tx, 'admins'))], EVERYTHING);
       },
     }),
 

@@ -1,10 +1,10 @@
-import { accounts, audit, events, SOCKET_REFUSED } from '@online-classes/contract';
+import { accounts, audit, events, EVERYTHING, SOCKET_REFUSED, topicKey } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { byId } from '../../../test/factories/batches';
 import { signIn } from '../../../test/factories/family';
 import { sharedInstitute } from '../../../test/harness';
 import { clientOf } from '../../../test/institute';
-import { itemsOf } from '../../../test/reading';
+import { itemsOf, topicsFor } from '../../../test/reading';
 
 const institute = sharedInstitute();
 
@@ -36,7 +36,9 @@ test('an admin corrects the name and phone number of someone who stays signed in
   const student = await institute.person('student');
   const correct = (phone) =>
     institute.admin.call(accounts.correct, { ...byId(student), body: { name: 'Asha Verma', phone } });
+  const published = await topicsFor(institute.admin);
   await correct('+91 91234 56780');
+  expect(await published()).toEqual([topicKey(EVERYTHING)]);
   await correct('9123456780');
   expect(await student.call(accounts.me)).toMatchObject({ name: 'Asha Verma', phone: '9123456780' });
   expect(await itemsOf(institute.admin, audit.list, { query: { personId: student.id } })).toMatchObject([
