@@ -1,6 +1,12 @@
 export const accounts = /* sql */ `
 create extension if not exists pg_trgm;
 
+-- Lower case with no accents. Indian scripts keep their vowel signs, and plain ASCII is spared the work.
+create function folded(given text) returns text language sql immutable parallel safe return lower(
+  case when octet_length(given) = length(given) then given
+  else regexp_replace(normalize(given, nfd), '[\\u0300-\\u036f]', '', 'g') end
+);
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   google_sub text unique,
@@ -14,7 +20,7 @@ create table users (
   disabled boolean not null default false,
   created_at timestamptz not null,
   erased_at timestamptz,
-  search_text text not null generated always as (lower(
+  search_text text not null generated always as (folded(
     name || chr(10) || coalesce(roll_number, '') || chr(10) || coalesce(email, '') || chr(10) || coalesce(phone, '') || chr(10) || enrolment_code
   )) stored,
   check (erased_at is null or (google_sub, email, phone, roll_number, role) is null)

@@ -8,11 +8,19 @@ export const isAnyOf = (column: string, ids: readonly string[]) =>
 export const isAmong = (column: string, few: Expression<unknown>) =>
   sql<SqlBool>`${sql.ref(column)} = any(array${few})`;
 
+const matchingBy =
+  (fold: 'lower' | 'folded') =>
+  (search: string | undefined, columns: string[]): Expression<SqlBool> => {
+    if (!search) return sql`true`;
+    const plain = sql.raw(fold);
+    const tests = columns.map((column) => sql`strpos(${plain}(${sql.ref(column)}), ${plain}(${search})) > 0`);
+    return sql`(${sql.join(tests, sql` or `)})`;
+  };
+
 /** True when any column holds the typed text, in any letter case, and when nothing was typed. */
-export function matches(search: string | undefined, columns: string[]): Expression<SqlBool> {
-  if (!search) return sql`true`;
-  const tests = columns.map((column) => sql`strpos(lower(${sql.ref(column)}), lower(${search})) > 0`);
-  return sql`(${sql.join(tests, sql` or `)})`;
-}
+export const matches = matchingBy('lower');
+
+/** It also overlooks accents, which would cost too much on long texts. */
+export const nameMatches = matchingBy('folded');
 
 export const alphabetical = (column: string) => sql<string>`lower(${sql.ref(column)})`;

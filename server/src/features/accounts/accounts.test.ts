@@ -119,9 +119,21 @@ test('a search takes any part of a name or address in any letter case, and knows
 test.each([
   ['Ojas Kumar Trivedi', 'trivedi   ojas'],
   ["Anne D'Souza", 'd’souza'],
+  ['José Fernandes', 'jose fern'],
+  ['Renee Pinto', 'RENÉE'],
   ['प्रिया \u0915\u093cुरैशी', '\u0958ुरैशी प्रिया'],
 ])('a search finds %s when it is typed as %s', async (name, search) => {
   await institute.person('student', name);
 
   expect((await institute.admin.call(accounts.list, { query: { search } })).items).toMatchObject([{ name }]);
+});
+
+test('a search within a batch overlooks accents, and not Hindi’s vowel signs', async () => {
+  const batch = await aBatch(institute, { students: 0 });
+  for (const name of ['Zoë Dias', 'मीरा', 'मोर'])
+    await enrol(institute, batch, await institute.person('student', name));
+  const found = (search) => itemsOf(batch.teacher, batches.students, { ...byId(batch), query: { search } });
+
+  expect(await found('zoe')).toMatchObject([{ name: 'Zoë Dias' }]);
+  expect(await found('मीर')).toMatchObject([{ name: 'मीरा' }]);
 });

@@ -36,14 +36,13 @@ export const managedPerson = (ctx: Caller, { params }: { params: { id: string } 
 export function personMatches(search: string | undefined) {
   if (!search) return sql<SqlBool>`true`;
   const pattern = (Phone.safeParse(search).data ?? search)
-    .normalize()
     .replace(/\s+/g, ' ')
     .replace(/[\\%_]/g, '\\$&')
     // Phones curl an apostrophe and laptops do not.
     .replace(/['’]/g, '_');
   // An initial or a number stays with the word before it, since alone it would match nearly everyone.
   const words = pattern.split(/ (?=[\p{L}\p{M}_]{3})/u);
-  const matches = words.map((word) => sql`users.search_text like lower(${`%${word}%`})`);
+  const matches = words.map((word) => sql`users.search_text like folded(${`%${word}%`})`);
   return sql<SqlBool>`(${sql.join(matches, sql` and `)})`;
 }
 

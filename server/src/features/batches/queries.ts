@@ -4,7 +4,7 @@ import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import { currentEnrolments, taughtBatches, visibleBatches } from '../../core/access';
 import type { Caller } from '../../core/context';
 import type { Db } from '../../core/db/database';
-import { matches } from '../../core/db/expressions';
+import { nameMatches } from '../../core/db/expressions';
 
 export const taughtBatch = (ctx: Caller, id: string) =>
   taughtBatches(ctx).selectAll().where('batches.id', '=', id).executeTakeFirst();
@@ -49,4 +49,4 @@ export const studentsIn = (db: Db, batchId: string, search: string | undefined) 
     .leftJoin('groups', 'groups.id', 'enrolments.groupId')
     .select(['users.id', 'users.name', 'groups.name as groupName', 'enrolments.startedAt as enrolledAt'])
     .where('enrolments.batchId', '=', batchId)
-    .where(matches(search, ['users.name']));
+    .where(nameMatches(search, ['users.name']));

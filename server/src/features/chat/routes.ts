@@ -1,7 +1,7 @@
 import { chat, Refusal } from '@online-classes/contract';
 import { visibleStudent } from '../../core/access';
 import type { Caller } from '../../core/context';
-import { alphabetical, matches } from '../../core/db/expressions';
+import { alphabetical, nameMatches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { found, route } from '../../core/route';
@@ -60,7 +60,7 @@ const threadRoutes = [
     handle(ctx, threads, { query }) {
       const rows = threads
         .where('lastMessageAt', 'is not', null)
-        .where(matches(query.search, ['other.name', 'student.name']))
+        .where(nameMatches(query.search, ['other.name', 'student.name']))
         .$if(query.show === 'unread', (all) =>
           all.where('threads.id', 'in', unreadMessages(ctx).select('threadId')),
         );

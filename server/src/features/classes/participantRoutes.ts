@@ -1,6 +1,6 @@
 import { classes } from '@online-classes/contract';
 import { currentEnrolments } from '../../core/access';
-import { alphabetical, matches } from '../../core/db/expressions';
+import { alphabetical, nameMatches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import { found, route } from '../../core/route';
 import { signal } from '../../core/transaction';
@@ -23,7 +23,7 @@ export const participantRoutes = [
         .select(['id', 'name', (eb) => eb('id', 'in', removedFrom(db, id)).$castTo<boolean>().as('removed')])
         .where('role', '=', 'student')
         .where('id', 'in', present.unionAll(removedFrom(db, id)))
-        .where(matches(query.search, ['users.name']));
+        .where(nameMatches(query.search, ['users.name']));
       return paginate(students, query, [alphabetical('users.name'), 'users.id']);
     },
   }),

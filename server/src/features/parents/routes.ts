@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { visibleStudents } from '../../core/access';
 import { audit } from '../../core/audit';
 import type { Caller } from '../../core/context';
-import { matches } from '../../core/db/expressions';
+import { nameMatches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import type { Feature } from '../../core/feature';
 import { adminOnly, bareRoute, ownRows, route } from '../../core/route';
@@ -77,7 +77,7 @@ const officeRoutes = [
         .select([contact('parent'), contact('child')])
         .where('link.status', 'in', STATUSES[query.show])
         .where(
-          matches(Phone.safeParse(query.search).data ?? query.search, [
+          nameMatches(Phone.safeParse(query.search).data ?? query.search, [
             'parent.name',
             'parent.phone',
             'parent.email',

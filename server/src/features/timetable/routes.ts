@@ -11,7 +11,7 @@ import {
 import { uniq } from 'es-toolkit';
 import { batchesOfStudents, hasRole, visibleStudents } from '../../core/access';
 import type { Caller } from '../../core/context';
-import { alphabetical, isAnyOf, matches } from '../../core/db/expressions';
+import { alphabetical, isAnyOf, nameMatches } from '../../core/db/expressions';
 import { paginate } from '../../core/db/paging';
 import { fanOut } from '../../core/events/fanOut';
 import type { Feature } from '../../core/feature';
@@ -100,7 +100,7 @@ export const timetableFeature: Feature = {
           .where(hasRole(...STAFF))
           .where('disabled', 'is', false),
       handle: (_, staff, { query }) =>
-        paginate(staff.where(matches(query.search, ['name'])), query, [alphabetical('name'), 'id']),
+        paginate(staff.where(nameMatches(query.search, ['name'])), query, [alphabetical('name'), 'id']),
     }),
 
     route(timetable.week, {
