@@ -6,6 +6,7 @@ export * from './core/fields';
 export * from './core/money';
 export * from './core/numerals';
 export * from './core/paging';
+export * from './core/faultReports';
 export * from './core/scrubbing';
 export * from './core/time';
 

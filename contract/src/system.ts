@@ -3,13 +3,15 @@ import { feature } from './core/endpoint';
 
 const Ok = z.object({ status: z.literal('ok') });
 
-export const Monitoring = z.object({
-  /** Sentry's address. */
-  dsn: z.string(),
+/** Each of Sentry's clients works out this path from the address that `faultReportDsn` gives it. */
+export const FAULT_REPORT_PATH = '/api/faults/api/1/envelope/';
+export const faultReportDsn = (serverUrl: string) => `${serverUrl.replace('://', '://app@')}/api/faults/1`;
+
+export interface Monitoring {
+  dsn: string;
   /** A keyed hash of the user's id. The key never leaves the server. */
-  pseudonym: z.string().optional(),
-});
-export type Monitoring = z.infer<typeof Monitoring>;
+  pseudonym?: string;
+}
 
 export const system = feature('system', {
   health: {
@@ -27,10 +29,10 @@ export const system = feature('system', {
     reply: Ok,
   },
   monitoring: {
-    summary: 'Where the app reports its faults, if anywhere',
+    summary: 'Whether the app reports its faults, and under what pseudonym',
     method: 'GET',
     path: '/me/monitoring',
     roles: 'signedIn',
-    reply: z.object({ monitoring: Monitoring.nullable() }),
+    reply: z.object({ monitoring: z.object({ pseudonym: z.string() }).nullable() }),
   },
 });

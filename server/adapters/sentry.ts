@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
-import { SECOND, SENTRY_OPTIONS } from '@online-classes/contract';
+import { FaultReport, PSEUDONYM_PREFIX, Refusal, SECOND, SENTRY_OPTIONS } from '@online-classes/contract';
+import { type Event, parseEnvelope } from '@sentry/core';
 import {
   defaultStackParser,
   linkedErrorsIntegration,
@@ -15,6 +16,21 @@ import type { Monitor } from '../src/core/services';
 /** A database that is down in the middle of a test would otherwise spend a month's quota in seconds. */
 const REPEATS_PER_MINUTE = 5;
 
+/** Whatever else an envelope holds is dropped, such as a screenshot or a dump of memory. */
+function reportIn(envelope: Uint8Array) {
+  try {
+    const [, items] = parseEnvelope(envelope);
+    const event = items.find(([{ type }]) => type === 'event')?.[1];
+    // An item that states its length, as the native clients' do, is left as bytes.
+    return (
+      event &&
+      FaultReport.parse(event instanceof Uint8Array ? JSON.parse(Buffer.from(event).toString()) : event)
+    );
+  } catch {
+    throw new Refusal('invalid_input');
+  }
+}
+
 /** A client of its own and not `init`, which would instrument every request and query. */
 export async function sentryMonitor({ db }: Database, dsn: string): Promise<Monitor> {
   const { pseudonymKey } = await db
@@ -22,7 +38,7 @@ export async function sentryMonitor({ db }: Database, dsn: string): Promise<Moni
     .select('pseudonymKey')
     .executeTakeFirstOrThrow();
   const pseudonymOf = (userId: string) =>
-    createHmac('sha256', pseudonymKey).update(userId).digest('hex').slice(0, 32);
+    PSEUDONYM_PREFIX + createHmac('sha256', pseudonymKey).update(userId).digest('hex').slice(0, 32);
 
   const client = new NodeClient({
     ...SENTRY_OPTIONS,
@@ -36,7 +52,6 @@ export async function sentryMonitor({ db }: Database, dsn: string): Promise<Moni
   const count = minuteCounter();
 
   return {
-    dsn,
     pseudonymOf,
     report(error, { where, userId }) {
       if (count(where) > REPEATS_PER_MINUTE) return;
@@ -44,6 +59,13 @@ export async function sentryMonitor({ db }: Database, dsn: string): Promise<Moni
       if (userId) scope.setUser({ id: pseudonymOf(userId) });
       scope.setClient(client);
       scope.captureException(error);
+    },
+    passOn(envelope) {
+      const report = reportIn(envelope);
+      const thrown = report?.exception?.values.at(-1);
+      if (!thrown) return;
+      const fault = [report?.release, thrown.type, thrown.stacktrace?.frames.at(-1)?.function].join();
+      if (count(fault) <= REPEATS_PER_MINUTE) client.sendEvent(report as Event);
     },
     async close() {
       await client.close(2 * SECOND);

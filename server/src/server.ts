@@ -12,6 +12,7 @@ import { acceptSockets } from './core/http/sockets';
 import { createBackground } from './core/jobs';
 import { loggerOptions, type LogOptions } from './core/logging';
 import { createMemo } from './core/memo';
+import { monitoringFeature } from './core/monitoring';
 import type { Services } from './core/services';
 import { listenForSignals } from './core/signals';
 import { systemFeature } from './core/system';
@@ -51,6 +52,7 @@ export interface ServerOptions extends LogOptions {
 
 const featuresOf = (runtime: Runtime, draining: Draining): Feature[] => [
   systemFeature(draining),
+  monitoringFeature,
   eventsFeature(runtime),
   downloadsFeature,
   instituteFeature,
@@ -110,7 +112,8 @@ export async function createServer(
   await acceptSockets(http, limits);
   for (const serve of features.flatMap(({ rawRoutes = [] }) => rawRoutes)) {
     await http.register((scope, _, done) => {
-      scope.addHook('onRoute', (route) => void Object.assign(route, rates.forVisitors));
+      scope.addHook('onRequest', rates.forVisitors.onRequest);
+      scope.addHook('onRoute', (route) => void (route.bodyLimit ??= rates.forVisitors.bodyLimit));
       serve(scope, runtime);
       done();
     });

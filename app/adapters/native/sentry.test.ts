@@ -30,7 +30,7 @@ test('Sentry is not loaded until it has an address, and then sends a fault with 
   await settle();
   expect(load).not.toHaveBeenCalled();
 
-  monitor.configure({ dsn: 'https://key@sentry.invalid/1', pseudonym: 'f00d' });
+  monitor.configure({ dsn: 'https://key@sentry.invalid/1', pseudonym: 'user-f00d' });
   monitor.report(new Unreachable('The server did not answer'));
   monitor.report(new Error('Asha Zubeida could not open /transfer?signature=sesame'));
   await settle();
@@ -41,16 +41,17 @@ test('Sentry is not loaded until it has an address, and then sends a fault with 
         sendDefaultPii: false,
         maxBreadcrumbs: 0,
         enableAutoSessionTracking: false,
-        enableNativeCrashHandling: false,
-        enableAppHangTracking: false,
-        enableWatchdogTerminationTracking: false,
+        dsn: 'https://key@sentry.invalid/1',
+        enableNativeCrashHandling: true,
+        enableNdk: true,
       },
     ],
   ]);
+  expect(native.setUser.mock.lastCall[0]).toMatchObject({ id: 'user-f00d' });
   const envelopes = native.captureEnvelope.mock.calls.map(([base64]) => atob(base64));
   expect(envelopes).toHaveLength(1);
   expect(JSON.parse(envelopes[0].split('\n')[2])).toMatchObject({
-    user: { id: 'f00d' },
+    user: { id: 'user-f00d' },
     exception: { values: [{ type: 'Error' }] },
   });
   expect(envelopes[0]).not.toMatch(/Zubeida|sesame|install-id/);

@@ -4,16 +4,12 @@ import { EXPECTED_ERRORS } from '../monitor';
 
 export { captureException, close, setUser } from '@sentry/react-native';
 
+/** A crash in native code never passes through `beforeSend`. The address is our own server's, which scrubs it. */
 export function start(dsn: string) {
   init({
     ...SENTRY_OPTIONS,
     dsn,
     ignoreErrors: EXPECTED_ERRORS,
-    // What the native side reports by itself never passes through `beforeSend`, so it only carries our reports.
-    enableNativeCrashHandling: false,
-    enableNdk: false,
-    enableAppHangTracking: false,
-    enableWatchdogTerminationTracking: false,
     sendDefaultPii: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,

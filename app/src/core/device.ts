@@ -25,7 +25,7 @@ export function createDevice(capabilities: Capabilities, queuedWrites: QueuedWri
   const connection = createConnection(capabilities, clock);
   const sessions = createSessions(capabilities, connection, store);
   const alerts = createAlertTurns(capabilities.alerts, sessions.current);
-  const monitoring = createMonitoring(capabilities.monitor, store);
+  const monitoring = createMonitoring(capabilities, store);
   const signedIn = createState<SignedIn | null>(() => null);
   let open: ReturnType<typeof openAccount> | undefined;
 

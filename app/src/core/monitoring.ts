@@ -1,21 +1,23 @@
-import { type Client, type Monitoring, system } from '@online-classes/contract';
+import { type Client, faultReportDsn, type Monitoring, system } from '@online-classes/contract';
 import { noop } from 'es-toolkit';
-import type { Monitor } from '../capabilities';
+import type { Capabilities } from '../capabilities';
 import type { Store } from './store';
 
 const KEY = 'monitoring';
 
+type Reporter = Pick<Monitoring, 'pseudonym'>;
+
 /** The server says whether faults are reported. Its last word is kept, so that a crash on launch is reported too. */
-export function createMonitoring(monitor: Monitor, store: Store) {
-  const known = () => (store.get(KEY) ?? null) as Monitoring | null;
+export function createMonitoring({ monitor, network }: Capabilities, store: Store) {
+  const known = () => (store.get(KEY) ?? null) as Reporter | null;
   let asking: Client | undefined;
 
-  function apply(monitoring: Monitoring | null) {
+  function apply(monitoring: Reporter | null) {
     if (monitoring) store.set(KEY, monitoring);
     else store.remove(KEY);
-    monitor.configure(monitoring);
+    monitor.configure(monitoring && { ...monitoring, dsn: faultReportDsn(network.serverUrl) });
   }
-  monitor.configure(known());
+  if (known()) apply(known());
 
   return {
     signedIn(call: Client) {
@@ -26,8 +28,7 @@ export function createMonitoring(monitor: Monitor, store: Store) {
     },
     signedOut() {
       asking = undefined;
-      const monitoring = known();
-      if (monitoring?.pseudonym) apply({ dsn: monitoring.dsn });
+      if (known()?.pseudonym) apply({});
     },
   };
 }

@@ -21,11 +21,11 @@ export interface Services {
 }
 
 export interface Monitor {
-  /** Where the apps send their own reports. */
-  dsn: string;
   /** Tells users apart in reports, and cannot be traced back without the institute's database. */
   pseudonymOf(userId: string): string;
   report(error: unknown, about: { where: string; userId?: string }): void;
+  /** Scrubs and sends on what a device's own client sent. It refuses what it cannot read. */
+  passOn(envelope: Uint8Array): void;
   /** Sends what is still waiting. */
   close(): Promise<void>;
 }

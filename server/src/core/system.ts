@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Feature } from './feature';
 import type { Draining } from './http/draining';
 import { pruneOldRows } from './pruning';
-import { ownRows, publicRoute, route } from './route';
+import { publicRoute } from './route';
 
 const OK = { status: 'ok' } as const;
 const PROBE_TIMEOUT_MS = 3 * SECOND;
@@ -24,13 +24,6 @@ export const systemFeature = (draining: Draining): Feature => ({
       if (draining.hasBegun() || !(await answers(() => sql`select 1`.execute(db))))
         throw new Refusal('not_ready');
       return OK;
-    }),
-
-    route(system.monitoring, {
-      authorize: ownRows,
-      handle: ({ services: { monitor } }, { id }) => ({
-        monitoring: monitor && { dsn: monitor.dsn, pseudonym: monitor.pseudonymOf(id) },
-      }),
     }),
   ],
   sweeps: [pruneOldRows],

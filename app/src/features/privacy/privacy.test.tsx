@@ -24,10 +24,10 @@ test('someone with no role yet can ask for deletion, is told what stays, and can
 test('the monitor’s address outlasts a restart with no network, and a pseudonym does not outlast its session', async () => {
   const phone = aPhone(aUser(null));
   const { configure } = phone.capabilities.monitor;
-  const monitoring = { dsn: 'https://key@sentry.invalid/1', pseudonym: 'f00d' };
-  phone.server.on(system.monitoring, () => ({ monitoring }));
+  const monitoring = { dsn: 'http://app@server.test/api/faults/1', pseudonym: 'user-f00d' };
+  phone.server.on(system.monitoring, () => ({ monitoring: { pseudonym: 'user-f00d' } }));
   await phone.signIn();
-  expect(configure.mock.calls).toEqual([[null], [monitoring]]);
+  expect(configure.mock.calls).toEqual([[monitoring]]);
 
   await phone.kill();
   configure.mockClear();

@@ -5,7 +5,7 @@ const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
 const SELF = "'self'";
 const NONE = "'none'";
 
-function contentPolicy({ files, monitor }: Services, publicOrigin?: string) {
+function contentPolicy({ files }: Services, publicOrigin?: string) {
   const directives = {
     'default-src': [NONE],
     // pdf.js decodes scanned books in WebAssembly.
@@ -19,7 +19,6 @@ function contentPolicy({ files, monitor }: Services, publicOrigin?: string) {
       ...[SELF, 'blob:', 'data:', GOOGLE_SIGN_IN, files.origin],
       // Safari before 15.4 does not count our own sockets as 'self'.
       publicOrigin?.replace(/^http/, 'ws'),
-      monitor && new URL(monitor.dsn).origin,
     ],
     'frame-src': [GOOGLE_SIGN_IN],
     'worker-src': [SELF],

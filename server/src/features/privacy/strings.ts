@@ -25,7 +25,7 @@ const en = {
       'Razorpay takes online payments, under its own privacy policy. It is loaded only on the pay page.',
     bucket: 'Files are kept with a storage provider that the institute has chosen.',
     monitor:
-      'When the app fails, it tells Sentry where in the code that happened. The report has no name, contact detail or content of yours.',
+      'When the app fails, it tells Sentry where in the code that happened, and on what model of phone. The report has no name, contact detail or content of yours.',
   },
   onDevice: [
     'On your device',
@@ -71,7 +71,7 @@ export const privacyPageStrings: Record<Language, typeof en> = {
       gateway: 'ऑनलाइन भुगतान Razorpay लेता है, अपनी निजता नीति के तहत। वह सिर्फ़ भुगतान के पेज पर लोड होता है।',
       bucket: 'फ़ाइलें संस्थान की चुनी हुई स्टोरेज सेवा में रखी जाती हैं।',
       monitor:
-        'ऐप में खराबी आने पर वह Sentry को बताता है कि कोड में ऐसा कहाँ हुआ। उस रिपोर्ट में आपका नाम, संपर्क या आपकी कोई सामग्री नहीं होती।',
+        'ऐप में खराबी आने पर वह Sentry को बताता है कि कोड में ऐसा कहाँ हुआ और फ़ोन किस मॉडल का था। उस रिपोर्ट में आपका नाम, संपर्क या आपकी कोई सामग्री नहीं होती।',
     },
     onDevice: [
       'आपके डिवाइस पर',

@@ -53,7 +53,5 @@
         android:foregroundServiceType="mediaPlayback|microphone"
         android:stopWithTask="true"
         android:exported="false" />
-      <!-- Such a report would not be scrubbed, and sentry.ts has no option that turns it off on Android 11 and later. -->
-      <meta-data android:name="io.sentry.anr.enable" android:value="false" />
     </application>
 </manifest>
