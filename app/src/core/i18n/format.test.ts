@@ -4,6 +4,21 @@ import { createFormat, formatStrings } from './format';
 // Just before midnight on 11 January, in India.
 const format = createFormat(formatStrings.en, () => Date.parse('2027-01-11T18:29:00Z'));
 
+// It comes first, since Luxon would remember what Intl told it.
+test('dates and waits are worded without Intl', () => {
+  const uses = ['DateTimeFormat', 'NumberFormat'].map((name) => jest.spyOn(Intl, name));
+  expect(format.when('2027-01-17T06:30:00Z')).toBe('Sun 17 Jan, 12:00 pm');
+  expect(format.days('2027-01-31', '2027-02-01')).toBe('31 Jan 2027 – 1 Feb 2027');
+  expect([500, 60_000, 3_600_001, 86_400_000, 3 * 86_400_000].map(format.wait)).toEqual([
+    '1 s',
+    '1 min',
+    '1 hr 1 min',
+    '24 hr',
+    '3 days',
+  ]);
+  for (const use of uses) expect(use).not.toHaveBeenCalled();
+});
+
 test.each([
   ['2027-01-11T11:30:00Z', 'Today, 5:00 pm'],
   ['2027-01-11T18:30:00Z', 'Tomorrow, 12:00 am'],

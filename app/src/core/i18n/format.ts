@@ -1,7 +1,9 @@
-import { DAY, HOUR, IST_OFFSET_MINUTES, MINUTE, rupees, SECOND } from '@online-classes/contract';
+import { DAY, MINUTE, rupees } from '@online-classes/contract';
 import { round } from 'es-toolkit';
+import type { DateTime } from 'luxon';
 import { useMemo } from 'react';
 import { useDevice } from '../context';
+import { daysAfter, inIst, span } from './calendar';
 import { catalogue, count, useStrings } from './catalogue';
 
 export const formatStrings = catalogue({
@@ -29,28 +31,24 @@ export const formatStrings = catalogue({
   },
 });
 
-/** Of an instant or a day. Its UTC fields read as India's calendar and clock. */
-const wallClock = (iso: string) => new Date(Date.parse(iso) + IST_OFFSET_MINUTES * MINUTE);
-
-const dayNumber = (epochMs: number) => Math.floor((epochMs + IST_OFFSET_MINUTES * MINUTE) / DAY);
-
 export function createFormat(t: typeof formatStrings.en, now: () => number) {
   function time(instant: string) {
-    const at = wallClock(instant);
-    const [hour, minute] = [at.getUTCHours(), at.getUTCMinutes()];
-    return t.timeOfDay(`${hour % 12 || 12}:${String(minute).padStart(2, '0')}`, hour);
+    const at = inIst(instant);
+    return t.timeOfDay(at.toFormat('h:mm'), at.hour);
   }
 
-  function spell(instant: string, withPart: 'weekday' | 'year') {
-    const at = wallClock(instant);
-    const date = [at.getUTCDate(), t.months[at.getUTCMonth()]];
-    const weekday = t.weekdays.at(at.getUTCDay() - 1);
-    return (withPart === 'year' ? [...date, at.getUTCFullYear()] : [weekday, ...date]).join(' ');
+  function spell(at: DateTime, withPart: 'weekday' | 'year') {
+    const date = [at.day, t.months[at.month - 1]];
+    return (withPart === 'year' ? [...date, at.year] : [t.weekdays[at.weekday - 1], ...date]).join(' ');
   }
+
+  /** "31 Jan 2027" */
+  const date = (instantOrDay: string) => spell(inIst(instantOrDay), 'year');
 
   function day(instant: string) {
-    const daysAhead = dayNumber(Date.parse(instant)) - dayNumber(now());
-    return t.nearbyDays[daysAhead + 1] ?? spell(instant, Math.abs(daysAhead) < 180 ? 'weekday' : 'year');
+    const at = inIst(instant);
+    const daysAhead = daysAfter(at, now());
+    return t.nearbyDays[daysAhead + 1] ?? spell(at, Math.abs(daysAhead) < 180 ? 'weekday' : 'year');
   }
 
   function minutes(total: number) {
@@ -64,18 +62,17 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
     day,
     time,
     minutes,
-    /** "31 Jan 2027" */
-    date: (instantOrDay: string) => spell(instantOrDay, 'year'),
-    days: (first: string, last: string) =>
-      [...new Set([first, last])].map((each) => spell(each, 'year')).join(' – '),
+    date,
+    days: (first: string, last: string) => [...new Set([first, last])].map(date).join(' – '),
     money: rupees,
     /** "Today, 5:00 pm" */
     when: (instant: string) => `${day(instant)}, ${time(instant)}`,
     /** A wait, more exact as it gets shorter. */
     wait(ms: number) {
-      if (ms >= 2 * DAY) return t.days(Math.floor(ms / DAY));
-      if (ms >= DAY) return t.hours(Math.floor(ms / HOUR));
-      return ms >= MINUTE ? minutes(Math.ceil(ms / MINUTE)) : t.seconds(Math.ceil(ms / SECOND));
+      const left = span(ms);
+      if (ms >= 2 * DAY) return t.days(Math.floor(left.as('days')));
+      if (ms >= DAY) return t.hours(Math.floor(left.as('hours')));
+      return ms >= MINUTE ? minutes(Math.ceil(left.as('minutes'))) : t.seconds(Math.ceil(left.as('seconds')));
     },
     number: (value: number) => String(round(value, 2)).replace('-', '−'),
   };
