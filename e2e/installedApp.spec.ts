@@ -60,6 +60,8 @@ test('a test keeps its pictures offline, and a new version waits until it is ove
   await submit(student);
   await expectScore(student, '8 out of 16');
   await student.press('Back');
+  // The app may be busy with the server at the moment of the press.
+  await student.page.evaluate(() => void setInterval(() => fetch('/api/health').catch(() => {}), 10));
   await Promise.all([student.page.waitForEvent('load'), student.press('Update')]);
   await student.sees('Pending assignments');
   expect(await student.page.evaluate(async () => (await navigator.serviceWorker.ready).waiting)).toBeNull();

@@ -27,10 +27,27 @@ async function openApp({ request, event }: { request: Request; event: Extendable
   return new Response(shell.body, { headers });
 }
 
+/** The Static Routing API, which TypeScript's own types and some browsers lack. */
+interface InstallEvent extends ExtendableEvent {
+  addRoutes?: (rule: { condition: object; source: 'network' }) => Promise<void>;
+}
+
+/** A request wakes the worker even if it is left to the network, and Chromium replaces a worker only while it sleeps. */
+function leaveDataToNetwork(event: InstallEvent) {
+  const conditions = [{ urlPattern: '/api/*' }, { urlPattern: '/transfer' }, { not: { urlPattern: '/*' } }];
+  // Each by itself, since a browser refuses a condition that it does not know.
+  event.waitUntil(
+    Promise.allSettled(
+      conditions.map(async (condition) => event.addRoutes?.({ condition, source: 'network' })),
+    ),
+  );
+}
+
 /** Keeps one whole version of the app on the device, so that it opens with no network. */
 export function serveAppShell(build: (PrecacheEntry | string)[]) {
   precacheAndRoute(build);
   registerRoute(new NavigationRoute(openApp, { denylist: [SERVER_PATHS] }));
+  self.addEventListener('install', leaveDataToNetwork);
   self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 
   // Taking over deletes the last version's files, and another tab may be in the middle of a test on them.
