@@ -44,6 +44,6 @@ create table enrolments (
 create unique index enrolments_current on enrolments (batch_id, student_id) where ended_at is null;
 create index enrolments_ended on enrolments (batch_id, student_id) where ended_at is not null;
 create index on enrolments (batch_id);
-create index on enrolments (student_id);
+create index on enrolments (student_id, batch_id);
 create index on enrolments (group_id);
 `;

@@ -128,9 +128,10 @@ create table mastered_questions (
 -- Ranks and averages are read from here, so a result costs the same for 10 students or 10,000.
 create table score_tallies (
   exam_id uuid not null references exams,
-  batch_id uuid not null references batches,
+  -- Null counts all the test's batches together.
+  batch_id uuid references batches,
   score numeric(9, 2) not null,
   students int not null,
-  primary key (exam_id, batch_id, score)
+  unique nulls not distinct (exam_id, batch_id, score)
 );
 `;

@@ -1,7 +1,6 @@
-import { exams, markPaper, Outcome, Refusal } from '@online-classes/contract';
+import { exams, markPaper, Outcome, Refusal, type Result } from '@online-classes/contract';
 import { sql } from 'kysely';
 import type { Caller } from '../../core/context';
-import type { Db } from '../../core/db/database';
 import { route } from '../../core/route';
 import { countedAnswers, secondsSpent } from './answers';
 import { formulasOf } from './formulas';
@@ -10,6 +9,14 @@ import { paperOf } from './paper';
 import { disclosed, visibleAttempts } from './scopes';
 import { autoSubmitOverdue } from './scoring';
 import { figuresOf } from './standing';
+
+const questionsIn = (answers: string) =>
+  `(select count(distinct answer->>'questionId') from jsonb_array_elements(${answers}) as answer)`;
+
+const lateDeliveries = sql.raw<Result['lateDeliveries']>(`array(
+  select json_build_object('id', id, 'status', status, 'inTime', ${questionsIn('in_time')}, 'tooLate', ${questionsIn('too_late')})
+  from late_deliveries where attempt_id = attempts.id order by received_at
+)`);
 
 async function settledAttempt(ctx: Caller, { params }: { params: { id: string } }) {
   await autoSubmitOverdue(ctx);
@@ -21,21 +28,11 @@ async function settledAttempt(ctx: Caller, { params }: { params: { id: string } 
       'exams.pdfId',
       disclosed.score.as('showsScore'),
       disclosed.key.as('showsKey'),
+      lateDeliveries.as('lateDeliveries'),
     ])
     .where('attempts.id', '=', params.id)
     .executeTakeFirst();
 }
-
-const questionsIn = (answers: string) =>
-  sql<number>`(select count(distinct answer->>'questionId') from jsonb_array_elements(${sql.ref(answers)}) as answer)`;
-
-const lateDeliveriesOf = (db: Db, attemptId: string) =>
-  db
-    .selectFrom('lateDeliveries')
-    .select(['id', 'status', questionsIn('inTime').as('inTime'), questionsIn('tooLate').as('tooLate')])
-    .where('attemptId', '=', attemptId)
-    .orderBy('receivedAt')
-    .execute();
 
 export const resultRoutes = [
   route(exams.result, {
@@ -47,7 +44,7 @@ export const resultRoutes = [
         state,
         submittedAt,
         figures: attempt.showsScore ? await figuresOf(db, { ...attempt, ...Outcome.parse(attempt) }) : null,
-        lateDeliveries: state === 'auto_submitted' ? await lateDeliveriesOf(db, attempt.id) : [],
+        lateDeliveries: state === 'auto_submitted' ? attempt.lateDeliveries : [],
       };
     },
   }),

@@ -70,7 +70,7 @@ export async function writeScores(
     select "examId", "batchId", move.score, sum(move.students)
     from scored, lateral (values (scored.score, 1), (previous, -1)) as move(score, students)
     where move.score is not null
-    group by 1, 2, 3 order by 1, 2, 3
+    group by "examId", rollup("batchId"), move.score order by 1, 2, 3
     on conflict (exam_id, batch_id, score) do update set students = score_tallies.students + excluded.students
   `.execute(tx.db);
 

@@ -97,5 +97,5 @@ export interface ExamTables {
     receivedAt: string;
     status: LateStatus;
   };
-  scoreTallies: { examId: string; batchId: string; score: number; students: number };
+  scoreTallies: { examId: string; batchId: string | null; score: number; students: number };
 }
