@@ -13,7 +13,8 @@ module.exports = {
   setupFilesAfterEnv: ['./test/setup.ts'],
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
-  fakeTimers: { enableGlobally: true },
+  // Jest's fake clock throws if a faked microtask clears the interval that is about to fire.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   clearMocks: true,
   maxWorkers: 2,
   testTimeout: 120_000,

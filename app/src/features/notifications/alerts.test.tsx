@@ -6,9 +6,6 @@ import { pass, press, sees, tap } from '../../../test/acting';
 import { aPhone } from '../../../test/phone';
 import { page } from '../../../test/scriptedServer';
 
-// Jest's fake clock throws if a faked microtask clears the interval that is about to fire.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
-
 const aClass = (startAt, title = 'Friction') => ({
   id: randomUUID(),
   batchId: randomUUID(),
