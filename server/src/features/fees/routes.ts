@@ -11,7 +11,7 @@ import { publish } from '../../core/transaction';
 import { personMatches } from '../accounts/users';
 import { thumbnailKey } from '../files/keys';
 import { instituteLogo } from '../institute/details';
-import { recordOfficeEntry } from './ledger';
+import { recordOfficeEntry } from './officeEntries';
 import { pruneLinks } from './links';
 import { reconcileOrders } from './orders';
 import { paymentRoutes, serveWebhook } from './paymentRoutes';
