@@ -1,8 +1,9 @@
 import * as contract from '@online-classes/contract';
+import { difference, intersection } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { aBatch } from '../factories/batches';
 import { sharedInstitute } from '../harness';
-import { openSocket } from '../institute';
+import { openSocket } from '../people';
 import { ANYONE } from './callers';
 import { castFor, nameOf, rows } from './cast';
 
@@ -32,8 +33,10 @@ test.each(rows.map((row) => [nameOf(row[0]), row]))(
   '%s',
   async (name, [endpoint, allowed, makeInput, options]) => {
     const [expected, actual] = [{}, {}];
-    for (const who of ANYONE) {
-      const input = await makeInput?.(institute, batch, people);
+    // The refused share one input with the first who is allowed, which proves that it was a valid one.
+    let input;
+    for (const who of [...difference(ANYONE, allowed), ...intersection(ANYONE, allowed)]) {
+      input ??= await makeInput?.(institute, batch, people);
       const { call, headers } = await sessionOf(who);
       const request = options?.socket
         ? openSocket(institute.url, endpoint, input, headers)
@@ -43,6 +46,7 @@ test.each(rows.map((row) => [nameOf(row[0]), row]))(
         (error) => error.status ?? Number(/\d{3}/.exec(error.message)),
       );
       expected[who] = allowed.includes(who) ? 200 : who === 'nobody' ? 401 : 403;
+      if (actual[who] === 200 && endpoint.method !== 'GET') input = undefined;
     }
     expect(actual).toEqual(expected);
 

@@ -1,3 +1,4 @@
+import { request } from 'node:http';
 import { cloneDeep, isPlainObject } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
@@ -88,7 +89,6 @@ test.each(rows.map((row) => [nameOf(row[0]), row]))(
 );
 
 test('a body over the limit is refused before it is read', async () => {
-  const { request } = await import('node:http');
   const headers = {
     ...institute.admin.headers,
     'content-type': 'application/json',
