@@ -31,21 +31,19 @@ export const Doubt = DoubtDetails.extend({
 });
 export type Doubt = z.infer<typeof Doubt>;
 
-export const DoubtReply = DoubtText.extend({
+const DoubtReply = DoubtText.extend({
   id: Id,
   authorName: z.string(),
   byStudent: z.boolean(),
   createdAt: Instant,
   files: z.array(SignedFile),
 });
-export type DoubtReply = z.infer<typeof DoubtReply>;
 
-export const DoubtFilter = z.object({
+const DoubtFilter = z.object({
   show: z.enum([...DoubtState.options, 'overdue', 'all']),
   batchId: Id.optional(),
   subject: ShortName.optional(),
 });
-export type DoubtFilter = z.infer<typeof DoubtFilter>;
 
 export const doubts = feature('doubts', {
   list: {

@@ -89,7 +89,7 @@ export const LedgerEntry = z.object({
 });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
 
-export const OfficePayment = z
+const OfficePayment = z
   .object({
     kind: z.literal('payment'),
     id: Id,

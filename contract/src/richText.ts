@@ -95,7 +95,7 @@ export const strayTexIn = (texts: string[]) =>
     return at < 0 ? [] : text.slice(at, at + 30).replace(/\n[^]*/, '');
   });
 
-export type TextBlock = { line: Span[] } | { rows: Span[][][] };
+type TextBlock = { line: Span[] } | { rows: Span[][][] };
 
 function splitAt(separator: string, spans: Span[]) {
   const parts: Span[][] = [[]];

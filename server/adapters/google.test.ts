@@ -3,7 +3,8 @@ import { createServer } from 'node:http';
 import { accounts, HOUR } from '@online-classes/contract';
 import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
-import { startInstitute, testClock } from '../test/institute';
+import { ownInstitute } from '../test/harness';
+import { testClock } from '../test/institute';
 import { googleIdentity } from './google';
 
 async function aKey(kid) {
@@ -101,8 +102,7 @@ test.each([
   [{ email: 'asha@gmail.com' }, 'teacher'],
 ])('signing in with %j takes up a waiting role: %s', async (claims, role) => {
   const google = await aGoogle();
-  const institute = await startInstitute({ identity: google.identity });
-  onTestFinished(institute.stop);
+  const institute = await ownInstitute({ identity: google.identity });
   await institute.admin.call(accounts.grantRole, { body: { email: claims.email, role: 'teacher' } });
   const { user } = await institute.call(accounts.signIn, {
     body: { idToken: await google.sign(claims), keepIn: 'token' },

@@ -12,7 +12,7 @@ import { FILE_URL_LIFETIME_MS, Refusal, SECOND } from '@online-classes/contract'
 import { create as contentDisposition } from 'content-disposition';
 import type { FileStore } from '../src/core/fileStore';
 
-export interface S3Settings {
+interface S3Settings {
   bucket: string;
   region: string;
   /** For any store but Amazon's own. */

@@ -1,27 +1,19 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { accounts } from '@online-classes/contract';
 import { expect, onTestFinished, test } from 'vitest';
-import { standInToken } from '../dev/standInIdentity';
 import { sharedInstitute } from '../test/harness';
+import { signIn } from '../test/people';
+import { run } from '../test/programs';
 
 const institute = sharedInstitute();
-
-const run = (args, env) =>
-  promisify(execFile)(process.execPath, ['--import', 'tsx', ...args], { env }).catch((failure) => failure);
 
 test('grant-admin makes the first admin, who then skips Role Setup', async () => {
   const { stdout } = await run(['server/entry/cli.ts', 'grant-admin', 'Owner@Gmail.com'], {
     DATABASE_URL: institute.databaseUrl,
   });
   expect(stdout).toContain('owner@gmail.com becomes an admin');
-  const { user } = await institute.call(accounts.signIn, {
-    body: { idToken: standInToken('owner@gmail.com'), keepIn: 'token' },
-  });
-  expect(user.role).toBe('admin');
+  expect((await signIn(institute, 'owner@gmail.com')).role).toBe('admin');
 });
 
 test('check-roster looks for its file in the folder where npm was called', async () => {
@@ -33,12 +25,12 @@ test('check-roster looks for its file in the folder where npm was called', async
 });
 
 test('the production server names each setting that is missing or wrong', async () => {
-  const { code, stderr } = await run(['server/entry/server.ts'], {
+  const { exitCode, stderr } = await run(['server/entry/server.ts'], {
     PORT: 'eighty',
     PUBLIC_URL: 'http://classes.example.in',
     GOOGLE_WEB_CLIENT_ID: 'secret',
   });
-  expect(code).toBe(1);
+  expect(exitCode).toBe(1);
   for (const line of [
     'PORT must be',
     'DATABASE_URL is not set',
@@ -54,8 +46,8 @@ test('the dev server says what it tried and what to set, and never shows the pas
     username: 'no_such_role',
     password: 'hunter2',
   });
-  const { code, stderr } = await run(['server/dev/main.ts'], { DATABASE_URL: url.href });
-  expect(code).toBe(1);
+  const { exitCode, stderr } = await run(['server/dev/main.ts'], { DATABASE_URL: url.href });
+  expect(exitCode).toBe(1);
   expect(stderr).toMatch(/as "no_such_role"[^]*set DATABASE_URL/);
   expect(stderr).not.toContain('hunter2');
 });

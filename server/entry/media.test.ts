@@ -1,8 +1,5 @@
-import { execa } from 'execa';
 import { expect, test } from 'vitest';
-
-const run = (args, env) =>
-  execa(process.execPath, ['--import', 'tsx', ...args], { env, extendEnv: false, reject: false });
+import { run } from '../test/programs';
 
 const PRODUCTION = {
   DATABASE_URL: 'postgres://localhost/unused',

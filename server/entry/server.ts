@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { extname } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@online-classes/contract';
 import closeWithGrace from 'close-with-grace';
@@ -60,6 +61,6 @@ await launch(server, settings);
 const noticeMs = settings.DRAIN_NOTICE_SECONDS * SECOND;
 closeWithGrace({ delay: noticeMs + DRAIN_LIMIT_MS, logger: server.http.log }, async ({ err }) => {
   if (err) server.http.log.error(err, 'The server crashed');
-  await server.drain(err ? 0 : noticeMs);
+  await server.drain(pause(err ? 0 : noticeMs));
   await Promise.all([database.db.destroy(), monitor?.close()]);
 });

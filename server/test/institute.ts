@@ -12,7 +12,7 @@ import { standInMediaServer } from '../dev/standInMediaServer';
 import { openDatabase } from '../src/core/db/database';
 import { serveWebApp } from '../src/core/http/webApp';
 import { createServer } from '../src/server';
-import { clientOf, openSocket, peopleOf } from './people';
+import { clientOf, peopleOf } from './people';
 import { unusedDatabaseUrl } from './templateDatabase';
 
 /** Stands still unless it is advanced. With `Date` as its base it also runs by itself. */
@@ -21,8 +21,6 @@ export function testClock(base = { now: () => Date.parse('2027-01-11T04:30:00Z')
   const now = () => base.now() + ahead;
   return { now, advance: (ms) => (ahead += ms), in: (ms) => toInstant(now() + ms) };
 }
-
-export { clientOf, openSocket };
 
 /** The real server on a database of its own, listening on loopback. */
 export async function startInstitute({

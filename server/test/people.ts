@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { apiPath, createClient } from '@online-classes/contract';
+import { accounts, apiPath, createClient } from '@online-classes/contract';
 import { WebSocket } from 'ws';
-import { standInAccount } from '../dev/standInIdentity';
+import { standInAccount, standInToken } from '../dev/standInIdentity';
 import { createSession } from '../src/core/sessions';
 import { newEnrolmentCode } from '../src/features/accounts/users';
 
@@ -9,6 +9,14 @@ export const clientOf = (url, headers = {}) =>
   createClient((path, request) =>
     fetch(url + path, { ...request, headers: { ...request.headers, ...headers } }),
   );
+
+/** Signs in through the API, as a phone does. */
+export async function signIn({ call, url }, email) {
+  const { user, token } = await call(accounts.signIn, {
+    body: { idToken: standInToken(email), keepIn: 'token' },
+  });
+  return { ...user, call: clientOf(url, { authorization: `Bearer ${token}` }) };
+}
 
 export async function openSocket(url, endpoint, input, headers) {
   const socket = new WebSocket(url + apiPath(endpoint.path, input), { headers });

@@ -7,7 +7,7 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 /** Optional on a request: the user whom the caller means to act as. Anyone else's session is refused. */
 export const ACCOUNT_HEADER = 'x-account';
 
-export type InputArgument<E extends Endpoint> = keyof InputOf<E> extends never ? [] : [input: InputOf<E>];
+type InputArgument<E extends Endpoint> = keyof InputOf<E> extends never ? [] : [input: InputOf<E>];
 
 export type Client = <E extends Endpoint>(endpoint: E, ...input: InputArgument<E>) => Promise<ReplyOf<E>>;
 

@@ -5,12 +5,11 @@ import { createDatabase, dropDatabase } from '../../dev/databases';
 import { openMigratedDatabase } from '../../entry/startup';
 import { aBatch, byId } from '../../test/factories/batches';
 import { aLiveClass } from '../../test/factories/classes';
-import { startInstitute } from '../../test/institute';
+import { ownInstitute } from '../../test/harness';
 import { unusedDatabaseUrl } from '../../test/templateDatabase';
 
 async function withWaitingJob() {
-  const institute = await startInstitute();
-  onTestFinished(institute.stop);
+  const institute = await ownInstitute();
   const batch = await aBatch(institute);
   await batch.teacher.call(classes.end, byId(await aLiveClass(institute, batch)));
   return { ...institute, job: vi.spyOn(institute.services.media, 'closeRoom') };

@@ -15,7 +15,7 @@ export interface Job<Payload> {
   run: (ctx: Context, payload: Payload, turn: JobTurn) => Promise<unknown>;
 }
 
-export interface JobTurn {
+interface JobTurn {
   /** The first is 1. */
   attempt: number;
   /** Aborts when the server is stopping. */

@@ -21,7 +21,7 @@ interface Steps<E extends Endpoint, Subject, Ctx> {
   handle: (ctx: Ctx, subject: Subject, input: ParsedInputOf<E>) => Awaitable<Returned<E>>;
 }
 
-export interface Visitor extends Context {
+interface Visitor extends Context {
   userAgent: string;
   /** Puts a session in the browser's cookie, and revokes the one that was there. */
   keepSessionInCookie: (token: string) => Promise<void>;

@@ -1,30 +1,25 @@
 import { accounts, DAY, system } from '@online-classes/contract';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { standInIdentity } from '../../dev/standInIdentity';
 import { aBatch, byId } from '../../test/factories/batches';
-import { signIn } from '../../test/factories/family';
-import { clientOf, startInstitute } from '../../test/institute';
+import { ownInstitute } from '../../test/harness';
+import { clientOf, signIn } from '../../test/people';
 import { createMetricsServer } from './http/metrics';
 
-async function anInstitute(options) {
-  const institute = await startInstitute(options);
-  onTestFinished(institute.stop);
-  return institute;
-}
-
 test('a stopping server says that it is not ready, goes on serving, and finishes what it has in hand', async () => {
-  let letThrough;
+  let letThrough, endNotice;
   const verify = (token) =>
     new Promise((resolve) => (letThrough = () => resolve(standInIdentity.verify(token))));
-  const institute = await anInstitute({ identity: { ...standInIdentity, verify } });
+  const institute = await ownInstitute({ identity: { ...standInIdentity, verify } });
   const { url, drain, http } = await institute.addServer();
   const call = clientOf(url);
   expect(await call(system.ready)).toEqual({ status: 'ok' });
   const inHand = signIn({ url, call }, 'asha@gmail.com');
   await expect.poll(() => letThrough).toBeDefined();
 
-  const drained = drain(1500);
+  const drained = drain(new Promise((resolve) => (endNotice = resolve)));
   await Promise.all([expect(call(system.ready)).toBeRefused('not_ready'), call(system.health)]);
+  endNotice();
   await expect.poll(() => http.server.listening).toBe(false);
   letThrough();
   expect(await inHand).toMatchObject({ email: 'asha@gmail.com' });
@@ -32,7 +27,7 @@ test('a stopping server says that it is not ready, goes on serving, and finishes
 });
 
 test('without its database a server is alive but not ready', async () => {
-  const { call, db } = await anInstitute();
+  const { call, db } = await ownInstitute();
   await db.destroy();
   await expect(call(system.ready)).toBeRefused('not_ready');
   expect(await call(system.health)).toEqual({ status: 'ok' });
@@ -40,7 +35,7 @@ test('without its database a server is alive but not ready', async () => {
 
 test('metrics are on a server of their own, and name routes but no ids', async () => {
   let metrics;
-  const { admin, url } = await anInstitute({
+  const { admin, url } = await ownInstitute({
     prepare: ({ http }, { database }) => void (metrics = createMetricsServer(http, database.db)),
   });
   await admin.call(accounts.get, byId(admin));
@@ -55,7 +50,7 @@ test('metrics are on a server of their own, and name routes but no ids', async (
 });
 
 test('lapsed sessions, the events that only they could read, and old notifications are pruned', async () => {
-  const institute = await anInstitute();
+  const institute = await ownInstitute();
   const { db, clock, background } = institute;
   const { student } = await aBatch(institute);
   const peopleIn = async (table) =>

@@ -14,8 +14,7 @@ import {
   roster,
   study,
 } from '@online-classes/contract';
-import { standInToken } from '../../dev/standInIdentity';
-import { clientOf } from '../people';
+import { signIn } from '../people';
 import { itemsOf } from '../reading';
 import { anAnnouncement } from './announcements';
 import { anAssignment, aSubmission, grade } from './assignments';
@@ -28,13 +27,6 @@ import { anInvoice } from './fees';
 import { A_PDF, aFile, AN_MP4, put, startUpload } from './files';
 import { aRoster } from './roster';
 import { aMaterial } from './study';
-
-export async function signIn({ call, url }, email) {
-  const { user, token } = await call(accounts.signIn, {
-    body: { idToken: standInToken(email), keepIn: 'token' },
-  });
-  return { ...user, call: clientOf(url, { authorization: `Bearer ${token}` }) };
-}
 
 async function joins(institute, email, body) {
   const person = await signIn(institute, email);

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { aBatch } from '../../../test/factories/batches';
 import { aClass } from '../../../test/factories/classes';
 import { sharedInstitute } from '../../../test/harness';
-import { openSocket } from '../../../test/institute';
+import { openSocket } from '../../../test/people';
 import { publish, transact } from '../transaction';
 
 const institute = sharedInstitute();

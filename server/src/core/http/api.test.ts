@@ -2,7 +2,7 @@ import { accounts, DAY, events } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { standInToken } from '../../../dev/standInIdentity';
 import { sharedInstitute } from '../../../test/harness';
-import { clientOf, openSocket } from '../../../test/institute';
+import { clientOf, openSocket } from '../../../test/people';
 
 const origin = 'https://classes.example.in';
 const institute = sharedInstitute({ publicOrigin: origin });

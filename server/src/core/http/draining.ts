@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
 const IDLE_CHECK_MS = 50;
@@ -10,10 +9,10 @@ export function createDraining(http: FastifyInstance) {
   return {
     hasBegun: () => begun,
 
-    /** Says "not ready" for `noticeMs`, so that a load balancer can look away, then finishes what is in hand and closes. */
-    drain: async (noticeMs = 0) => {
+    /** Says "not ready" until `notice` is over, so that a load balancer can look away, then finishes what is in hand and closes. */
+    drain: async (notice: Promise<void>) => {
       begun = true;
-      await pause(noticeMs);
+      await notice;
       // Node closes only the connections that are idle now, and would keep the others open after their replies.
       const closer = setInterval(() => http.server.closeIdleConnections(), IDLE_CHECK_MS);
       await http.close().finally(() => clearInterval(closer));

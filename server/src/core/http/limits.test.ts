@@ -4,9 +4,8 @@ import pMap from 'p-map';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aFinishedSitting, anExam, RIGHT } from '../../../test/factories/exams';
-import { signIn } from '../../../test/factories/family';
 import { sharedInstitute } from '../../../test/harness';
-import { clientOf } from '../../../test/institute';
+import { clientOf, signIn } from '../../../test/people';
 import { DEFAULT_LIMITS } from './limits';
 
 const FROM_START = { query: { after: 0 } };

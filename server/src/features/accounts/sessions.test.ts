@@ -1,9 +1,8 @@
 import { accounts, audit, events, EVERYTHING, SOCKET_REFUSED, topicKey } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { byId } from '../../../test/factories/batches';
-import { signIn } from '../../../test/factories/family';
 import { sharedInstitute } from '../../../test/harness';
-import { clientOf } from '../../../test/institute';
+import { clientOf, signIn } from '../../../test/people';
 import { itemsOf, topicsFor } from '../../../test/reading';
 
 const institute = sharedInstitute();

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { anAssignment, aSubmission, grade } from '../../../test/factories/assignments';
 import { aBatch, aParent, byId, enrol, unenrol } from '../../../test/factories/batches';
 import { aFinishedSitting, anExam, closeAndRelease, RIGHT, WRONG } from '../../../test/factories/exams';
-import { signIn } from '../../../test/factories/family';
 import { anInvoice } from '../../../test/factories/fees';
 import { sharedInstitute } from '../../../test/harness';
+import { signIn } from '../../../test/people';
 import { itemsOf } from '../../../test/reading';
 
 const institute = sharedInstitute();

@@ -4,8 +4,8 @@ import { anAnnouncement } from '../../../test/factories/announcements';
 import { byId } from '../../../test/factories/batches';
 import { aConversation, say } from '../../../test/factories/chat';
 import { sharedInstitute } from '../../../test/harness';
-import { clientOf, openSocket } from '../../../test/institute';
-import { alertsFor } from '../../../test/reading';
+import { clientOf, openSocket } from '../../../test/people';
+import { alertsFor, cursorOf } from '../../../test/reading';
 import { startServerProcess } from '../../../test/serverProcess';
 
 const institute = sharedInstitute();
@@ -28,7 +28,7 @@ test('a message crosses two server processes live, and a crash misses no event a
     };
   }
 
-  const first = await connect((await teacher.call(events.poll, { query: { after: 0 } })).cursor);
+  const first = await connect(await cursorOf(teacher));
   await say(parent, thread, 'Good evening');
   await expect.poll(first.topics).toEqual(['chat', 'notifications']);
   expect((await first.call(chat.messages, byId(thread))).items).toMatchObject([{ text: 'Good evening' }]);

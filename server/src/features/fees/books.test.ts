@@ -1,16 +1,15 @@
 import { DAY, fees, institute as settings } from '@online-classes/contract';
 import readExcelFile from 'read-excel-file/node';
 import { extractText } from 'unpdf';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { anInvoice, aPlan, bytesOf, INSTITUTE } from '../../../test/factories/fees';
-import { startInstitute } from '../../../test/institute';
+import { ownInstitute } from '../../../test/harness';
 
 const GSTIN = '27AAAAA0000A1Z2';
 
 async function books() {
-  const institute = await startInstitute();
-  onTestFinished(institute.stop);
+  const institute = await ownInstitute();
   const download = async (...request) => bytesOf(institute, await institute.admin.call(...request));
   return {
     ...institute,

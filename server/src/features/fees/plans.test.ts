@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, dayInIndia, fees, HOUR, startOfDayInIndia } from '@online-classes/contract';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { aBatch, aParent, byId, enrol, unenrol } from '../../../test/factories/batches';
 import { anInvoice, aPlan, planDetails } from '../../../test/factories/fees';
-import { sharedInstitute } from '../../../test/harness';
-import { startInstitute } from '../../../test/institute';
+import { ownInstitute, sharedInstitute } from '../../../test/harness';
 import { feedOf, itemsOf } from '../../../test/reading';
 
 const institute = sharedInstitute();
@@ -144,8 +143,7 @@ test('overdue begins when the due day ends in India, with no sweep', async () =>
 });
 
 test('student and parent are reminded before and after the due day, once each time, until it is paid', async () => {
-  const own = await startInstitute();
-  onTestFinished(own.stop);
+  const own = await ownInstitute();
   const invoice = await anInvoice(own);
   const parent = await aParent(own, invoice.student);
   async function feedAfter(ms) {

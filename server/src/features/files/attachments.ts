@@ -18,7 +18,7 @@ import { contentKey, thumbnailKey } from './keys';
 // A holder is the row that files are attached to. Clients choose ids, so two features' rows can share one:
 // that is why everything here takes the purpose too.
 
-export type StoredFile = FileFacts & { folder: string };
+type StoredFile = FileFacts & { folder: string };
 
 export const storedFiles = (db: Db) =>
   db

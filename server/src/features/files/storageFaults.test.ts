@@ -7,8 +7,7 @@ import { anAssignment, aSubmission, submissionOf } from '../../../test/factories
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aFinishedSitting, anExam, RIGHT } from '../../../test/factories/exams';
 import { aFile, aPhoto, put, startUpload, transfer } from '../../../test/factories/files';
-import { sharedInstitute } from '../../../test/harness';
-import { startInstitute } from '../../../test/institute';
+import { ownInstitute, sharedInstitute } from '../../../test/harness';
 import { storedKeys } from '../../../test/traces';
 
 const options = { logLevel: 'silent' };
@@ -61,9 +60,9 @@ test('a bucket that stops answering is named as the cause, and is used again whe
     accessKeyId: 'id',
     secretAccessKey: 'key',
   });
-  const { admin, stop, url } = await startInstitute({ files: store, options });
+  const { admin, url } = await ownInstitute({ files: store, options });
   const stopBucket = () => bucket.close().closeAllConnections();
-  onTestFinished(() => (stopBucket(), stop()));
+  onTestFinished(stopBucket);
 
   const upload = await startUpload(admin, 'material', 1000);
   stopBucket();

@@ -6,13 +6,12 @@ import { aBatch, aParent, byId } from '../../../test/factories/batches';
 import { classDetails } from '../../../test/factories/classes';
 import { aFinishedSitting, anExam, RIGHT } from '../../../test/factories/exams';
 import { anInvoice } from '../../../test/factories/fees';
-import { startInstitute } from '../../../test/institute';
+import { ownInstitute } from '../../../test/harness';
 import { itemsOf } from '../../../test/reading';
 
 let institute;
 beforeEach(async () => {
-  institute = await startInstitute();
-  return institute.stop;
+  institute = await ownInstitute();
 });
 
 /** A class, a test out of four and an assignment, and then two days pass. Each student is [attends, right answers, hands in]. */

@@ -10,7 +10,7 @@ const FALL = { days: 90, points: 15, testsBefore: 3 };
 const MISSING = { days: 30, atLeast: 2 };
 const WORKED_OUT_EVERY_MS = 10 * MINUTE;
 
-export type Reasons = Omit<SlippingStudent, 'name' | 'phone'>;
+type Reasons = Omit<SlippingStudent, 'name' | 'phone'>;
 
 async function findSlipping({ db, now }: Context) {
   const since = (days: number) => plus(now, -days * DAY);

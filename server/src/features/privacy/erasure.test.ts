@@ -16,10 +16,11 @@ import { sql } from 'kysely';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
-import { aBusyFamily, signIn } from '../../../test/factories/family';
+import { aBusyFamily } from '../../../test/factories/family';
 import { bytesOf, INSTITUTE } from '../../../test/factories/fees';
 import { transfer } from '../../../test/factories/files';
-import { startInstitute } from '../../../test/institute';
+import { ownInstitute } from '../../../test/harness';
+import { signIn } from '../../../test/people';
 import { itemsOf } from '../../../test/reading';
 import { storedKeys, tracesOf } from '../../../test/traces';
 import { DELETION_RULES } from './rules';
@@ -28,10 +29,9 @@ const PERSONAL = ['Zubeida', '9123498765'];
 
 let institute, admin, batch;
 beforeEach(async () => {
-  institute = await startInstitute();
+  institute = await ownInstitute();
   admin = institute.admin;
   batch = await aBatch(institute);
-  return institute.stop;
 });
 
 async function erase(...people) {

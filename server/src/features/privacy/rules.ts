@@ -14,7 +14,7 @@ type Column = { [Table in keyof Schema]: `${Table}.${keyof Schema[Table] & strin
 type Erasure = (tx: Tx, userId: string) => Promise<unknown>;
 
 /** `keep` is for rows that say nothing of who someone was, once their user has no name. */
-export type Rule = 'delete' | 'keep' | Erasure;
+type Rule = 'delete' | 'keep' | Erasure;
 
 /** Whether a file is its uploader's own, or was made for the institute and stays with it. */
 const IS_PERSONAL: Record<FilePurpose, boolean> = {

@@ -11,12 +11,12 @@ import {
 } from '@online-classes/contract';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
-import { standInToken } from '../../../dev/standInIdentity';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aPlan, bytesOf } from '../../../test/factories/fees';
 import { aRoster } from '../../../test/factories/roster';
 import { aMaterial } from '../../../test/factories/study';
-import { clientOf, startInstitute } from '../../../test/institute';
+import { ownInstitute } from '../../../test/harness';
+import { signIn } from '../../../test/people';
 import { feedOf, itemsOf } from '../../../test/reading';
 
 const FILE = `Name,Phone,Email,Roll,Batch,Group,Parent name,Parent phone,Parent email,Concession,Paid
@@ -26,17 +26,9 @@ const FILE = `Name,Phone,Email,Roll,Batch,Group,Parent name,Parent phone,Parent 
 
 let institute, batch;
 beforeEach(async () => {
-  institute = await startInstitute({ publicOrigin: 'https://classes.example.in' });
+  institute = await ownInstitute({ publicOrigin: 'https://classes.example.in' });
   batch = await aBatch(institute, { students: 0 });
-  return institute.stop;
 });
-
-async function signIn(email) {
-  const { user, token } = await institute.call(accounts.signIn, {
-    body: { idToken: standInToken(email), keepIn: 'token' },
-  });
-  return { ...user, call: clientOf(institute.url, { authorization: `Bearer ${token}` }) };
-}
 
 const imported = async (content = FILE) => (await aRoster(institute, content, batch.courseId)).import();
 const previewOf = async (content) => (await aRoster(institute, content, batch.courseId)).preview();
@@ -67,7 +59,10 @@ test('the preview writes nothing, and names what is created and refused', async 
 
 test('an imported student and parent land in their own places at first sign-in', async () => {
   await imported();
-  const [student, parent] = [await signIn('asha@gmail.com'), await signIn('mohan@gmail.com')];
+  const [student, parent] = [
+    await signIn(institute, 'asha@gmail.com'),
+    await signIn(institute, 'mohan@gmail.com'),
+  ];
   expect([student, parent]).toMatchObject([{ role: 'student', name: 'आशा राव' }, { role: 'parent' }]);
   expect(await itemsOf(student, batches.list)).toMatchObject([{ id: batch.id }]);
   expect((await itemsOf(parent, parents.myLinks)).map(({ child }) => child.name).sort()).toEqual([
@@ -81,7 +76,7 @@ test('an imported student and parent land in their own places at first sign-in',
 
 test('the same file again changes nothing, nor does the export, and a corrected row changes only its student', async () => {
   await imported();
-  await signIn('asha@gmail.com');
+  await signIn(institute, 'asha@gmail.com');
   const exported = await bytesOf(institute, await institute.admin.call(roster.sheet));
   for (const content of [FILE, exported])
     expect(await previewOf(content)).toMatchObject({ unchanged: 3, refused: 0, rows: [] });
@@ -95,7 +90,7 @@ test.each(['before', 'after'])(
   async (order) => {
     for (const step of order === 'before' ? [givePlan, imported, imported] : [imported, givePlan, imported])
       await step();
-    const parent = await signIn('mohan@gmail.com');
+    const parent = await signIn(institute, 'mohan@gmail.com');
     expect(await itemsOf(parent, fees.invoices, { query: { show: 'unpaid' } })).toMatchObject([
       { student: { name: 'आशा राव' }, balanceMinor: 150_000, status: 'due' },
     ]);
@@ -161,7 +156,10 @@ test('an address given for two people matches nobody, and each gets in once by t
     value: 'family@gmail.com',
   });
   await imported();
-  const [leela, stranger] = [await signIn('family@gmail.com'), await signIn('stranger@gmail.com')];
+  const [leela, stranger] = [
+    await signIn(institute, 'family@gmail.com'),
+    await signIn(institute, 'stranger@gmail.com'),
+  ];
   expect(leela.role).toBeNull();
 
   const { text } = await extractText(
@@ -171,7 +169,7 @@ test('an address given for two people matches nobody, and each gets in once by t
   const body = { code: /Leela\n.*\n(\w{8})/.exec(text.join())[1].toLowerCase() };
   await leela.call(accounts.claim, { body });
   expect(await itemsOf(leela, parents.myLinks)).toMatchObject([{ child: { name: '=1+1' } }]);
-  expect(await signIn('family@gmail.com')).toMatchObject({ name: 'Leela', role: 'parent' });
+  expect(await signIn(institute, 'family@gmail.com')).toMatchObject({ name: 'Leela', role: 'parent' });
   await expect(stranger.call(accounts.claim, { body })).toBeRefused('unknown_claim_code');
 });
 
@@ -182,7 +180,7 @@ test('a sibling in a later file neither renames the first child nor leaves them 
     { name: 'Asha' },
     { name: 'Ravi' },
   ]);
-  expect((await signIn('home@gmail.com')).role).toBeNull();
+  expect((await signIn(institute, 'home@gmail.com')).role).toBeNull();
 });
 
 test('someone who had signed in already keeps their account, and a teacher’s address takes no role away', async () => {

@@ -9,7 +9,7 @@ import type { Contact, Roster, RosterRow } from './reading';
 
 const UNNAMED_PARENT = 'Parent';
 
-export interface PlannedBatch {
+interface PlannedBatch {
   id: string;
   name: string;
   courseId: string;

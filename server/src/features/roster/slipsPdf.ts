@@ -4,7 +4,7 @@ import { chunk, memoize } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import { layOutText, type TextStyle } from '../fees/pdfText';
 
-export interface Slip {
+interface Slip {
   name: string;
   caption: string;
   code: string;
