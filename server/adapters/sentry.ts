@@ -21,11 +21,9 @@ function reportIn(envelope: Uint8Array) {
   try {
     const [, items] = parseEnvelope(envelope);
     const event = items.find(([{ type }]) => type === 'event')?.[1];
+    if (event === undefined) return undefined;
     // An item that states its length, as the native clients' do, is left as bytes.
-    return (
-      event &&
-      FaultReport.parse(event instanceof Uint8Array ? JSON.parse(Buffer.from(event).toString()) : event)
-    );
+    return FaultReport.parse(event instanceof Uint8Array ? JSON.parse(Buffer.from(event).toString()) : event);
   } catch {
     throw new Refusal('invalid_input');
   }
