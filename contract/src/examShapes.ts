@@ -28,7 +28,7 @@ const ExamSettings = z.object({
 export const BatchIds = z
   .array(Id)
   .min(1, 'required')
-  .max(50)
+  .max(500)
   .overwrite((ids) => [...new Set(ids)]);
 
 export const ExamDetails = ExamSettings.extend({

@@ -30,3 +30,7 @@ test.each([
 test('a timer rounds up, shows hours when it has them, and stops at zero', () => {
   expect([599_001, 3 * 3_600_000, -5].map(timerText)).toEqual(['10:00', '3:00:00', '00:00']);
 });
+
+test('a long list of names is cut short', () => {
+  expect([[...'ABC'], [...'ABCD']].map(format.few)).toEqual(['A, B, C', 'A, B and 2 more']);
+});

@@ -17,6 +17,7 @@ export const formatStrings = catalogue({
     hours: (hours: number) => `${hours} hr`,
     minutes: (minutes: number) => `${minutes} min`,
     seconds: (seconds: number) => `${seconds} s`,
+    andMore: (named: string, others: number) => `${named} and ${others} more`,
   },
   hi: {
     weekdays: ['सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि', 'रवि'],
@@ -28,6 +29,7 @@ export const formatStrings = catalogue({
     hours: (hours) => `${hours} घं.`,
     minutes: (minutes) => `${minutes} मिनट`,
     seconds: (seconds) => `${seconds} सेकंड`,
+    andMore: (named, others) => `${named} और ${others} अन्य`,
   },
 });
 
@@ -74,6 +76,9 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
       if (ms >= DAY) return t.hours(Math.floor(left.as('hours')));
       return ms >= MINUTE ? minutes(Math.ceil(left.as('minutes'))) : t.seconds(Math.ceil(left.as('seconds')));
     },
+    /** "A, B and 40 more" */
+    few: (names: string[]) =>
+      names.length > 3 ? t.andMore(names.slice(0, 2).join(', '), names.length - 2) : names.join(', '),
     number: (value: number) => String(round(value, 2)).replace('-', '−'),
   };
 }

@@ -48,7 +48,7 @@ export function useExamSummary() {
     const row = {
       leading: <Tile icon={ClipboardList} tone="warning" />,
       title: exam.title,
-      caption: `${when}\n${staff ? exam.batchNames.join(', ') : size}`,
+      caption: `${when}\n${staff ? format.few(exam.batchNames) : size}`,
       badge,
       onPress: () => go.to('Exam', { id: exam.id }),
     };

@@ -41,7 +41,7 @@ function Instructions({ exam }: { exam: Exam }) {
   return (
     <Screen
       title={exam.title}
-      subtitle={exam.batchNames.join(', ')}
+      subtitle={format.few(exam.batchNames)}
       width="form"
       actions={stage !== 'absent' && action}
     >

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useUser } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
+import { useFormat } from '../../core/i18n/format';
 import { useGo } from '../../core/routes';
 import { Button, Chips, EmptyState, Paged, Screen, Table } from '../../ui';
 import { batchStrings } from '../batches/strings';
@@ -15,6 +16,7 @@ export function ExamsScreen() {
   const t = useStrings(examStrings);
   const { batch } = useStrings(batchStrings);
   const { status } = useStrings(commonStrings);
+  const format = useFormat();
   const go = useGo();
   const staff = isStaff(useUser());
   const summaryOf = useExamSummary();
@@ -48,7 +50,7 @@ export function ExamsScreen() {
               { title: t.oneTest, cell: ({ title }) => title, weight: 3 },
               { title: t.window, cell: (exam) => exam.when, weight: 3.2 },
               { title: t.paper, cell: ({ size }) => size, weight: 2.5 },
-              { title: batch, cell: ({ batchNames }) => batchNames.join(', '), weight: 2 },
+              { title: batch, cell: ({ batchNames }) => format.few(batchNames), weight: 2 },
               { title: status, cell: ({ badge }) => badge, weight: 1.8 },
             ]}
           />

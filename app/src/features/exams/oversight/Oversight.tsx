@@ -67,7 +67,7 @@ export function Oversight({ exam }: { exam: Exam }) {
   );
 
   return (
-    <Screen title={exam.title} subtitle={exam.batchNames.join(', ')} actions={actions}>
+    <Screen title={exam.title} subtitle={format.few(exam.batchNames)} actions={actions}>
       <Columns weights={[1, 1.9]}>
         <Stack>
           <ExamFacts exam={exam} />
