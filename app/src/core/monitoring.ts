@@ -9,7 +9,7 @@ type Reporter = Pick<Monitoring, 'pseudonym'>;
 
 /** The server says whether faults are reported. Its last word is kept, so that a crash on launch is reported too. */
 export function createMonitoring({ monitor, network }: Capabilities, store: Store) {
-  const known = () => (store.get(KEY) ?? null) as Reporter | null;
+  const known = (): Reporter | null => store.get(KEY) ?? null;
   let asking: Client | undefined;
 
   function apply(monitoring: Reporter | null) {
