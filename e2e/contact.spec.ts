@@ -5,9 +5,9 @@ import { aBatch } from '../server/test/factories/batches';
 import { aConversation, say } from '../server/test/factories/chat';
 import { aClass } from '../server/test/factories/classes';
 import { aFinishedSitting, anExam, RIGHT } from '../server/test/factories/exams';
-import { aPhoto } from '../server/test/factories/files';
 import { startPushService } from '../server/test/pushService';
 import { trayOf, withAlerts } from './support/alerts';
+import { aPage, pickFiles } from './support/files';
 import { test as base, expect } from './support/fixtures';
 
 const test = base.extend({
@@ -119,9 +119,7 @@ test('a closed browser gets a Web Push, which opens a long thread that scrolls b
   await parent.sees('Send me her paper.');
 
   await parent.press('Add a photo');
-  const choosing = parent.page.waitForEvent('filechooser');
-  await parent.press('Gallery');
-  await (await choosing).setFiles({ name: 'paper.jpg', mimeType: 'image/jpeg', buffer: await aPhoto() });
+  await pickFiles(parent, 'Gallery', await aPage('paper.jpg'));
   await parent.press('Send');
   await expect(parent.role('log').locator('img')).toHaveCount(1);
   // The sender may be shown their own copy, so only the other side proves the server's.

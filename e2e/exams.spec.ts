@@ -15,10 +15,11 @@ test('acceptance 4: reopened after 4 minutes, a 10-minute test shows about 6', a
 }) => {
   const { student, exam } = await aTest(institute);
   const phone = await startWriting(open, student, exam);
+  const reopensAt = institute.clock.now() + 4 * MINUTE;
   await answer(phone, 'AC');
   await phone.findsItAccessible();
 
-  const reopened = await phone.reopen(() => institute.clock.advance(4 * MINUTE));
+  const reopened = await phone.reopen(() => institute.clock.advance(reopensAt - institute.clock.now()));
   await expect(reopened.role('timer')).toHaveText(/^(06:00|05:[3-5]\d)$/);
   await reopened.sees('Question 2 of 4');
   await expect(reopened.role('radio', /^C\./)).toBeChecked();

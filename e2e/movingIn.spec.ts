@@ -1,4 +1,5 @@
 import { sampleRoster } from '../bench/roster/sample';
+import { aFileOf, pickFiles } from './support/files';
 import { expect, PHONE, test } from './support/fixtures';
 import { saveInstituteSettings } from './support/institute';
 
@@ -18,15 +19,7 @@ test('an empty institute gets 1,200 students with parents, invoices and a timeta
 
   await admin.goTo('Enrolment');
   await admin.press('Import');
-  const choosing = admin.page.waitForEvent('filechooser');
-  await admin.press('Choose a file');
-  await (
-    await choosing
-  ).setFiles({
-    name: 'roster.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(sampleRoster(1200, ['Sunrise'])),
-  });
+  await pickFiles(admin, 'Choose a file', aFileOf('roster.csv', sampleRoster(1200, ['Sunrise']), 'text/csv'));
   await admin.sees('There is no batch “Sunrise”');
   await admin.press('Course for new batches: Choose');
   await admin.choose('JEE');

@@ -4,14 +4,8 @@ import { aFinishedSitting, anExam, RIGHT, WRONG } from '../server/test/factories
 import { aPhoto } from '../server/test/factories/files';
 import { aWordPaper } from '../server/test/factories/word';
 import { answer, expectScore, startWriting, submit } from './support/exams';
-import { pickFiles, seesPicture } from './support/files';
+import { aFileOf, pickFiles, seesPicture } from './support/files';
 import { expect, test } from './support/fixtures';
-
-const aFileOf = (name, content, mimeType = 'application/octet-stream') => ({
-  name,
-  mimeType,
-  buffer: Buffer.from(content),
-});
 
 async function publish(teacher) {
   await teacher.fill('Test title', 'Mock');

@@ -3,14 +3,10 @@ import { DAY, files, MINUTE } from '@online-classes/contract';
 import { handout } from '../server/dev/demo/papers';
 import { aBatch, byId, enrol } from '../server/test/factories/batches';
 import { aMaterial } from '../server/test/factories/study';
-import { INSTALLABLE, pickFiles, untilInstalled } from './support/files';
+import { aFileOf, INSTALLABLE, pickFiles, untilInstalled } from './support/files';
 import { expect, test } from './support/fixtures';
 
-const pdf = async (name, heading) => ({
-  name,
-  mimeType: 'application/pdf',
-  buffer: await handout({ [heading]: [] }),
-});
+const pdf = async (name, heading) => aFileOf(name, await handout({ [heading]: [] }), 'application/pdf');
 
 test('acceptance 2: material reaches a new student; acceptance 12: a saved PDF opens offline, after a restart three days later too', async ({
   institute,
@@ -24,7 +20,7 @@ test('acceptance 2: material reaches a new student; acceptance 12: a saved PDF o
   await teacher.press('New chapter');
   await teacher.fill('Title', 'Motion');
   await teacher.press('Save');
-  const empty = { name: 'Blank.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(0) };
+  const empty = aFileOf('Blank.pdf', '', 'application/pdf');
   await pickFiles(
     teacher,
     'Upload Material',

@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 import { notebookPage } from '../../server/dev/demo/papers';
 
-export const aPage = async (name = 'page.jpg') => ({
+export const aFileOf = (name, content, mimeType = 'application/octet-stream') => ({
   name,
-  mimeType: 'image/jpeg',
-  buffer: await notebookPage(['F = ma']),
+  mimeType,
+  buffer: Buffer.from(content),
 });
+
+export const aPage = async (name = 'page.jpg') => aFileOf(name, await notebookPage(['F = ma']), 'image/jpeg');
 
 export async function pickFiles(user, button, ...files) {
   const choosing = user.page.waitForEvent('filechooser');
