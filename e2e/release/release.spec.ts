@@ -11,20 +11,8 @@ import { startSentryReceiver } from '../../server/test/sentryReceiver';
 import { answer, expectScore, submit } from '../support/exams';
 import { seesPicture } from '../support/files';
 import { asUser, PHONE } from '../support/fixtures';
+import { signedInProfile } from '../support/session';
 import { runDocumented, test } from './release';
-
-/** Google cannot be reached, so the browser is given the session that signing in would have left. */
-async function signedInBrowser(browser, url, { token, call }) {
-  const user = await call(accounts.me);
-  const session = {
-    name: 'device/session',
-    value: JSON.stringify({ name: 'release', userId: user.id, user }),
-  };
-  const storageState = { cookies: [], origins: [{ origin: url, localStorage: [session] }] };
-  const context = await browser.newContext({ ...PHONE, baseURL: url, storageState });
-  await context.addCookies([{ name: 'session', value: token, url }]);
-  return asUser(await context.newPage());
-}
 
 test('the release, installed outside the checkout, runs a test, and its backup restores whole', async ({
   machine,
@@ -60,14 +48,15 @@ test('the release, installed outside the checkout, runs a test, and its backup r
       'open_sockets',
     );
 
-    const phone = await signedInBrowser(browser, institute.url, student);
+    const profile = await signedInProfile(browser, institute.url, student, PHONE);
+    const phone = asUser(await profile.newPage());
     await phone.page.goto(`/tests/${exam.id}`);
     await phone.press('Start test');
     await answer(phone, 'AA');
     await seesPicture(phone, 'Figure 1');
     await submit(phone);
     await expectScore(phone, '8 out of 16');
-    await phone.page.context().close();
+    await profile.close();
   });
 
   await test.step('back up and restore', async () => {
