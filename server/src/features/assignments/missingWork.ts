@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 // The parts of the rule, as conditions on rows of `enrolments`, `batches`, `assignments` and `submissions`.
 
 /** Nothing from before a student joined, or after they left. */
-export const countsForStudent = sql<SqlBool>`(enrolments.ended_at is null and not batches.archived and assignments.due_at >= enrolments.started_at)`;
+export const countsForStudent = sql<SqlBool>`(enrolments.ended_at is null and batches.archived is false and assignments.due_at >= enrolments.started_at)`;
 
 export const isPastDue = (now: string) => sql<SqlBool>`(assignments.due_at < ${now})`;
 
