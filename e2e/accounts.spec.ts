@@ -137,8 +137,10 @@ for (const [device, size] of Object.entries({ phone: PHONE, laptop: LAPTOP })) {
     await admin.page.goBack();
     await admin.press('Grant a role');
     await admin.page.goBack();
-    await expect(admin.role('heading', device === 'phone' ? 'More' : /^Morning/)).toBeVisible();
     await expect(admin.role('dialog')).toHaveCount(0);
+    await expect(admin.page).toHaveURL('/roles');
+    await admin.page.goBack();
+    await expect(admin.role('heading', device === 'phone' ? 'More' : /^Morning/)).toBeVisible();
   });
 }
 

@@ -40,6 +40,8 @@ export interface Capabilities extends FileCapabilities {
   FeedView: ComponentType<FeedViewProps>;
   /** Hides the device's own bars, and returns the way back. `onLeft` hears the user bring them back. */
   enterFullScreen: (onLeft: () => void) => Unsubscribe;
+  /** Gives a browser's Back to the newest listener instead. Null on a phone, where a modal hears Back by itself. */
+  interceptBack: ((onBack: () => void) => Unsubscribe) | null;
 }
 
 export type Unsubscribe = () => void;

@@ -24,6 +24,7 @@ export const phoneCapabilities = (serverUrl: string) => ({
   permissions,
   updates: null,
   declareLanguage: null,
+  interceptBack: null,
   alerts: createAlerts(),
   monitor: lazyMonitor(() => import('./sentry')),
   DateTimeInput,

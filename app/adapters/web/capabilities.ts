@@ -1,6 +1,7 @@
 import { deviceClock } from '../clock';
 import { lazyMonitor } from '../monitor';
 import { alerts } from './alerts';
+import { createBackInterceptor } from './back';
 import { DateTimeInput } from './DateTimeInput';
 import { FeedView } from './FeedView';
 import { enterFullScreen } from './fullScreen';
@@ -28,5 +29,6 @@ export const browserCapabilities = () => ({
   loadZoomArea: () => import('./ZoomArea'),
   FeedView,
   enterFullScreen,
+  interceptBack: createBackInterceptor(),
   ...fileCapabilities,
 });

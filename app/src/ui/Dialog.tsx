@@ -1,17 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../core/i18n/catalogue';
 import { commonStrings } from '../core/i18n/common';
 import { IconButton } from './Button';
 import { Card, Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Heading } from './Text';
 import { space, useColors, useWide } from './theme';
 import { Touchable } from './Touchable';
-
-/** Hiding a screen does not hide its modals, and a browser's Back can leave a screen while one is open. */
-export const ScreenIsShown = createContext(true);
 
 interface Props {
   title: string;
@@ -29,15 +27,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
   const sheet = { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, paddingBottom: insets.bottom };
 
   return (
-    <Modal
-      visible={use(ScreenIsShown)}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} transparent onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{
@@ -73,6 +63,6 @@ export function Dialog({ title, onClose, actions, children }: Props) {
         </Card>
         <Touchable role="none" aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -12,6 +12,7 @@ export * from './LineChart';
 export * from './List';
 export * from './Loaded';
 export * from './Notice';
+export * from './Overlay';
 export * from './PickerButton';
 export * from './Progress';
 export * from './RefusedNotice';

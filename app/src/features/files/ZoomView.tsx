@@ -2,14 +2,14 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ComponentType, use, useRef, useState } from 'react';
-import { Image, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ComponentType, useRef, useState } from 'react';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ZoomAreaProps, ZoomControls } from '../../capabilities';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import type { KeptFile } from '../../core/store';
-import { IconButton, paper, Row, ScreenIsShown, space } from '../../ui';
+import { IconButton, Overlay, paper, Row, space } from '../../ui';
 import { useSource } from './source';
 import { fileStrings } from './strings';
 
@@ -47,14 +47,7 @@ export function ZoomView({ ZoomArea, uri, file, label, onClose }: ZoomViewProps)
   const frame = turns % 2 === 0 ? { width, height } : { width: height, height: width };
 
   return (
-    <Modal
-      visible={use(ScreenIsShown)}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <View style={{ flex: 1, overflow: 'hidden', backgroundColor: paper.night }}>
         <ZoomArea ref={zoomable} stepScale={2.5} maxScale={6}>
           <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}>
@@ -86,6 +79,6 @@ export function ZoomView({ ZoomArea, uri, file, label, onClose }: ZoomViewProps)
           <IconButton kind="raised" icon={X} label={close} onPress={onClose} />
         </Row>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

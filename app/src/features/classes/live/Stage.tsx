@@ -4,12 +4,12 @@ import Mic from 'lucide-react-native/icons/mic';
 import Minimize from 'lucide-react-native/icons/minimize';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useEffect, useState } from 'react';
-import { Modal, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useCapabilities } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
-import { Badge, IconButton, Row, space, Stack } from '../../../ui';
+import { Badge, IconButton, Overlay, Row, space, Stack } from '../../../ui';
 import { FRAME, Picture, type Shot } from './Picture';
 import { QualityButton } from './QualityButton';
 import type { RoomVisit, VisitState } from './roomVisit';
@@ -85,13 +85,7 @@ export function Stage({ visit }: { visit: RoomVisit }) {
   return (
     <Stack gap="sm">
       {full ? (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          supportedOrientations={['portrait', 'landscape']}
-          aria-label={t.fullScreen}
-          onRequestClose={() => setFull(false)}
-        >
+        <Overlay label={t.fullScreen} onClose={() => setFull(false)}>
           <View style={{ flex: 1 }}>
             {pictures}
             <Row gap="sm" padding="sm" style={{ position: 'absolute', top, right }}>
@@ -101,7 +95,7 @@ export function Stage({ visit }: { visit: RoomVisit }) {
               {buttons}
             </Row>
           </View>
-        </Modal>
+        </Overlay>
       ) : (
         <>
           <View style={FRAME}>{pictures}</View>
