@@ -2,13 +2,10 @@ import { SECOND } from '@online-classes/contract';
 import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
-  type LinkingOptions,
   NavigationContainer,
-  type ParamListBase,
   type Route,
 } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
 import { View } from 'react-native';
 import { useCapabilities, useOnline, useUser } from '../core/context';
 import { useStrings } from '../core/i18n/catalogue';
@@ -18,6 +15,7 @@ import type { ScreenName, SectionName } from '../core/routes';
 import { Later, palettes, useColors, useWide } from '../ui';
 import { Alerting } from './Alerting';
 import { ScreenFrame, SectionFrame } from './Frames';
+import { linkingFor, sectionAbove } from './linking';
 import { useMenu } from './menus';
 import { PlainStack, PlainTabs } from './plainNavigators';
 import { SCREENS } from './screens';
@@ -27,17 +25,6 @@ import { TabBar } from './TabBar';
 import { UpdateBar } from './UpdateBar';
 
 const PRELOAD_AFTER_MS = 2 * SECOND;
-
-const linking = {
-  prefixes: [],
-  config: {
-    initialRouteName: 'Sections',
-    screens: {
-      Sections: { screens: mapValues(SECTIONS, ({ path }) => path) },
-      ...mapValues(SCREENS, ({ path }) => path),
-    },
-  },
-} as LinkingOptions<ParamListBase>;
 
 function Sections() {
   const wide = useWide();
@@ -70,9 +57,7 @@ function WithSidebar({
   const { all } = useMenu();
   // A screen belongs to the section whose address it extends, however it was reached.
   const section =
-    all.find((name) => top && SCREENS[top].path.startsWith(`${SECTIONS[name].path}/`)) ??
-    (sections && getFocusedRouteNameFromRoute(sections)) ??
-    'Home';
+    (top && sectionAbove(top, all)) ?? (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
   const shown = useWide() && !(top && SCREENS[top].immersive);
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
@@ -105,6 +90,8 @@ export function Navigation({ startAtHome }: { startAtHome: boolean }) {
   const { appName } = useStrings(commonStrings);
   const colors = useColors();
   const Stack = useCapabilities().NativeStack ?? PlainStack;
+  const { all } = useMenu();
+  const linking = useMemo(() => linkingFor(all), [all]);
   usePreloading();
   return (
     <NavigationContainer
