@@ -1,7 +1,8 @@
 import { accounts, type Batch, BatchDetails, batches } from '@online-classes/contract';
 import { useAccount } from '../../core/context';
 import { useStrings } from '../../core/i18n/catalogue';
-import { useSearch } from '../../core/queries';
+import { usePages, useSearch } from '../../core/queries';
+import { Notice } from '../../ui';
 import { CheckField, FormDialog, MultiPickerField, TextField, useForm, useIdOf } from '../../ui/form';
 import { batchStrings } from './strings';
 
@@ -17,6 +18,7 @@ export function BatchDialog({
   const t = useStrings(batchStrings);
   const { write } = useAccount();
   const staff = useSearch(accounts.list, { query: { role: 'staff' } });
+  const awaited = usePages(accounts.waitingGrants, { query: {} }).data?.map(({ email }) => email) ?? [];
   const id = useIdOf(batch);
   const { name = '', teachers = [], archived = false } = batch ?? {};
   const form = useForm({
@@ -37,6 +39,7 @@ export function BatchDialog({
         initial={teachers}
         captionOf={({ email }) => email ?? undefined}
       />
+      {awaited.length > 0 && <Notice text={t.notSignedIn(awaited.join(', '))} />}
       {batch && <CheckField form={form} name="archived" label={t.archive} hint={t.archiveBatchHint} />}
     </FormDialog>
   );

@@ -49,6 +49,8 @@ export const batchStrings = catalogue({
     teachers: 'Teachers',
     teachersHint:
       'A teacher is listed once you have granted the role under Role Grants, and they have signed in. You can add them later.',
+    notSignedIn: (emails: string) =>
+      `Not signed in yet: ${emails}. Ask them to sign in once, then add them with Edit batch.`,
     noTeachers: 'No teacher yet',
     archiveBatchHint: 'Its students lose access until it is restored. Their results stay.',
     isArchived: 'This batch is archived. Its students cannot see it.',
@@ -115,6 +117,8 @@ export const batchStrings = catalogue({
     teachers: 'शिक्षक',
     teachersHint:
       '“भूमिकाएँ” में भूमिका मिलने और एक बार साइन इन करने के बाद शिक्षक यहाँ दिखते हैं। उन्हें बाद में भी जोड़ सकते हैं।',
+    notSignedIn: (emails) =>
+      `इन्होंने अभी साइन इन नहीं किया: ${emails}। इनसे एक बार साइन इन करने को कहें, फिर “बैच बदलें” से इन्हें जोड़ें।`,
     noTeachers: 'अभी कोई शिक्षक नहीं',
     archiveBatchHint: 'वापस लाए जाने तक विद्यार्थी इसे नहीं देख सकेंगे। उनके रिज़ल्ट बने रहेंगे।',
     isArchived: 'यह बैच आर्काइव में है। इसके विद्यार्थी इसे नहीं देख सकते।',
