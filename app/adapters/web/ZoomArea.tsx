@@ -4,7 +4,10 @@ import type { ZoomAreaProps } from '../../src/capabilities';
 
 const FILL = { width: '100%', height: '100%' };
 
-/** The phone's library runs in a browser too, but ignores the wheel, and its parts swell the first download. */
+/**
+ * The phone's library runs in a browser too, but there a mouse wheel does nothing and a trackpad only pans.
+ * Its parts would also swell the first download.
+ */
 export function ZoomArea({ ref, stepScale, maxScale, children }: ZoomAreaProps) {
   const area = useRef<ReactZoomPanPinchRef>(null);
   const step = stepScale - 1;
