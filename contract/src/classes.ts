@@ -76,7 +76,10 @@ export const classes = feature('classes', {
     path: '/classes/:id',
     roles: MEMBERS,
     params: ById,
-    reply: LiveClass,
+    reply: LiveClass.extend({
+      /** Without one, it cannot go live. */
+      hasMediaServer: z.boolean().default(true),
+    }),
   },
   save: {
     summary: 'Schedule, move or correct a class',

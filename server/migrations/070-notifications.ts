@@ -38,4 +38,5 @@ create table sent_reminders (
   primary key (class_id, start_at, minutes)
 );
 create index notifications_reminders on notifications (created_at) where content ->> 'type' = 'reminder';
+create index notifications_of_live_classes on notifications ((content ->> 'classId')) where content ->> 'event' = 'live';
 `;

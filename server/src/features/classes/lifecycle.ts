@@ -1,8 +1,10 @@
 import { Refusal, SECOND } from '@online-classes/contract';
 import { sql } from 'kysely';
+import { audience } from '../../core/access';
 import type { Context } from '../../core/context';
 import { enqueue, type Job, type Sweep } from '../../core/jobs';
 import { signal, transact, type Tx } from '../../core/transaction';
+import { withdraw } from '../notifications/feed';
 import { recordPresence } from './attendance';
 import { tellBatch } from './news';
 import { orderRecording } from './recording';
@@ -53,6 +55,9 @@ export async function endClass(tx: Context & Tx, id: string, endedAt: string) {
   await orderRecording(tx, ended);
   signal(tx, 'rooms', [id]);
   await tellBatch(tx, ended);
+  // Or a phone that was out of reach would be called to a class that is over.
+  const students = await audience(tx, 'students', [ended.batchId]);
+  await withdraw(tx, students, { type: 'class', event: 'live', classId: id });
 }
 
 export const endAbandonedClasses: Sweep = {

@@ -1,4 +1,4 @@
-import { classes, HOUR } from '@online-classes/contract';
+import { classes, HOUR, notifications } from '@online-classes/contract';
 import { describe, expect, test } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aClass, aLiveClass, classDetails } from '../../../test/factories/classes';
@@ -16,6 +16,17 @@ test('the batch hears once each that a class is scheduled, moved and cancelled',
 
   expect(await feedOf(batch.student, 'class')).toEqual(['cancelled', 'moved', 'scheduled']);
   await expect(batch.teacher.call(classes.start, byId(liveClass))).toBeRefused('class_not_scheduled');
+});
+
+test('the news that a class has gone live is taken back when it ends', async () => {
+  const batch = await aBatch(institute);
+  const over = await aLiveClass(institute, batch, { title: 'Over' });
+  await aLiveClass(institute, batch, { title: 'Still on' });
+  await batch.teacher.call(classes.end, byId(over));
+
+  const { alerts } = await batch.student.call(notifications.collectAlerts, { body: { after: 0 } });
+  const live = alerts.filter(({ content }) => content.event === 'live');
+  expect(live).toMatchObject([{ content: { title: 'Still on' } }]);
 });
 
 test('a student’s lists hold their own batch’s classes, each in one list', async () => {
@@ -49,9 +60,10 @@ test('a class cannot be set in the past, given to someone who is no teacher, or 
 describe('with no media server', () => {
   const bare = sharedInstitute({ media: null });
 
-  test('going live says so, and the class stays scheduled', async () => {
+  test('a class says so beforehand, refuses to go live and stays scheduled', async () => {
     const batch = await aBatch(bare);
     const liveClass = byId(await aClass(bare, batch));
+    expect((await batch.teacher.call(classes.get, liveClass)).hasMediaServer).toBe(false);
     await expect(batch.teacher.call(classes.start, liveClass)).toBeRefused('media_not_configured');
     expect((await batch.student.call(classes.get, liveClass)).status).toBe('scheduled');
   });

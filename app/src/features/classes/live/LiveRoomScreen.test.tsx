@@ -6,7 +6,7 @@ import { aClassClient } from '../../../../test/classClient';
 import { aPhone, aUser } from '../../../../test/phone';
 import { page } from '../../../../test/scriptedServer';
 
-async function aLiveClass({ role = 'student', allowed = true, status = 'live' } = {}) {
+async function aLiveClass({ role = 'student', allowed = true, status = 'live', hasMediaServer = true } = {}) {
   const client = aClassClient();
   const request = jest.fn(async () => allowed);
   const { server, user, signIn } = aPhone(aUser(role), {
@@ -19,6 +19,7 @@ async function aLiveClass({ role = 'student', allowed = true, status = 'live' } 
       title: 'Friction',
       subject: 'Physics',
       status,
+      hasMediaServer,
       recording: null,
       startAt: server.in(0),
       durationMin: 60,
@@ -111,6 +112,18 @@ test('with permissions denied, a student watches and is never unmuted', async ()
   await sees(/you can watch but not speak/);
   expect(screen.getByLabelText('Teacher’s camera')).toBeOnTheScreen();
   expect(client.sending.microphone).toBe(false);
+});
+
+test('with no media server, a teacher is told before the camera is asked for', async () => {
+  const { request, enter } = await aLiveClass({
+    role: 'teacher',
+    status: 'scheduled',
+    hasMediaServer: false,
+  });
+  await enter();
+  await press('Start Live');
+  await sees(/^No media server is set up/);
+  expect(request).not.toHaveBeenCalled();
 });
 
 test('a failed join is retried three times with backoff, and then offers Retry', async () => {

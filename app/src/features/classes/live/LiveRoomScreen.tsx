@@ -1,12 +1,14 @@
 import { isStaff, type LiveClass } from '@online-classes/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useUser } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { commonStrings } from '../../../core/i18n/common';
+import { errorStrings } from '../../../core/i18n/errors';
 import { facts } from '../../../core/i18n/format';
 import { useGo } from '../../../core/routes';
 import { Badge, Button, Columns, EmptyState, LoadedScreen, Screen, Stack } from '../../../ui';
@@ -94,8 +96,27 @@ function Visit({ liveClass }: { liveClass: LiveClass }) {
   );
 }
 
-export const LiveRoomScreen = ({ id }: { id: string }) => (
-  <LoadedScreen title={useStrings(liveStrings).title} reading={useClass(id)}>
-    {(liveClass) => <Visit liveClass={liveClass} />}
-  </LoadedScreen>
-);
+function NoMediaServer({ title }: { title: string }) {
+  const t = useStrings(liveStrings);
+  const errors = useStrings(errorStrings);
+  return (
+    <Screen title={title}>
+      <EmptyState icon={VideoOff} title={t.notSetUp} detail={errors.media_not_configured} />
+    </Screen>
+  );
+}
+
+export function LiveRoomScreen({ id }: { id: string }) {
+  const staff = isStaff(useUser());
+  return (
+    <LoadedScreen title={useStrings(liveStrings).title} reading={useClass(id)}>
+      {(liveClass) =>
+        staff && liveClass.status === 'scheduled' && !liveClass.hasMediaServer ? (
+          <NoMediaServer title={liveClass.title} />
+        ) : (
+          <Visit liveClass={liveClass} />
+        )
+      }
+    </LoadedScreen>
+  );
+}
