@@ -4,6 +4,7 @@ export * from './Chips';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './feedback';
+export * from './FilterBar';
 export * from './Input';
 export * from './Kites';
 export * from './Later';

@@ -6,7 +6,7 @@ import { commonStrings } from '../../core/i18n/common';
 import { facts, lines, useFormat } from '../../core/i18n/format';
 import { usePages, useRead } from '../../core/queries';
 import { useInView } from '../../core/useInView';
-import { Button, Chips, Dialog, EmptyLine, Paged, Screen, space, Table, Text } from '../../ui';
+import { Button, Chips, Dialog, EmptyLine, FilterBar, Paged, Screen, space, Table, Text } from '../../ui';
 import { DayInput } from '../../ui/form';
 import { PersonPicker } from '../accounts/PersonPicker';
 import { auditStrings } from './strings';
@@ -29,7 +29,9 @@ function Entries(filter: { personId?: string; upTo?: string }) {
 
   return (
     <>
-      <Chips label={t.topic} choices={t.topics} value={topic} onChange={setTopic} />
+      <FilterBar>
+        <Chips label={t.topic} choices={t.topics} value={topic} onChange={setTopic} />
+      </FilterBar>
       <Paged pages={entries} empty={<EmptyLine text={t.nothing} />}>
         {(items) => (
           <Table

@@ -7,8 +7,14 @@ import { type Named, Picker } from '../../ui/form';
 import { useMyBatches } from './queries';
 import { batchStrings } from './strings';
 
+interface Props {
+  /** For sharing a line with chips, in a `FilterBar`. */
+  compact?: boolean;
+  onChange: (batchId: string | undefined) => void;
+}
+
 /** Narrows a list to one batch. Someone with a single batch never sees it. */
-export function BatchFilter({ onChange }: { onChange: (batchId: string | undefined) => void }) {
+export function BatchFilter({ compact, onChange }: Props) {
   const t = useStrings(batchStrings);
   const wide = useWide();
   const { pages, ...search } = useSearch(batches.list, { query: {} });
@@ -23,7 +29,7 @@ export function BatchFilter({ onChange }: { onChange: (batchId: string | undefin
 
   const options = { ...search, pages: { ...pages, data: pages.data && [everyBatch, ...pages.data] } };
   return (
-    <Stack style={{ width: wide ? 260 : '100%' }}>
+    <Stack style={{ width: wide ? 260 : compact ? 184 : '100%' }}>
       <Picker label={t.batch} hideLabel options={options} chosen={chosen} onChange={choose} />
     </Stack>
   );

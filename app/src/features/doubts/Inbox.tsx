@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useStrings } from '../../core/i18n/catalogue';
 import { usePages, useRead } from '../../core/queries';
 import { useGo } from '../../core/routes';
-import { Chips, Columns, EmptyState, List, Loaded, Paged, Row, Screen, useWide } from '../../ui';
+import { Chips, Columns, EmptyState, FilterBar, List, Loaded, Paged, Screen, useWide } from '../../ui';
 import { BatchFilter } from '../batches/BatchFilter';
 import { useMyBatches } from '../batches/queries';
 import { DoubtRow } from './DoubtRow';
@@ -38,21 +38,22 @@ export function Inbox() {
 
   return (
     <Screen title={t.inbox} page={wide ? openId : undefined}>
-      <Row wrap justify="between">
+      <FilterBar>
         <Chips
           label={t.show}
           choices={pick(t.states, ['open', 'overdue', 'answered', 'closed'])}
           value={show}
           onChange={setShow}
         />
-        <BatchFilter onChange={setBatchId} />
-      </Row>
-      <Chips
-        label={t.subject}
-        choices={Object.fromEntries(['', ...subjects].map((name) => [name, name || t.allSubjects]))}
-        value={subject}
-        onChange={setSubject}
-      />
+      </FilterBar>
+      <FilterBar picker={<BatchFilter compact onChange={setBatchId} />}>
+        <Chips
+          label={t.subject}
+          choices={Object.fromEntries(['', ...subjects].map((name) => [name, name || t.allSubjects]))}
+          value={subject}
+          onChange={setSubject}
+        />
+      </FilterBar>
       <Columns weights={[1, 1.2]}>
         <Paged pages={listed} empty={<EmptyState title={t.inboxEmpty} detail={t.inboxEmptyDetail} />}>
           {(items) => (

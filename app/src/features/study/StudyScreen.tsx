@@ -11,6 +11,7 @@ import {
   Chips,
   EmptyLine,
   EmptyState,
+  FilterBar,
   List,
   ListRow,
   Paged,
@@ -54,7 +55,9 @@ function Courses({ courses }: { courses: StudyCourse[] }) {
   return (
     <Stack gap="lg">
       {courses.length > 1 && (
-        <Chips label={t.course} choices={choices} value={course.id} onChange={setChosenId} />
+        <FilterBar>
+          <Chips label={t.course} choices={choices} value={course.id} onChange={setChosenId} />
+        </FilterBar>
       )}
       <Chapters course={course} />
     </Stack>

@@ -3,7 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { useSearch } from '../../../core/queries';
-import { Button, Chips, Divider, EmptyLine, Paged, Row, Screen, SearchInput } from '../../../ui';
+import {
+  Button,
+  Chips,
+  Divider,
+  EmptyLine,
+  FilterBar,
+  Paged,
+  Screen,
+  SearchInput,
+  useWide,
+} from '../../../ui';
 import { BatchFilter } from '../../batches/BatchFilter';
 import { InvoiceTable } from '../InvoiceTable';
 import { feeStrings } from '../strings';
@@ -20,10 +30,9 @@ function Invoices() {
   return (
     <>
       <SearchInput label={t.search} onSearch={setSearch} />
-      <Row wrap justify="between">
+      <FilterBar picker={<BatchFilter compact onChange={setBatchId} />}>
         <Chips label={t.views.invoices} choices={t.filters} value={show} onChange={setShow} />
-        <BatchFilter onChange={setBatchId} />
-      </Row>
+      </FilterBar>
       <Paged pages={pages} empty={<EmptyLine text={t.noInvoices} />}>
         {(invoices) => <InvoiceTable invoices={invoices} withStudents />}
       </Paged>
@@ -37,6 +46,7 @@ export function FeesScreen() {
   const t = useStrings(officeStrings);
   const [view, setView] = useState<keyof typeof VIEWS>('invoices');
   const [planning, setPlanning] = useState(false);
+  const wide = useWide();
   const Content = VIEWS[view];
 
   function newPlan() {
@@ -49,8 +59,10 @@ export function FeesScreen() {
       title={useStrings(feeStrings).title}
       actions={<Button icon={Plus} label={t.newPlan} onPress={newPlan} />}
     >
-      <Chips label={t.show} choices={t.views} value={view} onChange={setView} />
-      <Divider />
+      <FilterBar>
+        <Chips label={t.show} choices={t.views} value={view} onChange={setView} />
+      </FilterBar>
+      {wide && <Divider />}
       <Content />
       {planning && <PlanDialog onClose={() => setPlanning(false)} />}
     </Screen>
