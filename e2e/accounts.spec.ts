@@ -136,10 +136,11 @@ for (const [device, size] of Object.entries({ phone: PHONE, laptop: LAPTOP })) {
 
     await admin.page.goBack();
     await admin.press('Grant a role');
-    await admin.page.goBack();
+    // The first Back only closes the dialog, so its wait for a new address ends with the second.
+    const held = admin.page.goBack();
     await expect(admin.role('dialog')).toHaveCount(0);
     await expect(admin.page).toHaveURL('/roles');
-    await admin.page.goBack();
+    await Promise.all([held, admin.page.goBack()]);
     await expect(admin.role('heading', device === 'phone' ? 'More' : /^Morning/)).toBeVisible();
   });
 }
