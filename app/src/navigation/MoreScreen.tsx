@@ -1,13 +1,14 @@
 import { useStrings } from '../core/i18n/catalogue';
 import { useGo } from '../core/routes';
-import { List, ListRow, Screen, Tile } from '../ui';
+import { Badge, List, ListRow, Screen, Tile } from '../ui';
 import { SECTION_ICONS } from './icons';
-import { useMenu } from './menus';
+import { useMenu, useUnreadBehind } from './menus';
 import { navigationStrings } from './strings';
 
 export function MoreScreen() {
-  const { sections } = useStrings(navigationStrings);
+  const { sections, unread } = useStrings(navigationStrings);
   const go = useGo();
+  const unreadBehind = useUnreadBehind();
   return (
     <Screen title={sections.More}>
       <List>
@@ -16,6 +17,7 @@ export function MoreScreen() {
             key={name}
             leading={<Tile icon={SECTION_ICONS[name]} />}
             title={sections[name]}
+            badge={unreadBehind(name) > 0 && <Badge tone="brand" label={unread(unreadBehind(name))} />}
             onPress={() => go.section(name)}
           />
         ))}

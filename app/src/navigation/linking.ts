@@ -6,6 +6,8 @@ import { SECTIONS } from './sections';
 
 /** For the screens whose address does not name their section. */
 const SECTION_OF: Partial<Record<ScreenName, SectionName>> = {
+  Assignment: 'Study',
+  MyAssignments: 'Study',
   GradeQueue: 'Assignments',
   Invoice: 'Fees',
   StudentFees: 'Fees',
@@ -21,6 +23,7 @@ const SECTION_OF: Partial<Record<ScreenName, SectionName>> = {
 
 /** The screen that each of these is opened from, which takes the same params. */
 const OPENED_FROM: Partial<Record<ScreenName, ScreenName>> = {
+  Children: 'Profile',
   Privacy: 'Profile',
   Deletion: 'Profile',
   PersonAudit: 'Person',

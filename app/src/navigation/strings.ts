@@ -7,6 +7,7 @@ export const navigationStrings = catalogue({
     updateReady: 'A new version is ready.',
     update: 'Update',
     closeOtherTabs: 'The app is open in another tab too. Close that one first.',
+    unread: (amount: number) => `${amount} new`,
     withUnread: (section: string, unread: number) => (unread > 0 ? `${section}, ${unread} unread` : section),
     sections: {
       Home: 'Home',
@@ -35,6 +36,7 @@ export const navigationStrings = catalogue({
     updateReady: 'नया वर्शन तैयार है।',
     update: 'अपडेट करें',
     closeOtherTabs: 'ऐप दूसरे टैब में भी खुला है। पहले उसे बंद करें।',
+    unread: (amount) => `${amount} नए`,
     withUnread: (section, unread) => (unread > 0 ? `${section}, ${unread} नए` : section),
     sections: {
       Home: 'होम',

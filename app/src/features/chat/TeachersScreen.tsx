@@ -1,7 +1,7 @@
 import type { Person } from '@online-classes/contract';
 import { useStrings } from '../../core/i18n/catalogue';
 import { facts } from '../../core/i18n/format';
-import { EmptyState, List, Paged, Screen } from '../../ui';
+import { EmptyState, List, Paged, Screen, Text } from '../../ui';
 import { ForChosenChild } from '../parents/ForChosenChild';
 import { ContactRow, useContacts } from './Contacts';
 import { chatStrings } from './strings';
@@ -14,16 +14,19 @@ function Teachers({ child }: { child: Person }) {
       empty={<EmptyState title={t.noTeachers} detail={t.noTeachersDetail(child.name)} />}
     >
       {(teachers) => (
-        <List>
-          {teachers.map((teacher) => (
-            <ContactRow
-              key={teacher.id}
-              contact={teacher}
-              studentId={child.id}
-              caption={facts(teacher.subjects.join(', '), teacher.batchNames.join(', '))}
-            />
-          ))}
-        </List>
+        <>
+          <Text muted>{t.teachersLead}</Text>
+          <List>
+            {teachers.map((teacher) => (
+              <ContactRow
+                key={teacher.id}
+                contact={teacher}
+                studentId={child.id}
+                caption={facts(teacher.subjects.join(', '), teacher.batchNames.join(', '))}
+              />
+            ))}
+          </List>
+        </>
       )}
     </Paged>
   );

@@ -26,6 +26,11 @@ async function onAClassPage(role, state) {
   return { server, capabilities, held };
 }
 
+test('a student is told how a coming class is joined', async () => {
+  await onAClassPage('student', { status: 'scheduled' });
+  await sees(/^You can join from here or from Home/);
+});
+
 test('minutes that are watched offline are counted once the network is back, and skipped ones never', async () => {
   const { server } = await onAClassPage('student', { status: 'recorded' });
   const watched = server.on(classes.watched);

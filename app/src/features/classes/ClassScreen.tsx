@@ -117,6 +117,7 @@ function ClassPage({ liveClass }: { liveClass: LiveClass }) {
         <Fact icon={Users} text={liveClass.batchName} />
         {attendance && <Fact icon={UserCheck} text={t.youAttended(format.minutes(attendance.minutes))} />}
       </Card>
+      {!staff && status === 'scheduled' && !badge && <Notice text={t.howToJoin} />}
       {changeable && (
         <Row wrap gap="sm">
           {!standsIn && <Button kind="secondary" label={t.edit} onPress={() => go.to('EditClass', { id })} />}

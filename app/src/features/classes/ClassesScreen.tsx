@@ -6,7 +6,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import { useFormat } from '../../core/i18n/format';
 import { useGo } from '../../core/routes';
-import { Badge, Button, Chips, EmptyState, Paged, Row, Screen, Section, Table } from '../../ui';
+import { Badge, Button, Chips, EmptyState, Paged, Row, Screen, Section, Table, useWide } from '../../ui';
 import { BatchFilter } from '../batches/BatchFilter';
 import { batchStrings } from '../batches/strings';
 import { useClassBadge } from './ClassBadge';
@@ -43,10 +43,11 @@ function ClassTable({ label, items }: { label: string; items: LiveClass[] }) {
 export function ClassesScreen() {
   const t = useStrings(classStrings);
   const go = useGo();
+  const wide = useWide();
   const [batchId, setBatchId] = useState<string>();
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   const schedule = isStaff(useUser()) && (
-    <Button icon={Plus} label={t.schedule} onPress={() => go.to('NewClass')} />
+    <Button icon={wide ? Plus : undefined} label={t.schedule} onPress={() => go.to('NewClass')} />
   );
 
   return (

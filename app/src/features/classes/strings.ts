@@ -28,6 +28,7 @@ export const classStrings = catalogue({
     due: 'Due to start now',
     details: 'Details',
     join: 'Join class',
+    howToJoin: 'You can join from here or from Home once the teacher starts the class.',
     startLive: 'Start Live',
 
     attendance: 'Attendance',
@@ -86,6 +87,7 @@ export const classStrings = catalogue({
     due: 'शुरू होने का समय हो गया',
     details: 'जानकारी',
     join: 'क्लास में जुड़ें',
+    howToJoin: 'शिक्षक के क्लास शुरू करने पर आप यहाँ से या होम से जुड़ सकते हैं।',
     startLive: 'लाइव शुरू करें',
 
     attendance: 'हाज़िरी',

@@ -21,11 +21,12 @@ export function BatchesField<Values extends FieldValues>({
   const options = useSearch(batches.list, { query: { limit: 100 } });
   const [picked, setPicked] = useState<Named[]>([]);
   const listed = options.pages.data ?? [];
+  const showsOthers = disabled ? others.length > 0 : listed.length > 1 || options.search !== undefined;
   const set = (...ids: string[]) => change([...new Set(ids)]);
   return (
     <>
       <BatchPicker value={first} error={error} disabled={disabled} onChange={(id) => set(id, ...others)} />
-      {first !== undefined && (listed.length > 1 || options.search !== undefined) && (
+      {first !== undefined && showsOthers && (
         <Picker
           multiple
           label={t.alsoFor}

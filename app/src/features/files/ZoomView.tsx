@@ -9,7 +9,7 @@ import type { ZoomAreaProps, ZoomControls } from '../../capabilities';
 import { useStrings } from '../../core/i18n/catalogue';
 import { commonStrings } from '../../core/i18n/common';
 import type { KeptFile } from '../../core/store';
-import { IconButton, Overlay, paper, Row, space } from '../../ui';
+import { IconButton, Overlay, paper, radius, Row, space } from '../../ui';
 import { useSource } from './source';
 import { fileStrings } from './strings';
 
@@ -62,7 +62,16 @@ export function ZoomView({ ZoomArea, uri, file, label, onClose }: ZoomViewProps)
             </View>
           </View>
         </ZoomArea>
-        <Row style={{ position: 'absolute', alignSelf: 'center', bottom: bottom + space.lg }}>
+        <Row
+          padding="sm"
+          style={{
+            position: 'absolute',
+            alignSelf: 'center',
+            bottom: bottom + space.sm,
+            borderRadius: radius.pill,
+            backgroundColor: paper.night,
+          }}
+        >
           <IconButton
             kind="raised"
             icon={ZoomOut}

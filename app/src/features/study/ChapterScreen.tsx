@@ -1,5 +1,4 @@
 import { type Chapter, isStaff, type Material, study } from '@online-classes/contract';
-import Link from 'lucide-react-native/icons/link';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useUser } from '../../core/context';
@@ -22,7 +21,7 @@ function ChapterPage({ chapter, materials }: { chapter: Chapter; materials: Page
 
   const actions = staff && (
     <>
-      <Button kind="secondary" icon={Link} label={t.addLink} onPress={() => setDialog({})} />
+      <Button kind="secondary" label={t.addLink} onPress={() => setDialog({})} />
       <Button icon={Upload} label={t.upload} onPress={adding.documents} />
     </>
   );

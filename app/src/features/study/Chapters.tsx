@@ -21,7 +21,7 @@ export function Chapters({ course }: { course: { id: string; title: string } }) 
   return (
     <Section
       title={course.title}
-      action={staff && <Button icon={Plus} label={t.newChapter} onPress={() => setDialog({})} />}
+      action={staff && <Button kind="quiet" icon={Plus} label={t.newChapter} onPress={() => setDialog({})} />}
     >
       <Paged
         pages={chapters}

@@ -184,14 +184,15 @@ test('the host is asked before going back out of a class, and not again after en
   await enter();
   await show();
   for (const button of ['Back', 'Keep teaching']) await press(button);
-  await sees('12 in class');
+  expect(await screen.findByLabelText('12 in class')).toBeOnTheScreen();
   for (const button of ['Back', 'Leave']) await press(button);
-  expect(screen.queryByText('12 in class')).toBeNull();
+  expect(screen.queryByLabelText('12 in class')).toBeNull();
 
   await enter();
   await show();
   for (const button of ['End class', 'End class']) await press(button);
-  expect(screen.queryByText(/12 in class|Leave while/)).toBeNull();
+  expect(screen.queryByLabelText('12 in class')).toBeNull();
+  expect(screen.queryByText(/Leave while/)).toBeNull();
 });
 
 test('a teacher checks camera and microphone before anything is joined, and then goes live', async () => {
@@ -211,7 +212,7 @@ test('a teacher checks camera and microphone before anything is joined, and then
 
   await press('Go live');
   await show();
-  await sees('12 in class');
+  expect(await screen.findByLabelText('12 in class')).toBeOnTheScreen();
   expect(client.sending).toMatchObject({ microphone: true, camera: false });
 });
 

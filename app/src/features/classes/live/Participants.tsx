@@ -5,7 +5,7 @@ import { useAccount } from '../../../core/context';
 import { useStrings } from '../../../core/i18n/catalogue';
 import { commonStrings } from '../../../core/i18n/common';
 import { usePages } from '../../../core/queries';
-import { Button, Dialog, EmptyLine, List, ListRow, Paged, SearchInput } from '../../../ui';
+import { Button, Dialog, EmptyLine, List, ListRow, Paged, SearchInput, useWide } from '../../../ui';
 import { liveStrings } from './strings';
 
 /** Joins are not announced, so the list is read again for as long as it is open. */
@@ -51,7 +51,13 @@ export function ParticipantsButton({ classId, count }: { classId: string; count:
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button kind="secondary" icon={Users} label={t.participants(count)} onPress={() => setOpen(true)} />
+      <Button
+        kind="secondary"
+        icon={Users}
+        label={useWide() ? t.participants(count) : String(count)}
+        spokenLabel={t.participants(count)}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Dialog title={t.students} onClose={() => setOpen(false)}>
           <Students classId={classId} />

@@ -7,6 +7,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../../core/i18n/catalogue';
 import {
+  Divider,
   radius,
   Row,
   Stack,
@@ -144,6 +145,7 @@ export function Palette({
   return (
     <>
       <StateCounts states={sections.flatMap(({ states }) => states)} />
+      <Divider />
       {sections.map(({ title, first, states }) => (
         <Stack key={first} gap="xs">
           {sections.length > 1 && <Text variant="label">{title}</Text>}

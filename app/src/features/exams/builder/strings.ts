@@ -58,8 +58,7 @@ export const builderStrings = catalogue({
       action: 'Remove the options',
     },
     text: 'Question text',
-    textHint:
-      'Formulas go between $ signs: $\\frac{1}{2}mv^2$, $\\ce{H2SO4}$.\nA table’s row is | like | this |',
+    textHint: 'Formulas: $\\frac{1}{2}mv^2$, $\\ce{H2SO4}$\nTable row: | like | this |',
     preview: 'Preview',
     badFormula: (tex: string, reason: string) => `“${tex}” will not draw: ${reason}`,
     strayFormula: (tex: string) => `“${tex}” is LaTeX, but it is not between two $ signs.`,

@@ -40,9 +40,9 @@ export function RankList({
       !(exam.onPaper && state) &&
         facts(
           t.states[state ?? (closed ? 'absent' : 'notStarted')],
-          submittedAt && format.when(submittedAt),
           extraMin > 0 && extraTime(format.minutes(extraMin)),
         ),
+      !exam.onPaper && submittedAt && format.when(submittedAt),
     );
   const extendButton = (student: RankedStudent) =>
     (student.state ? student.state === 'in_progress' : !closed) && (

@@ -63,7 +63,7 @@ export const oversightStrings = catalogue({
     extraTime: 'Extra time',
     extraTimeFor: (name: string) => `Extra time for ${name}`,
     extraMinutes: 'Extra minutes',
-    extraHint: 'It also reaches a student who is writing now. 0 takes it away.',
+    extraHint: 'It also reaches a student who is writing now. Enter 0 to take extra time away.',
 
     rankList: 'Rank list',
     spreadsheet: 'Spreadsheet',

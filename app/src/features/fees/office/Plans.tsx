@@ -109,13 +109,13 @@ export function Plans() {
           <Button kind="plain" label={settings.title} onPress={() => go.section('Settings')} />
         </Notice>
       )}
+      <Chips label={t.views.plans} choices={shown} value={show} onChange={setShow} />
       <Paged
         pages={usePages(fees.plans, { query: { show } })}
         empty={<EmptyState title={t.noPlans} detail={t.noPlansDetail} />}
       >
         {(plans) => plans.map((plan) => <PlanCard key={plan.id} plan={plan} />)}
       </Paged>
-      <Chips label={t.views.plans} choices={shown} value={show} onChange={setShow} />
     </>
   );
 }

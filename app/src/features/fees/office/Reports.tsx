@@ -40,7 +40,7 @@ function Amounts<Key extends string>({ heading, keys, names, rows, empty, childr
           />
         ))}
       </Row>
-      <Row>{children}</Row>
+      <Row wrap>{children}</Row>
       <Table
         label={heading}
         items={rows}
