@@ -134,13 +134,14 @@ for (const [device, size] of Object.entries({ phone: PHONE, laptop: LAPTOP })) {
     await admin.press('Save');
     await admin.sees('The institute needs an admin.');
 
-    await admin.page.goBack();
-    await admin.press('Grant a role');
-    // The first Back only closes the dialog, so its wait for a new address ends with the second.
+    // The dialog takes the first Back, whose wait for a new address ends with the second.
     const held = admin.page.goBack();
+    await admin.press('Discard');
     await expect(admin.role('dialog')).toHaveCount(0);
-    await expect(admin.page).toHaveURL('/roles');
+    await expect(admin.page).toHaveURL(/people/);
     await Promise.all([held, admin.page.goBack()]);
+    await expect(admin.role('button', 'Grant a role')).toBeVisible();
+    await admin.page.goBack();
     await expect(admin.role('heading', device === 'phone' ? 'More' : /^Morning/)).toBeVisible();
   });
 }
