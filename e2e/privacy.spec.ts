@@ -14,7 +14,7 @@ test('a student reads the privacy page, takes a copy of her data and asks for de
   institute,
   open,
 }) => {
-  await institute.background.start();
+  institute.background.start();
   const asha = await institute.person('student', 'Asha Rao');
   const student = await open(null);
   const [opened] = await Promise.all([

@@ -30,7 +30,7 @@ async function soundMissedOver(seconds, user) {
 
 test('quality follows a student’s line down to sound alone, and back up', async ({ institute, room }) => {
   // Without the server's heartbeat, the teacher takes a quiet socket for lost and rejoins, which breaks the sound.
-  await institute.background.start();
+  institute.background.start();
   const line = aLine();
   const teacher = await room.enter(room.teacher);
   const slides = await shareSlides(teacher.page);

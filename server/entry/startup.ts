@@ -58,6 +58,6 @@ export async function launch(
   { http, background }: Awaited<ReturnType<typeof createServer>>,
   address: Address,
 ) {
-  await background.start();
+  background.start();
   return listen(http, address);
 }

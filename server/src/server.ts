@@ -1,4 +1,5 @@
 import Fastify, { LogController } from 'fastify';
+import { createBackground } from './core/background';
 import type { Runtime } from './core/context';
 import { downloadsFeature } from './core/downloads';
 import { eventsFeature } from './core/events/feature';
@@ -9,7 +10,6 @@ import { sendError } from './core/http/errors';
 import { createRates, DEFAULT_LIMITS, type Limits } from './core/http/limits';
 import { sendSecurityHeaders } from './core/http/securityHeaders';
 import { acceptSockets } from './core/http/sockets';
-import { createBackground } from './core/jobs';
 import { loggerOptions, type LogOptions } from './core/logging';
 import { createMemo } from './core/memo';
 import { monitoringFeature } from './core/monitoring';

@@ -23,7 +23,7 @@ test('a running server takes up jobs under the name by which it reports itself a
       await sql`select 1 from graphile_worker.jobs join job_runners on job_runners.id = locked_by`.execute(db)
     ).rows;
   });
-  await background.start();
+  background.start();
   await expect.poll(() => holders).toHaveLength(1);
 });
 
@@ -33,7 +33,7 @@ test('the jobs of a lane follow one another without waiting for a poll', async (
     select graphile_worker.add_job(task_identifier, payload, queue_name => 'lane')
     from graphile_worker.jobs join graphile_worker._private_jobs using (id), generate_series(1, 20)
   `.execute(db);
-  await background.start();
+  background.start();
   const waiting = sql`select from graphile_worker.jobs where queue_name = 'lane'`;
   await expect.poll(async () => (await waiting.execute(db)).rows, { timeout: 10 * SECOND }).toEqual([]);
 });
@@ -53,6 +53,27 @@ test('a job whose server died is freed within a minute, and not while it may be 
   clock.advance(30 * SECOND);
   await background.catchUp();
   expect(job).toHaveBeenCalledOnce();
+});
+
+test('a connection that is cut as a job finishes stops neither the server nor the queue', async () => {
+  const { background, clock, db, job } = await withWaitingJob();
+  await sql`
+    create sequence finishes;
+    create function cut() returns trigger language plpgsql as $$ begin
+      perform pg_terminate_backend(pg_backend_pid()) where nextval('finishes') = 1;
+      return old;
+    end $$;
+    create trigger cut before delete on graphile_worker._private_jobs for each row execute function cut();
+  `.execute(db);
+  background.start();
+  await expect
+    .poll(() => db.selectFrom('jobRunners').select('id').execute(), { timeout: 20 * SECOND })
+    .toHaveLength(3);
+
+  clock.advance(50 * SECOND);
+  await background.catchUp();
+  await expect.poll(async () => (await sql`select from graphile_worker.jobs`.execute(db)).rows).toEqual([]);
+  expect(job).toHaveBeenCalledTimes(2);
 });
 
 test('two servers that start together on an empty database both come up', async () => {
