@@ -11,7 +11,7 @@ export const formatStrings = catalogue({
     // Spelled out here, which spares a cheap phone the cost of Intl.
     weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
     months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-    timeOfDay: (clock: string, hour: number) => `${clock} ${hour < 12 ? 'am' : 'pm'}`,
+    timeOfDay: (clock: string, hour: number) => `${clock}\u00a0${hour < 12 ? 'am' : 'pm'}`,
     nearbyDays: ['Yesterday', 'Today', 'Tomorrow'],
     days: (days: number) => count(days, 'day'),
     hours: (hours: number) => `${hours} hr`,
@@ -23,7 +23,7 @@ export const formatStrings = catalogue({
     weekdays: ['सोम', 'मंगल', 'बुध', 'गुरु', 'शुक्र', 'शनि', 'रवि'],
     months: ['जनवरी', 'फ़रवरी', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अगस्त', 'सितंबर', 'अक्टूबर', 'नवंबर', 'दिसंबर'],
     timeOfDay: (clock, hour) =>
-      `${hour < 4 || hour >= 20 ? 'रात' : hour < 12 ? 'सुबह' : hour < 16 ? 'दोपहर' : 'शाम'} ${clock}`,
+      `${hour < 4 || hour >= 20 ? 'रात' : hour < 12 ? 'सुबह' : hour < 16 ? 'दोपहर' : 'शाम'}\u00a0${clock}`,
     nearbyDays: ['बीता कल', 'आज', 'कल'],
     days: (days) => `${days} दिन`,
     hours: (hours) => `${hours} घं.`,
