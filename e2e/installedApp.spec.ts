@@ -63,6 +63,6 @@ test('a test keeps its pictures offline, and a new version waits until it is ove
   // The app may be busy with the server at the moment of the press.
   await student.page.evaluate(() => void setInterval(() => fetch('/api/health').catch(() => {}), 10));
   await Promise.all([student.page.waitForEvent('load'), student.press('Update')]);
-  await student.sees('Pending assignments');
+  await student.sees('Notebook');
   expect(await student.page.evaluate(async () => (await navigator.serviceWorker.ready).waiting)).toBeNull();
 });

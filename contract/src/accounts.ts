@@ -28,6 +28,8 @@ export const Session = DeviceKind.extend({
   /** Right to within a day. */
   usedAt: Instant,
   current: z.boolean(),
+  /** Whether it has a device token. */
+  showsAlerts: z.boolean(),
 });
 export type Session = z.infer<typeof Session>;
 

@@ -30,6 +30,9 @@ export const PushToken = z.object({
 });
 export type PushToken = z.infer<typeof PushToken>;
 
+/** A phone's device token, which the app makes once. No push service is behind it: alerts come over the socket. */
+const PhoneToken = z.object({ installation: Id });
+
 export const notifications = feature('notifications', {
   list: {
     summary: 'One’s feed, newest first',
@@ -79,11 +82,19 @@ export const notifications = feature('notifications', {
     reply: Done,
   },
   registerDevice: {
-    summary: 'Have this session’s alerts sent by Web Push, until the session ends',
+    summary:
+      'Register the token of a device that shows alerts, until its session ends. A browser then gets Web Push.',
     method: 'PUT',
     path: '/me/push-token',
     roles: 'signedIn',
-    body: PushToken,
+    body: z.union([PushToken, PhoneToken]),
+    reply: Done,
+  },
+  revokeDevice: {
+    summary: 'Revoke the token of a device on which alerts are no longer allowed',
+    method: 'DELETE',
+    path: '/me/push-token',
+    roles: 'signedIn',
     reply: Done,
   },
 });

@@ -15,8 +15,9 @@ create table push_keys (
 -- A token goes with its session, so whatever ends a session also ends its pushes.
 create table push_tokens (
   session_id uuid primary key references sessions on delete cascade,
-  endpoint text not null unique,
-  keys jsonb not null
+  -- A browser's is the address that it is pushed at. A phone's has no keys, and is never pushed to.
+  token text not null unique,
+  keys jsonb
 );
 
 -- session_id has no foreign key, or someone signing out could fail the change that is notifying them.

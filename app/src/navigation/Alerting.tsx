@@ -2,7 +2,8 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
 import type { ScreenName } from '../core/routes';
 import { useLocalReminders } from '../features/classes/useLocalReminders';
-import { useAlertTaps, useArrivingAlerts, usePushToken } from '../features/notifications/useAlerts';
+import { useAlertTaps, useArrivingAlerts } from '../features/notifications/useAlerts';
+import { useDeviceToken } from '../features/notifications/useDeviceToken';
 import { SCREENS } from './screens';
 
 /** Draws nothing. It sits inside the navigator, since a tap on an alert opens a screen. */
@@ -18,7 +19,7 @@ export function Alerting() {
     );
   });
   useAlertTaps();
-  usePushToken();
+  useDeviceToken();
   useLocalReminders();
   return null;
 }

@@ -12,4 +12,5 @@ export const rows = [
   [notifications.settings, SIGNED_IN],
   [notifications.setToggle, SIGNED_IN, () => ({ params: { toggle: 'chat' }, body: { on: true } })],
   [notifications.registerDevice, SIGNED_IN, () => ({ body: token })],
+  [notifications.revokeDevice, SIGNED_IN],
 ];

@@ -8,7 +8,11 @@ import { usePages } from '../../core/queries';
 import { Badge, Button, EmptyLine, List, ListRow, Paged, Section, Tile, useFeedback } from '../../ui';
 import { accessStrings } from './accessStrings';
 
-function DeviceRow({ session: { id, browser, system, createdAt, usedAt, current } }: { session: Session }) {
+function DeviceRow({
+  session: { id, browser, system, createdAt, usedAt, current, showsAlerts },
+}: {
+  session: Session;
+}) {
   const t = useStrings(accessStrings);
   const format = useFormat();
   const { write } = useAccount();
@@ -19,7 +23,11 @@ function DeviceRow({ session: { id, browser, system, createdAt, usedAt, current 
     <ListRow
       leading={<Tile icon={system === 'Android' || system === 'iOS' ? Smartphone : Laptop} />}
       title={name}
-      caption={lines(t.signedInOn(format.when(createdAt)), !current && t.lastUsed(format.day(usedAt)))}
+      caption={lines(
+        t.signedInOn(format.when(createdAt)),
+        !current && t.lastUsed(format.day(usedAt)),
+        showsAlerts ? t.alertsOn : t.alertsOff,
+      )}
       badge={
         current ? (
           <Badge tone="success" label={t.thisDevice} />

@@ -54,7 +54,7 @@ function beforeClass() {
   return { phone, server, state, notify, alerts: phone.capabilities.alerts };
 }
 
-const [IN_30, IN_5] = [30, 5].map((minutes) => `Friction live in ${minutes} min, at 10:40 am`);
+const [IN_30, IN_5] = [30, 5].map((minutes) => `Friction live in ${minutes} min, at 10:40\u00a0am`);
 
 test('each reminder shows once, though both the phone’s alarm and the server bring it', async () => {
   const { phone, notify, alerts } = beforeClass();
@@ -106,8 +106,8 @@ test('moving a class moves its alarms, and cancelling it removes them', async ()
   await notify({ type: 'class', event: 'moved' });
   await pass(31 * MINUTE);
   expect(alerts.bodies()).toEqual([
-    'Friction has moved to Today, 11:00 am',
-    'Friction live in 30 min, at 11:00 am',
+    'Friction has moved to Today, 11:00\u00a0am',
+    'Friction live in 30 min, at 11:00\u00a0am',
   ]);
 
   state.timetable[0].status = 'cancelled';
@@ -189,4 +189,25 @@ test('until alerts are allowed, news shows inside the app, and Home asks once', 
   await pass(SECOND);
   expect(await alerts.alarms.pending()).toHaveLength(2);
   expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull();
+});
+
+test('a phone registers the same token at each start, and revokes it once when alerts are no longer allowed', async () => {
+  const { phone, server, alerts } = beforeClass();
+  const [register, revoke] = [server.on(notifications.registerDevice), server.on(notifications.revokeDevice)];
+  async function restart() {
+    await pass(SECOND);
+    await phone.kill();
+    await phone.launch();
+    await pass(SECOND);
+  }
+  await phone.signIn();
+  await restart();
+  alerts.state = 'askable';
+  await restart();
+  await restart();
+
+  const [first, ...later] = register.mock.calls.map(([{ body }]) => body);
+  expect(first).toEqual({ installation: expect.any(String) });
+  expect(later).toEqual([first]);
+  expect(revoke).toHaveBeenCalledTimes(1);
 });

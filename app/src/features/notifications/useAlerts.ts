@@ -3,16 +3,15 @@ import { isEqual, noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import type { AlertSubject } from '../../capabilities';
 import { useAccount, useCapabilities, useDevice, useOnline } from '../../core/context';
-import { useLanguage, useStrings } from '../../core/i18n/catalogue';
+import { useStrings } from '../../core/i18n/catalogue';
 import { useFormat } from '../../core/i18n/format';
-import { useRead } from '../../core/queries';
 import { useGo } from '../../core/routes';
 import { appIsInFront } from '../../core/useInView';
 import { useFeedback } from '../../ui';
 import { alertOf } from './alert';
 import { describe } from './describe';
 import { hasRung } from './localReminders';
-import { useAlertPermission, useUnread } from './queries';
+import { useUnread } from './queries';
 import { notificationWording } from './wording';
 
 const CURSOR_KEY = 'alertCursor';
@@ -88,22 +87,4 @@ export function useArrivingAlerts(openScreen: () => OpenScreen | undefined) {
     if (online && newest !== undefined)
       capabilities.storage.exclusively('alerts', () => collect()).catch(noop);
   }, [capabilities, newest, online]);
-}
-
-/** Gives the server this browser's token at each start, since a browser may replace it at any time. */
-export function usePushToken() {
-  const { call, session } = useAccount();
-  const { subscribe } = useCapabilities().alerts;
-  const wanted = useAlertPermission().allowed && subscribe !== null;
-  const pushKey = useRead(notifications.settings, {}, { enabled: wanted }).data?.pushKey;
-  const language = useLanguage();
-  const online = useOnline();
-
-  useEffect(() => {
-    if (!wanted || !pushKey || !online) return;
-    // Without a token, alerts still arrive while the app is open.
-    subscribe(pushKey, { userId: session.userId, language })
-      .then((body) => call(notifications.registerDevice, { body }))
-      .catch(noop);
-  }, [call, session, subscribe, wanted, pushKey, language, online]);
 }

@@ -26,6 +26,6 @@ export async function writeNotifications(db: Db, now: string, notified: Notified
     )
     insert into pushes (notification_id, session_id, due_at)
     select written.id, session_id, ${plus(now, PUSH_DELAY_MS)}::timestamptz
-    from written join sessions using (user_id) join push_tokens on session_id = sessions.id
+    from written join sessions using (user_id) join push_tokens on session_id = sessions.id and keys is not null
   `.execute(db);
 }

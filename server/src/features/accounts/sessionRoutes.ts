@@ -21,7 +21,9 @@ export const sessionRoutes = [
     async handle({ db, now, user }, { id }, { query }) {
       const open = db
         .selectFrom('sessions')
-        .selectAll()
+        .leftJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+        .selectAll('sessions')
+        .select((eb) => eb('token', 'is not', null).$castTo<boolean>().as('showsAlerts'))
         .where('userId', '=', id)
         .where('expiresAt', '>', now);
       const { items, next } = await paginate(open, query, ['createdAt', 'id'], 'desc');

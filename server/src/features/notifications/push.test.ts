@@ -1,13 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { accounts, DAY, HOUR, MINUTE, notifications, SECOND } from '@online-classes/contract';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { isAtOneOf, PUSH_SERVICES } from '../../../adapters/webPush';
 import { anAnnouncement } from '../../../test/factories/announcements';
-import { aBatch } from '../../../test/factories/batches';
+import { aBatch, byId } from '../../../test/factories/batches';
 import { aConversation, say } from '../../../test/factories/chat';
 import { aClass } from '../../../test/factories/classes';
 import { sharedInstitute } from '../../../test/harness';
 import { startPushService } from '../../../test/pushService';
-import { alertsFor, feedOf } from '../../../test/reading';
+import { alertsFor, feedOf, itemsOf } from '../../../test/reading';
 import { PUSH_DELAY_MS } from '../../core/events/notifications';
 
 const [service, unknownService] = [await startPushService(), await startPushService()];
@@ -143,8 +144,8 @@ test('an unknown service is never contacted: not by registering, by a stored tok
   const { token } = await aBrowser(batch.students[1]);
   await institute.db
     .updateTable('pushTokens')
-    .set({ endpoint })
-    .where('endpoint', '=', token.endpoint)
+    .set({ token: endpoint })
+    .where('token', '=', token.endpoint)
     .execute();
   await announce(batch);
   await pass();
@@ -165,4 +166,27 @@ test.each([
   ['https://localhost/abc', false],
 ])('in production, %s is a known service: %s', (endpoint, known) => {
   expect(isAtOneOf(PUSH_SERVICES, endpoint)).toBe(known);
+});
+
+test('a phone’s token belongs to whoever registered it last, is never pushed to, and can be revoked', async () => {
+  const batch = await aBatch(institute, { students: 2 });
+  const [sister, brother] = batch.students;
+  const body = { installation: randomUUID() };
+  const showsAlerts = async (person) =>
+    (await itemsOf(institute.admin, accounts.sessions, byId(person)))[0].showsAlerts;
+  const whoShowsAlerts = () => Promise.all([sister, brother].map(showsAlerts));
+
+  await sister.call(notifications.registerDevice, { body });
+  expect(await whoShowsAlerts()).toEqual([true, false]);
+  await brother.call(notifications.registerDevice, { body });
+  expect(await whoShowsAlerts()).toEqual([false, true]);
+
+  const [collect, send] = [await alertsFor(brother), vi.spyOn(institute.services.push, 'send')];
+  await announce(batch);
+  await pass();
+  expect(send).not.toHaveBeenCalled();
+  expect(await collect()).toHaveLength(1);
+
+  await brother.call(notifications.revokeDevice);
+  expect(await whoShowsAlerts()).toEqual([false, false]);
 });

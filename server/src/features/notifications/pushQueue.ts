@@ -49,7 +49,7 @@ const claimDue = ({ db, now }: Context) =>
       'notifications.content',
       'claimed.sessionId',
       'claimed.attempts',
-      'pushTokens.endpoint',
+      'pushTokens.token as endpoint',
       'pushTokens.keys',
       alertExpiry.as('expiresAt'),
       deservesAlert(now).as('deserved'),
@@ -65,7 +65,7 @@ async function attempt({ db, now, services, log }: Context, push: Push) {
     const lifetimeMs = Date.parse(push.expiresAt) - Date.parse(now);
     const answer = await services.push.send({ endpoint, keys }, { id, userId, content }, lifetimeMs);
     if (answer === 'sent') return 'sent';
-    await db.deleteFrom('pushTokens').where('endpoint', '=', endpoint).execute();
+    await db.deleteFrom('pushTokens').where('token', '=', endpoint).execute();
     return 'dropped';
   } catch (err) {
     log.warn({ err, notificationId: id, attempts }, 'A push was not delivered');

@@ -72,17 +72,26 @@ const alertRoutes = [
 
   route(notifications.registerDevice, {
     authorize: ownRows,
-    async handle({ db, services }, { sessionId }, { body: { endpoint, keys } }) {
-      if (!services.push.knows(endpoint)) throw new Refusal('unknown_push_service');
-      const token = { endpoint, keys: JSON.stringify(keys) };
-      // A browser has one address, and it belongs to whoever is signed in there now.
-      await db.deleteFrom('pushTokens').where('endpoint', '=', endpoint).execute();
+    async handle({ db, services }, { sessionId }, { body }) {
+      const device =
+        'endpoint' in body
+          ? { token: body.endpoint, keys: JSON.stringify(body.keys) }
+          : { token: body.installation, keys: null };
+      if (device.keys && !services.push.knows(device.token)) throw new Refusal('unknown_push_service');
+      // A device has one token, and it belongs to whoever is signed in there now.
+      await db.deleteFrom('pushTokens').where('token', '=', device.token).execute();
       await db
         .insertInto('pushTokens')
-        .values({ sessionId, ...token })
-        .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(token))
+        .values({ sessionId, ...device })
+        .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(device))
         .execute();
     },
+  }),
+
+  route(notifications.revokeDevice, {
+    authorize: ownRows,
+    handle: ({ db }, { sessionId }) =>
+      db.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute(),
   }),
 ];
 

@@ -4,7 +4,11 @@ import type { Generated, JSONColumnType } from 'kysely';
 export interface NotificationTables {
   mutedAlerts: { userId: string; toggle: AlertToggle };
   pushKeys: { publicKey: string; privateKey: string };
-  pushTokens: { sessionId: string; endpoint: string; keys: JSONColumnType<PushToken['keys']> };
+  pushTokens: {
+    sessionId: string;
+    token: string;
+    keys: JSONColumnType<PushToken['keys'] | null, string | null, string | null>;
+  };
   pushes: {
     notificationId: string;
     sessionId: string;

@@ -1,0 +1,48 @@
+import { accounts, notifications } from '@online-classes/contract';
+import { noop } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { v4 as newId } from 'uuid';
+import { useAccount, useCapabilities, useDevice, useOnline } from '../../core/context';
+import { useLanguage } from '../../core/i18n/catalogue';
+import { useRead } from '../../core/queries';
+import type { Store } from '../../core/store';
+import { useAlertPermission } from './queries';
+
+const INSTALLATION_KEY = 'installation';
+const REGISTERED_KEY = 'hasDeviceToken';
+
+function phoneToken(store: Store) {
+  if (!store.get(INSTALLATION_KEY)) store.set(INSTALLATION_KEY, newId());
+  return { installation: store.get(INSTALLATION_KEY) as string };
+}
+
+/** Registers the token at each start, since a browser may replace it at any time, and revokes it with the permission. */
+export function useDeviceToken() {
+  const device = useDevice();
+  const { call, refresh, session, store } = useAccount();
+  const { subscribe } = useCapabilities().alerts;
+  const { permission, allowed } = useAlertPermission();
+  const settings = useRead(notifications.settings, {}, { enabled: allowed && subscribe !== null });
+  const pushKey = subscribe && settings.data?.pushKey;
+  const language = useLanguage();
+  const online = useOnline();
+
+  async function register() {
+    const reader = { userId: session.userId, language };
+    const body = subscribe ? pushKey && (await subscribe(pushKey, reader)) : phoneToken(device.store);
+    if (body) await call(notifications.registerDevice, { body });
+  }
+
+  const followPermission = useEffectEvent(async () => {
+    if (!allowed && !store.get(REGISTERED_KEY)) return;
+    // It is noted first, in case only the reply is lost.
+    store.set(REGISTERED_KEY, true);
+    await (allowed ? register() : call(notifications.revokeDevice).then(() => store.remove(REGISTERED_KEY)));
+    await refresh(accounts.sessions);
+  });
+
+  useEffect(() => {
+    // Without a token, alerts still arrive while the app is open.
+    if (permission && online) followPermission().catch(noop);
+  }, [permission, online, pushKey, language]);
+}
