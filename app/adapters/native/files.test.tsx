@@ -1,14 +1,13 @@
 import ImageEditor from '@react-native-community/image-editor';
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { render } from '@testing-library/react-native';
-import { Image, Platform } from 'react-native';
+import { Image } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Pdf from 'react-native-pdf';
 import Share from 'react-native-share';
 import Video from 'react-native-video';
 import { fileCapabilities } from './files';
-import { createFileShelf } from './fileShelf';
 
 jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
@@ -19,26 +18,7 @@ jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error) => 'code' in error,
 }));
-jest.mock('react-native-blob-util', () => {
-  const paths = new Set();
-  const library = {
-    fetch: jest.fn(),
-    config: () => library,
-    wrap: (path) => `wrapped:${path}`,
-    ios: { excludeFromBackupKey: jest.fn(async () => {}) },
-    fs: {
-      dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
-      exists: async (path) => paths.has(path),
-      mkdir: async (path) => (paths.has(path) ? Promise.reject(new Error('EEXIST')) : paths.add(path)),
-      cp: async (_, to) => paths.add(to),
-      mv: async (_, to) => paths.add(to),
-      unlink: jest.fn(async (path) => paths.delete(path)),
-      ls: async (folder) => [...paths].flatMap((path) => path.split(`${folder}/`).slice(1)),
-      stat: async () => ({ size: 900 }),
-    },
-  };
-  return library;
-});
+jest.mock('react-native-blob-util', () => jest.requireActual('../../test/blobUtil').blobUtil);
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('react-native-pdf', () => jest.fn());
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -131,36 +111,6 @@ test('a file is handed over under its name, and a cancel is no failure', async (
   });
   saveDocuments.mockRejectedValue(CANCELLED);
   await expect(handOver('save')).resolves.toBeUndefined();
-});
-
-test('the shelf keeps, lists and removes files in the documents folder', async () => {
-  const shelf = createFileShelf();
-  await shelf.set('account/1/2', { uri: 'file:///cache/picked' });
-  expect([await shelf.keys(), await shelf.get('account/1/2')]).toEqual([
-    ['account/1/2'],
-    { uri: 'file:///documents/shelf/account_1_2' },
-  ]);
-  await shelf.remove('account/1/2');
-  expect(await shelf.get('account/1/2')).toBeUndefined();
-});
-
-test('a paper’s pictures can all be the first to reach the shelf', async () => {
-  await BlobUtil.fs.unlink('/documents/shelf');
-  const shelf = createFileShelf();
-  await Promise.all(['a', 'b'].map((key) => shelf.set(key, { uri: 'file:///cache/downloads/1' })));
-  expect(await shelf.keys()).toEqual(['a', 'b']);
-});
-
-test('an iPhone backs up nothing, and clearing leaves only the shelf and unsent fault reports', async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  const { fs, ios } = BlobUtil;
-  const shelf = createFileShelf();
-  expect(ios.excludeFromBackupKey).toHaveBeenCalledWith('/documents');
-  for (const path of ['/tmp/photo.jpg', '/cache/resized.jpg', '/cache/io.sentry']) await fs.cp('', path);
-  await shelf.set('unsent', { uri: 'file:///cache/resized.jpg' });
-  await shelf.clearTemporary();
-  expect([await fs.ls('/tmp'), await fs.ls('/cache')]).toEqual([[], ['io.sentry']]);
-  expect(await shelf.get('unsent')).toBeDefined();
 });
 
 test('the video starts at its place in milliseconds, and reports pausing and stalling', async () => {

@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { classes, files, MEGABYTE, MINUTE } from '@online-classes/contract';
 import { act, screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../test/acting';
+import { aClass } from '../../../test/classes';
 import { aLocalPhoto, aSignedFile } from '../../../test/files';
 import { aPhone, aUser } from '../../../test/phone';
 import { page } from '../../../test/scriptedServer';
 
 async function onAClassPage(role, state) {
   const { server, capabilities, signIn } = aPhone(aUser(role));
-  const held = {
-    ...{ id: randomUUID(), title: 'Friction', subject: 'Physics', startAt: server.in(0), durationMin: 60 },
-    ...{ batchId: randomUUID(), batchName: 'Morning', teacherId: randomUUID(), teacherName: 'Vikram Rao' },
-    ...{ status: 'ended', recording: null, attendance: null, ...state },
-  };
+  const held = aClass(server, { status: 'ended', ...state });
   const file = aSignedFile(server, { kind: 'video', type: 'video/mp4', size: 96 * MEGABYTE });
   server.on(classes.list, ({ query }) => (query.when === 'past' ? page(held) : page()));
   server.on(classes.get, () => held);

@@ -3,23 +3,9 @@ import { classes, HOUR, MINUTE, notifications, SECOND } from '@online-classes/co
 import { act, screen } from '@testing-library/react-native';
 import { delay, range } from 'es-toolkit';
 import { pass, press, sees, tap } from '../../../test/acting';
+import { aClass } from '../../../test/classes';
 import { aPhone } from '../../../test/phone';
 import { page } from '../../../test/scriptedServer';
-
-const aClass = (startAt, title = 'Friction') => ({
-  id: randomUUID(),
-  batchId: randomUUID(),
-  teacherId: randomUUID(),
-  subject: 'Physics',
-  title,
-  startAt,
-  durationMin: 60,
-  status: 'scheduled',
-  batchName: 'Morning',
-  teacherName: 'Vikram Rao',
-  recording: null,
-  attendance: null,
-});
 
 /** A student's phone at 10:00, with a class at 10:40. No socket ever answers, so it hears of changes by polling. */
 function beforeClass() {
@@ -27,7 +13,7 @@ function beforeClass() {
   jest.setSystemTime(new Date('2020-01-01'));
   const phone = aPhone();
   const { server } = phone;
-  const state = { timetable: [aClass(server.in(40 * MINUTE))], feed: [], muted: [] };
+  const state = { timetable: [aClass(server, { startAt: server.in(40 * MINUTE) })], feed: [], muted: [] };
 
   server.on(classes.list, ({ query }) => (query.when === 'upcoming' ? page(...state.timetable) : page()));
   server.on(classes.get, () => state.timetable[0]);
@@ -117,7 +103,7 @@ test('moving a class moves its alarms, and cancelling it removes them', async ()
 
 test('a long timetable gets the soonest alarms that the phone can hold, and the toggle removes them', async () => {
   const { phone, server, state, alerts } = beforeClass();
-  state.timetable = range(1, 31).map((hours) => aClass(server.in(hours * HOUR)));
+  state.timetable = range(1, 31).map((hours) => aClass(server, { startAt: server.in(hours * HOUR) }));
   await phone.signIn();
   await pass(SECOND);
   const classIds = (await alerts.alarms.pending()).map((key) => key.split('/')[0]);

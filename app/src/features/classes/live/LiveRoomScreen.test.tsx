@@ -3,6 +3,7 @@ import { classes, MINUTE, SECOND, Source } from '@online-classes/contract';
 import { act, screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../../test/acting';
 import { aClassClient } from '../../../../test/classClient';
+import { aClass } from '../../../../test/classes';
 import { aPhone, aUser } from '../../../../test/phone';
 import { page } from '../../../../test/scriptedServer';
 
@@ -13,20 +14,7 @@ async function aLiveClass({ role = 'student', allowed = true, status = 'live', h
     createLiveClassClient: () => client,
     permissions: { request },
   });
-  const liveClass = {
-    ...{
-      id: randomUUID(),
-      title: 'Friction',
-      subject: 'Physics',
-      status,
-      hasMediaServer,
-      recording: null,
-      startAt: server.in(0),
-      durationMin: 60,
-      attendance: null,
-    },
-    ...{ batchId: randomUUID(), batchName: 'Morning', teacherId: randomUUID(), teacherName: 'Vikram Rao' },
-  };
+  const liveClass = aClass(server, { status, hasMediaServer });
   const hands = [];
   server.on(classes.list, ({ query }) =>
     query.when === (status === 'live' ? 'live' : 'upcoming') ? page(liveClass) : page(),
