@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { batches, enrolment } from '@online-classes/contract';
 import { aGroup, byId, courseDetails } from '../factories/batches';
 import { ADMIN, BATCH, OWN_STAFF, STUDENTS_AND_STAFF } from './callers';
+import { theBatch } from './inputs';
 
-const theBatch = (_, batch) => byId(batch);
 const creating = (body) => ({ params: { id: randomUUID() }, body });
 
 export const rows = [

@@ -1,8 +1,10 @@
 export const ADMIN = ['admin'];
 export const OWN_STAFF = ['ownTeacher', 'admin'];
+export const STAFF = ['otherTeacher', ...OWN_STAFF];
 export const STUDENTS = ['ownStudent', 'otherStudent'];
 export const PARENTS = ['pendingParent', 'approvedParent', 'classmatesParent'];
 export const BATCH = ['ownStudent', ...OWN_STAFF];
-export const STUDENTS_AND_STAFF = [...STUDENTS, 'otherTeacher', ...OWN_STAFF];
-export const SIGNED_IN = ['newcomer', ...PARENTS, ...STUDENTS_AND_STAFF];
+export const STUDENTS_AND_STAFF = [...STUDENTS, ...STAFF];
+export const WITH_A_ROLE = [...PARENTS, ...STUDENTS_AND_STAFF];
+export const SIGNED_IN = ['newcomer', ...WITH_A_ROLE];
 export const ANYONE = ['nobody', ...SIGNED_IN];

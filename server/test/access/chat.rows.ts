@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { chat } from '@online-classes/contract';
 import { byId } from '../factories/batches';
 import { aThread } from '../factories/chat';
-import { OWN_STAFF, PARENTS } from './callers';
+import { OWN_STAFF, PARENTS, STAFF } from './callers';
+import { theStudent } from './inputs';
 
 const THE_TWO = ['approvedParent', 'ownTeacher'];
-const CHATTERS = [...PARENTS, ...OWN_STAFF, 'otherTeacher'];
+const CHATTERS = [...PARENTS, ...STAFF];
 
 const inThread = (makeBody) => async (_, batch, people) => ({
   ...byId(await aThread(people.approvedParent, batch)),
@@ -13,7 +14,7 @@ const inThread = (makeBody) => async (_, batch, people) => ({
 });
 
 export const rows = [
-  [chat.contacts, ['approvedParent', ...OWN_STAFF], (_, batch) => byId(batch.student)],
+  [chat.contacts, ['approvedParent', ...OWN_STAFF], theStudent],
   [
     chat.open,
     ['approvedParent'],

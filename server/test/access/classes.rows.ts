@@ -1,23 +1,19 @@
 import { classes } from '@online-classes/contract';
-import { byId } from '../factories/batches';
 import { aClass, aLiveClass, anEndedClass, aRaisedHand } from '../factories/classes';
 import { BATCH, OWN_STAFF, STUDENTS_AND_STAFF } from './callers';
+import { naming, resaving, withBody } from './inputs';
 
-const scheduled = async (institute, batch) => byId(await aClass(institute, batch));
-const live = async (institute, batch) => byId(await aLiveClass(institute, batch));
-const ended = async (institute, batch) => byId(await anEndedClass(institute, batch));
-const hand = async (institute, batch) =>
-  byId(await aRaisedHand(batch.student, await aLiveClass(institute, batch)));
-
-async function edit(institute, batch) {
-  const { id, details } = await aClass(institute, batch);
-  return { params: { id }, body: details };
-}
+const scheduled = naming(aClass);
+const live = naming(aLiveClass);
+const ended = naming(anEndedClass);
+const hand = naming(async (institute, batch) =>
+  aRaisedHand(batch.student, await aLiveClass(institute, batch)),
+);
 
 export const rows = [
   [classes.list, STUDENTS_AND_STAFF, () => ({ query: { when: 'upcoming' } })],
   [classes.get, BATCH, scheduled],
-  [classes.save, OWN_STAFF, edit],
+  [classes.save, OWN_STAFF, resaving(aClass)],
   [classes.cancel, OWN_STAFF, scheduled],
   [classes.start, OWN_STAFF, scheduled],
   [classes.end, OWN_STAFF, live],
@@ -45,21 +41,9 @@ export const rows = [
     }),
   ],
   [classes.attendance, OWN_STAFF, live],
-  [
-    classes.setNotHeld,
-    OWN_STAFF,
-    async (...scene) => ({ ...(await ended(...scene)), body: { notHeld: true } }),
-  ],
+  [classes.setNotHeld, OWN_STAFF, withBody(ended, { notHeld: true })],
   [classes.recording, BATCH, ended],
   [classes.retryRecording, OWN_STAFF, ended],
-  [
-    classes.setRecording,
-    OWN_STAFF,
-    async (...given) => ({ ...(await ended(...given)), body: { fileId: null } }),
-  ],
-  [
-    classes.watched,
-    ['ownStudent'],
-    async (...given) => ({ ...(await ended(...given)), body: { minutes: [0] } }),
-  ],
+  [classes.setRecording, OWN_STAFF, withBody(ended, { fileId: null })],
+  [classes.watched, ['ownStudent'], withBody(ended, { minutes: [0] })],
 ];

@@ -2,8 +2,9 @@ import { doubts } from '@online-classes/contract';
 import { byId } from '../factories/batches';
 import { aDoubt, replyTo } from '../factories/doubts';
 import { BATCH, STUDENTS_AND_STAFF } from './callers';
+import { naming } from './inputs';
 
-const asked = async (institute, batch) => byId(await aDoubt(institute, batch));
+const asked = naming(aDoubt);
 
 async function another(institute, batch) {
   const { details } = await aDoubt(institute, batch);

@@ -4,8 +4,9 @@ import { byId } from '../factories/batches';
 import { anExam, aSitting, closeAndRelease, RIGHT } from '../factories/exams';
 import { itemsOf } from '../reading';
 import { BATCH, OWN_STAFF, STUDENTS, STUDENTS_AND_STAFF } from './callers';
+import { naming } from './inputs';
 
-const open = async (institute, batch) => byId(await anExam(institute, batch));
+const open = naming(anExam);
 
 async function edit(institute, batch) {
   const { id, details } = await anExam(institute, batch);

@@ -3,11 +3,11 @@ import { fees, institute as settings } from '@online-classes/contract';
 import { byId } from '../factories/batches';
 import { anInvoice, aPlan, INSTITUTE, planDetails } from '../factories/fees';
 import { ADMIN, ANYONE, PARENTS, SIGNED_IN, STUDENTS } from './callers';
+import { theStudent } from './inputs';
 
 const FAMILY = ['ownStudent', 'approvedParent', 'admin'];
 
 const invoice = async (institute, batch) => byId(await anInvoice(institute, batch.student));
-const student = (_, batch) => byId(batch.student);
 const period = () => ({ query: { from: '2027-01-01', to: '2027-01-31' } });
 const payment = async (institute, batch) => ({
   params: { id: await (await anInvoice(institute, batch.student)).record('payment', 100) },
@@ -42,7 +42,7 @@ export const rows = [
   ],
   [fees.invoices, [...STUDENTS, ...PARENTS, 'admin']],
   [fees.invoice, FAMILY, invoice],
-  [fees.account, FAMILY, student],
+  [fees.account, FAMILY, theStudent],
   [
     fees.saveBilling,
     ['ownStudent', 'admin'],
@@ -67,5 +67,5 @@ export const rows = [
   [fees.collections, ADMIN, period],
   [fees.duesSheet, ADMIN],
   [fees.collectionsSheet, ADMIN, period],
-  [fees.ledgerSheet, ADMIN, student],
+  [fees.ledgerSheet, ADMIN, theStudent],
 ];

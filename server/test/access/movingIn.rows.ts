@@ -11,7 +11,8 @@ import {
 import { byId } from '../factories/batches';
 import { aClass } from '../factories/classes';
 import { aRoster, scheduling } from '../factories/roster';
-import { ADMIN, OWN_STAFF, SIGNED_IN } from './callers';
+import { ADMIN, OWN_STAFF, STAFF, WITH_A_ROLE } from './callers';
+import { naming, theStudent } from './inputs';
 
 const from = ({ clock }) => ({ query: { from: clock.in(0).slice(0, 10) } });
 const oneRow = (institute) => aRoster(institute, `Name\n${randomUUID()}`);
@@ -21,7 +22,7 @@ async function claiming({ admin, person }) {
 }
 
 export const rows = [
-  [accounts.issueClaimCode, ADMIN, (_, batch) => byId(batch.student)],
+  [accounts.issueClaimCode, ADMIN, theStudent],
   [accounts.claim, ['newcomer'], claiming],
   [settings.setLogo, ADMIN, () => ({ body: { fileId: null } })],
   [enrolment.enrolMany, ADMIN, (_, batch) => ({ ...byId(batch), body: { studentIds: [batch.student.id] } })],
@@ -39,10 +40,10 @@ export const rows = [
     OWN_STAFF,
     (institute, batch) => ({ body: scheduling(institute, batch, { weekdays: [2] }) }),
   ],
-  [timetable.cancelFollowing, OWN_STAFF, async (institute, batch) => byId(await aClass(institute, batch))],
-  [timetable.teachers, [...OWN_STAFF, 'otherTeacher']],
-  [timetable.week, SIGNED_IN.filter((who) => who !== 'newcomer'), from],
-  [timetable.holidays, SIGNED_IN.filter((who) => who !== 'newcomer'), from],
+  [timetable.cancelFollowing, OWN_STAFF, naming(aClass)],
+  [timetable.teachers, STAFF],
+  [timetable.week, WITH_A_ROLE, from],
+  [timetable.holidays, WITH_A_ROLE, from],
   [
     timetable.addHoliday,
     ADMIN,

@@ -1,6 +1,7 @@
 import { home, parents } from '@online-classes/contract';
 import { aLink, aParent, byId } from '../factories/batches';
 import { ADMIN, PARENTS } from './callers';
+import { theStudent } from './inputs';
 
 const aRequest = async (institute) =>
   byId((await aParent(institute, await institute.person('student'), 'pending')).link);
@@ -21,5 +22,5 @@ export const rows = [
   [parents.links, ADMIN],
   [parents.approveLink, ADMIN, aRequest],
   [parents.endLink, ADMIN, aRequest],
-  [home.childClasses, ['approvedParent'], (_, batch) => byId(batch.student)],
+  [home.childClasses, ['approvedParent'], theStudent],
 ];

@@ -2,9 +2,9 @@ import { accounts, audit, privacy, status, system } from '@online-classes/contra
 import { hashOf } from '../../src/core/sessions';
 import { byId } from '../factories/batches';
 import { ADMIN, ANYONE, SIGNED_IN } from './callers';
+import { theStudent } from './inputs';
 
 const SELF_AND_ADMIN = ['ownStudent', 'admin'];
-const theStudent = (_, batch) => byId(batch.student);
 
 async function anotherSession({ db, signedIn }, batch) {
   const { token } = await signedIn(batch.student);
