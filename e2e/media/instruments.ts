@@ -39,12 +39,13 @@ export const arrivedAt = ({ page }, slot) =>
       const stats = [...((await receiving?.getStats())?.values() ?? [])];
       return {
         packetsReceived: 0,
-        framesDecoded: 0,
         ...stats.find((stat) => stat.type === 'inbound-rtp' && stat.mid === mid),
       };
     },
     String(SLOTS.indexOf(slot)),
   );
+
+export const packetsAt = (user, slot) => async () => (await arrivedAt(user, slot)).packetsReceived;
 
 /** Whether the app is playing sound with that tone in it. */
 const hears = ({ page }, hertz) =>
@@ -70,6 +71,8 @@ export async function growthOver(seconds, listener, total) {
   await expect.poll(heard, { intervals: [250] }).toBeGreaterThan(until);
   return (await total()) - before;
 }
+
+export const listenFor = (seconds, listener) => growthOver(seconds, listener, () => 0);
 
 /** The peak signal-to-noise ratio, in decibels, of the screen as a viewer sees it against the teacher's own. */
 export async function sharpnessFor(viewer, teacher) {

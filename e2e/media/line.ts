@@ -3,10 +3,14 @@ import { relayFor } from '../../server/dev/udpRelay';
 const IP_AND_UDP_BYTES = 28;
 const LONGEST_QUEUE_MS = 400;
 
+const pauseUntil = (time) => () =>
+  time - performance.now() > 1 && new Promise((resolve) => setTimeout(resolve, time - performance.now()));
+
 /** A student's downlink. It carries `kbits` a second, queues what comes faster, and drops what the queue cannot hold. */
-export function aLine(kbits = Infinity) {
+export function aLine() {
   const relays = new Map();
   let busyUntil = 0;
+  let inOrder = Promise.resolve();
 
   function carry(packet, pass) {
     const now = performance.now();
@@ -14,12 +18,9 @@ export function aLine(kbits = Infinity) {
     busyUntil = Math.max(busyUntil, now) + ((packet.length + IP_AND_UDP_BYTES) * 8) / line.kbits;
     inOrder = inOrder.then(pauseUntil(busyUntil)).then(() => pass(packet));
   }
-  let inOrder = Promise.resolve();
-  const pauseUntil = (time) => () =>
-    time - performance.now() > 1 && new Promise((resolve) => setTimeout(resolve, time - performance.now()));
 
   const line = {
-    kbits,
+    kbits: Infinity,
     attach: (page) =>
       page.exposeFunction('divertOffer', async (sdp) => {
         const [connection] = /a=ice-ufrag:.*/.exec(sdp);

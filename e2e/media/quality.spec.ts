@@ -3,7 +3,7 @@ import { expect } from '../support/fixtures';
 import { expectMovingPicture } from '../support/media';
 import { shareSlides } from '../support/slides';
 import { TEACHER_HZ, test as onJanus } from './fixtures';
-import { arrivedAt, expectToHear, growthOver, READABLE, sharpnessFor } from './instruments';
+import { arrivedAt, expectToHear, growthOver, packetsAt, READABLE, sharpnessFor } from './instruments';
 import { aLine } from './line';
 
 const test = onJanus.extend({
@@ -67,9 +67,7 @@ test('a student who saves data is sent no picture, in this class and after a rel
   await student.press(/Sound only/);
   await student.page.reload();
   await expectToHear(student, TEACHER_HZ);
-  expect(await growthOver(2, student, async () => (await arrivedAt(student, 'camera')).packetsReceived)).toBe(
-    0,
-  );
+  expect(await growthOver(2, student, packetsAt(student, 'camera'))).toBe(0);
 
   await student.press('Sound only');
   await student.press(/Smaller picture/);

@@ -8,9 +8,7 @@ import { expect } from '../support/fixtures';
 import { expectMovingPicture } from '../support/media';
 import { shareSlides } from '../support/slides';
 import { STUDENT_HZ, TEACHER_HZ, test } from './fixtures';
-import { expectToHear, growthOver } from './instruments';
-
-const listenFor = (seconds, user) => growthOver(seconds, user, () => 0);
+import { expectToHear, listenFor } from './instruments';
 
 async function ask(room, teacher, student) {
   await student.press('Raise Hand');

@@ -9,7 +9,7 @@ import { aBatch, byId } from '../../server/test/factories/batches';
 import { aLiveClass } from '../../server/test/factories/classes';
 import { expect } from '../support/fixtures';
 import { TEACHER_HZ, test as onJanus, withJanus } from './fixtures';
-import { expectToHear, growthOver } from './instruments';
+import { expectToHear, listenFor } from './instruments';
 
 /** Nothing listens there, so the class also shows that a relay which is down holds nobody up. */
 const turn = { urls: ['turn:127.0.0.1:3478'], secret: 'secret' };
@@ -67,7 +67,7 @@ test('a class on a remote Janus is recorded beside it, and fetched into the file
   expect(
     await student.page.evaluate(() => window.connections[0].getConfiguration().iceServers),
   ).toMatchObject([{ urls: turn.urls, username: expect.stringMatching(/^\d+:/) }]);
-  await growthOver(3, student, () => 0);
+  await listenFor(3, student);
   await room.teacher.call(classes.end, byId(room.liveClass));
 
   const stranger = remoteRecorder(remote.recorderUrl, randomUUID());

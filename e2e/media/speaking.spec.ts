@@ -4,9 +4,7 @@ import { aRaisedHand } from '../../server/test/factories/classes';
 import { expect } from '../support/fixtures';
 import { expectMovingPicture } from '../support/media';
 import { STUDENT_HZ, TEACHER_HZ, test } from './fixtures';
-import { arrivedAt, expectToHear, growthOver } from './instruments';
-
-const packetsAt = (user, slot) => async () => (await arrivedAt(user, slot)).packetsReceived;
+import { expectToHear, growthOver, packetsAt } from './instruments';
 
 /** A changed app, which believes that it may speak and never hears that it must stop or go. */
 const disobedient = (page) =>
