@@ -1,3 +1,4 @@
+import { HOUR } from '@online-classes/contract';
 import { aBatch, unenrol } from '../server/test/factories/batches';
 import { aClass } from '../server/test/factories/classes';
 import { expect, LAPTOP, PHONE, test } from './support/fixtures';
@@ -23,7 +24,8 @@ test('acceptance 2: once the admin enrols a student, the batch’s sessions appe
   institute,
 }) => {
   const batch = await aBatch(institute, { students: 0 });
-  await aClass(institute, batch, { title: 'Friction' });
+  // Past a day the countdown is in whole hours, so it stands still for longer than any run takes.
+  await aClass(institute, batch, { title: 'Friction', startAt: institute.clock.in(30.5 * HOUR) });
   const newcomer = await institute.person('student', 'Asha Rao');
   const [student, admin] = [await open(newcomer), await open(institute.admin)];
   await student.sees('You are not enrolled yet');
@@ -36,7 +38,7 @@ test('acceptance 2: once the admin enrols a student, the batch’s sessions appe
 
   await student.page.reload();
   await student.sees('Friction');
-  await student.sees(/Starts in (59 min|1 hr)/);
+  await student.sees('Starts in 30 hr');
   await student.findsItAccessible();
 });
 
