@@ -1,10 +1,10 @@
 import { accounts, exams, fees, files } from '@online-classes/contract';
 import { expect } from '@playwright/test';
 import { execa } from 'execa';
-import { extractText } from 'unpdf';
+import { bytesOf, pdfTextOf } from '../../server/test/downloads';
 import { aBatch, byId } from '../../server/test/factories/batches';
 import { anExamWithPicture } from '../../server/test/factories/examPictures';
-import { anInvoice, bytesOf } from '../../server/test/factories/fees';
+import { anInvoice } from '../../server/test/factories/fees';
 import { aMaterial } from '../../server/test/factories/study';
 import { itemsOf } from '../../server/test/reading';
 import { startSentryReceiver } from '../../server/test/sentryReceiver';
@@ -62,12 +62,11 @@ test('the release, installed outside the checkout, runs a test, and its backup r
   await test.step('back up and restore', async () => {
     const [notes, invoice] = [await aMaterial(institute, batch), await anInvoice(institute, student)];
     const payment = { id: await invoice.record('payment', 200_000) };
-    const download = async (endpoint, of) => bytesOf(institute, await student.call(endpoint, byId(of)));
-    const receiptFor = async (entry) =>
-      (await extractText(new Uint8Array(await download(fees.receipt, entry)))).text.join();
+    const download = async (file) => bytesOf(institute, await student.call(files.get, byId(file)));
+    const receiptFor = async (entry) => pdfTextOf(institute, await student.call(fees.receipt, byId(entry)));
     const everything = async () => ({
       ranks: await itemsOf(teacher, exams.ranks, byId(exam)),
-      files: [await download(files.get, notes.file), await download(files.get, picture)],
+      files: [await download(notes.file), await download(picture)],
       receipt: await receiptFor(payment),
     });
     const before = await everything();

@@ -5,14 +5,14 @@ import { parse } from 'content-disposition';
 import { expect, test } from 'vitest';
 import { storeLocalFile } from '../src/features/files/intake';
 import { sign, storedFiles } from '../src/features/files/attachments';
+import { bytesOf } from './downloads';
 import { aBatch, byId } from './factories/batches';
 import { A_PDF, aFile, AN_MP4, mp4Box, put, startUpload, transfer } from './factories/files';
 import { aMaterial } from './factories/study';
 
 /** What every file store must do, tried through the API. The institute's clock must follow the real one. */
 export function fileStoreSuite(institute) {
-  const bytesAt = async (url, request) =>
-    Buffer.from(await (await transfer(institute, url, request)).arrayBuffer());
+  const bytesAt = (url, request) => bytesOf(institute, { url }, request);
   const statusAt = async (url, request) => (await transfer(institute, url, request)).status;
   const aPdf = (name) => aFile(institute, institute.admin, 'material', { bytes: A_PDF, name });
 

@@ -1,5 +1,3 @@
-import { exams } from '@online-classes/contract';
-import { byId } from './batches';
 import { anExam } from './exams';
 import { aFile } from './files';
 
@@ -7,10 +5,7 @@ import { aFile } from './files';
 export async function anExamWithPicture(institute, batch, given) {
   const picture = given ?? (await aFile(institute, batch.teacher, 'question'));
   const exam = await anExam(institute, batch);
-  exam.details.sections[0].questions[1].pictures = [picture];
-  await batch.teacher.call(exams.save, {
-    ...byId(exam),
-    body: { details: exam.details, basedOn: 1, editorId: crypto.randomUUID() },
-  });
+  exam.questions[1].pictures = [picture];
+  await exam.save();
   return { exam, picture };
 }

@@ -75,6 +75,3 @@ export async function anInvoice(institute, given) {
     },
   };
 }
-
-export const bytesOf = async (institute, { url }) =>
-  Buffer.from(await (await fetch(new URL(url, institute.url))).arrayBuffer());

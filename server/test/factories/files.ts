@@ -22,6 +22,15 @@ export const AN_MP4 = Buffer.concat([
   mp4Box('mdat', Buffer.alloc(1000)),
 ]);
 
+const UNPACKED_SIZE_AT = 24;
+
+/** A copy of a ZIP file whose last entry claims to unpack to that many bytes. */
+export function claimingSize(zip, bytes) {
+  const copy = Buffer.from(zip);
+  copy.writeUInt32LE(bytes, copy.lastIndexOf('PK\x01\x02') + UNPACKED_SIZE_AT);
+  return copy;
+}
+
 /** Requests a signed URL, with no session. */
 export const transfer = (institute, url, request) => fetch(new URL(url, institute.url), request);
 

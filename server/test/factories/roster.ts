@@ -3,6 +3,12 @@ import { DAY, dayInIndia, roster, timetable } from '@online-classes/contract';
 import { classDetails } from './classes';
 import { aFile } from './files';
 
+/** Two siblings who have paid some fees, and a student who shares an address with a parent. */
+export const TWO_FAMILIES = `Name,Phone,Email,Roll,Batch,Group,Parent name,Parent phone,Parent email,Concession,Paid
+आशा राव,9876543210,asha@gmail.com,1,morning,Alpha,Mohan Rao,9123456780,mohan@gmail.com,1000,3500
+கார்த்திக்,9876543210,,2,Morning,alpha,Mohan Rao,9123456780,mohan@gmail.com,,6000
+=1+1,9000000001,family@gmail.com,1,Evening,,Leela,9000000001,family@gmail.com,,`;
+
 export async function aRoster(institute, content, courseId) {
   const { admin } = institute;
   const { id: fileId } = await aFile(institute, admin, 'import', { bytes: Buffer.from(content) });

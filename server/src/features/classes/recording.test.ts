@@ -5,9 +5,10 @@ import { classes, files, MINUTE, notifications } from '@online-classes/contract'
 import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { standInMediaServer } from '../../../dev/standInMediaServer';
+import { bytesOf } from '../../../test/downloads';
 import { aBatch, byId, unenrol } from '../../../test/factories/batches';
 import { aLiveClass, anEndedClass } from '../../../test/factories/classes';
-import { aFile, AN_MP4, transfer } from '../../../test/factories/files';
+import { aFile, AN_MP4 } from '../../../test/factories/files';
 import { sharedInstitute } from '../../../test/harness';
 import { itemsOf } from '../../../test/reading';
 
@@ -58,7 +59,7 @@ test('an ended class is being prepared, then turns Recorded, the batch is told o
   expect(await read()).toMatchObject({ status: 'recorded', recording: null });
   const { file, seconds } = await student.call(classes.recording, held);
   expect([file.name, file.size, seconds]).toEqual(['Laws of motion.mp4', AN_MP4.length, 151]);
-  expect(Buffer.from(await (await transfer(institute, file.url)).arrayBuffer())).toEqual(AN_MP4);
+  expect(await bytesOf(institute, file)).toEqual(AN_MP4);
   expect(await eventsOf(student)).toEqual(['recorded']);
   expect(recorder.discard.mock.calls).toEqual([[held.params.id]]);
 });

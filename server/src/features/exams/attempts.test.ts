@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { events, exams, HOUR, MINUTE, SECOND } from '@online-classes/contract';
+import { exams, HOUR, MINUTE, SECOND } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aFinishedSitting, anExam, aSitting, RIGHT, WRONG } from '../../../test/factories/exams';
 import { sharedInstitute } from '../../../test/harness';
 import { holdingLock } from '../../../test/locks';
+import { cursorOf } from '../../../test/reading';
 
 const institute = sharedInstitute();
 
@@ -110,8 +111,7 @@ test('a save with a question from elsewhere, or from a device that never opened 
 test('a save publishes nothing, and a submit makes no classmate refetch', async () => {
   const { open, students } = await sitting();
   const phone = await open();
-  const cursors = () =>
-    Promise.all(students.map(async ({ call }) => (await call(events.poll, { query: { after: 0 } })).cursor));
+  const cursors = () => Promise.all(students.map(cursorOf));
   const [own, classmates] = await cursors();
   await phone.save(phone.tap(0, RIGHT));
   expect(await cursors()).toEqual([own, classmates]);

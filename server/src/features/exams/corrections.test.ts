@@ -1,9 +1,9 @@
-import { events, exams, notifications, performance } from '@online-classes/contract';
+import { exams, notifications, performance } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { aBatch, aParent, byId } from '../../../test/factories/batches';
 import { aFinishedSitting, anExam, closeAndRelease, RIGHT, WRONG } from '../../../test/factories/exams';
 import { sharedInstitute } from '../../../test/harness';
-import { itemsOf } from '../../../test/reading';
+import { itemsOf, topicsFor } from '../../../test/reading';
 
 const institute = sharedInstitute();
 
@@ -56,7 +56,7 @@ test.each([
     const { batch, exam, attempts, correct } = await aMiskeyedTest();
     await closeAndRelease(batch, exam);
     const parents = await Promise.all(batch.students.map((student) => aParent(institute, student)));
-    const { cursor } = await parents[0].call(events.poll, { query: { after: 0 } });
+    const parentsTopics = await topicsFor(parents[0]);
 
     const { preview, confirm } = await correct(changes, 'A misprint.');
     expect(await attempts[1].figures()).toMatchObject({ score: 8, rank: 1 });
@@ -87,9 +87,7 @@ test.each([
         (await itemsOf(student, notifications.list)).flatMap(({ content }) => content.rescoring ?? []),
       ).toEqual([rescoring]);
     }
-    expect(JSON.stringify(await parents[0].call(events.poll, { query: { after: cursor } }))).toContain(
-      'performance',
-    );
+    expect(JSON.stringify(await parentsTopics())).toContain('performance');
   },
 );
 

@@ -1,6 +1,6 @@
 import { exams, files, MINUTE } from '@online-classes/contract';
-import readExcelFile from 'read-excel-file/node';
 import { expect, test } from 'vitest';
+import { sheetsOf } from '../../../test/downloads';
 import { aBatch, byId } from '../../../test/factories/batches';
 import {
   aFinishedSitting,
@@ -11,7 +11,7 @@ import {
   RIGHT,
   WRONG,
 } from '../../../test/factories/exams';
-import { A_PDF, aFile, transfer } from '../../../test/factories/files';
+import { A_PDF, aFile } from '../../../test/factories/files';
 import { sharedInstitute } from '../../../test/harness';
 import { itemsOf } from '../../../test/reading';
 
@@ -65,9 +65,8 @@ test('a test of two batches ranks in each and overall, and a teacher of one sees
   await expect(evening.teacher.call(exams.save, { ...byId(exam), body })).toBeRefused('no_access');
   await expect(evening.teacher.call(exams.close, byId(exam))).toBeRefused('no_access');
 
-  const download = await transfer(institute, (await institute.admin.call(exams.exportRanks, byId(exam))).url);
-  const [{ data }] = await readExcelFile(Buffer.from(await download.arrayBuffer()));
-  expect(data.slice(1).map((row) => [row[0], row[1], row[5], row[10]])).toEqual([
+  const [rows] = await sheetsOf(institute, await institute.admin.call(exams.exportRanks, byId(exam)));
+  expect(rows.map((row) => [row[0], row[1], row[5], row[10]])).toEqual([
     [1, 1, 12, 'Submitted'],
     [2, 1, 8, 'Submitted'],
     [null, null, null, 'Absent'],

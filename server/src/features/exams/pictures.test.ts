@@ -1,7 +1,8 @@
-import { exams, files } from '@online-classes/contract';
+import { files } from '@online-classes/contract';
 import { expect, test } from 'vitest';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { anExamWithPicture } from '../../../test/factories/examPictures';
+import { aSitting } from '../../../test/factories/exams';
 import { transfer } from '../../../test/factories/files';
 import { sharedInstitute } from '../../../test/harness';
 
@@ -12,10 +13,7 @@ test('a question’s picture is out of reach until Start, which brings it with t
   const { exam, picture } = await anExamWithPicture(institute, batch);
   await expect(batch.student.call(files.get, byId(picture))).toBeRefused('no_access');
 
-  const sitting = await batch.student.call(exams.start, {
-    ...byId(exam),
-    body: { deviceId: crypto.randomUUID() },
-  });
+  const sitting = await aSitting(institute, batch.student, exam);
   expect(sitting.sections[0].questions[1].pictures).toEqual([{ id: picture.id, width: 60, height: 80 }]);
   expect((await transfer(institute, sitting.pictureUrls[0].url)).status).toBe(200);
   expect((await batch.student.call(files.get, byId(picture))).id).toBe(picture.id);

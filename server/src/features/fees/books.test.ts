@@ -1,22 +1,19 @@
 import { DAY, fees, institute as settings } from '@online-classes/contract';
-import readExcelFile from 'read-excel-file/node';
-import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
+import { pdfTextOf, sheetsOf } from '../../../test/downloads';
 import { aBatch, byId } from '../../../test/factories/batches';
-import { anInvoice, aPlan, bytesOf, INSTITUTE } from '../../../test/factories/fees';
+import { anInvoice, aPlan, INSTITUTE } from '../../../test/factories/fees';
 import { ownInstitute } from '../../../test/harness';
 
 const GSTIN = '27AAAAA0000A1Z2';
 
 async function books() {
   const institute = await ownInstitute();
-  const download = async (...request) => bytesOf(institute, await institute.admin.call(...request));
+  const { call } = institute.admin;
   return {
     ...institute,
-    receiptText: async (id) =>
-      (await extractText(new Uint8Array(await download(fees.receipt, { params: { id } })))).text.join(),
-    sheets: async (...request) =>
-      (await readExcelFile(await download(...request))).map(({ data }) => data.slice(1)),
+    receiptText: async (id) => pdfTextOf(institute, await call(fees.receipt, { params: { id } })),
+    sheets: async (...request) => sheetsOf(institute, await call(...request)),
   };
 }
 

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { files, MEGABYTE, MINUTE, PHOTO_MAX_BYTES } from '@online-classes/contract';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
+import { bytesOf } from '../../../test/downloads';
 import { aBatch, byId } from '../../../test/factories/batches';
-import { A_PDF, aFile, AN_MP4, aPhoto, startUpload, transfer } from '../../../test/factories/files';
+import { A_PDF, aFile, AN_MP4, aPhoto, startUpload } from '../../../test/factories/files';
 import { aMaterial } from '../../../test/factories/study';
 import { sharedInstitute } from '../../../test/harness';
 
@@ -15,7 +16,7 @@ beforeAll(async () => void (student = await institute.person('student')));
 
 const upload = (bytes, purpose = 'assignment', name) =>
   aFile(institute, institute.admin, purpose, { bytes, name });
-const imageAt = async (url) => sharp(await (await transfer(institute, url)).arrayBuffer());
+const imageAt = async (url) => sharp(await bytesOf(institute, { url }));
 const plain = (width, height, background) => sharp({ create: { width, height, channels: 4, background } });
 
 async function topLeftOf({ url }) {

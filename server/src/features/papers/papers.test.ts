@@ -1,5 +1,6 @@
 import { files, papers, spellKeys } from '@online-classes/contract';
 import { expect, test } from 'vitest';
+import { bytesOf } from '../../../test/downloads';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { anExamWithPicture } from '../../../test/factories/examPictures';
 import { anExam, aQuestion, aSection, aSitting } from '../../../test/factories/exams';
@@ -38,8 +39,8 @@ test('a Word paper becomes a test, whose formulas and picture come with Start', 
 
 test('the template imports with no warning, and a refusal comes back from the worker', async () => {
   const { teacher } = await aBatch(institute);
-  const template = await transfer(institute, (await teacher.call(papers.template)).url);
-  const { questions, warnings } = await imported(teacher, Buffer.from(await template.arrayBuffer()));
+  const template = await bytesOf(institute, await teacher.call(papers.template));
+  const { questions, warnings } = await imported(teacher, template);
   expect([...questions.flatMap((each) => [spellKeys(each), ...each.warnings]), ...warnings]).toEqual([
     'B',
     'BC',

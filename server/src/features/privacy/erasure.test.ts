@@ -13,11 +13,11 @@ import {
 } from '@online-classes/contract';
 import { camelCase } from 'es-toolkit';
 import { sql } from 'kysely';
-import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
+import { pdfTextOf } from '../../../test/downloads';
 import { aBatch, byId } from '../../../test/factories/batches';
 import { aBusyFamily } from '../../../test/factories/family';
-import { bytesOf, INSTITUTE } from '../../../test/factories/fees';
+import { INSTITUTE } from '../../../test/factories/fees';
 import { transfer } from '../../../test/factories/files';
 import { ownInstitute } from '../../../test/harness';
 import { signIn } from '../../../test/people';
@@ -73,10 +73,8 @@ async function columnsReferringTo(...people) {
   return columns;
 }
 
-async function receiptText({ entryId }) {
-  const pdf = await bytesOf(institute, await admin.call(fees.receipt, { params: { id: entryId } }));
-  return (await extractText(new Uint8Array(pdf), { mergePages: true })).text;
-}
+const receiptText = async ({ entryId }) =>
+  pdfTextOf(institute, await admin.call(fees.receipt, { params: { id: entryId } }));
 
 test('every column that refers to a user has a deletion rule, and a new one is noticed', async () => {
   expect(await columnsWithNoRule()).toEqual([]);

@@ -1,10 +1,11 @@
 import { accounts, HOUR, privacy } from '@online-classes/contract';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { bytesOf } from '../../../test/downloads';
 import { aBatch, aParent, byId } from '../../../test/factories/batches';
 import { aFinishedSitting, anExam, RIGHT } from '../../../test/factories/exams';
 import { aBusyFamily } from '../../../test/factories/family';
-import { anInvoice, bytesOf } from '../../../test/factories/fees';
+import { anInvoice } from '../../../test/factories/fees';
 import { sharedInstitute } from '../../../test/harness';
 import { feedOf, itemsOf } from '../../../test/reading';
 import { storedKeys } from '../../../test/traces';

@@ -4,6 +4,7 @@ import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
+import { claimingSize } from '../../../test/factories/files';
 import { readRoster } from './reading';
 
 const read = (content) => readRoster(Buffer.from(content));
@@ -79,19 +80,13 @@ test('each bad row is named with its cause, and the rest are read', async () => 
   ]);
 });
 
-function aZipThatClaims(bytes) {
-  const zip = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(1e6) }));
-  zip.writeUInt32LE(bytes, zip.indexOf('PK\x01\x02') + 24);
-  return zip;
-}
-
 test.each([
   ['file_empty', ''],
   ['roster_has_no_names', 'Asha,9876543210'],
   ['file_not_utf8', Buffer.from('Name\nRené', 'latin1')],
   ['file_quote_not_closed', 'Name,Phone\n"Asha,1\nRavi,2'],
   ['file_not_a_table', '%PDF-1.4 Name'],
-  ['file_unpacks_too_large', aZipThatClaims(9e8)],
+  ['file_unpacks_too_large', claimingSize(zipSync({ 'xl/workbook.xml': randomBytes(1e6) }), 9e8)],
   ['roster_too_long', `Name\n${'A\n'.repeat(25_001)}`],
 ])('a whole file is refused with %s', async (code, content) => {
   await expect(read(content)).toBeRefused(code);

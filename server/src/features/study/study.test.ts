@@ -90,3 +90,18 @@ test('another course’s teacher can take over neither a chapter, an item nor it
   const theirs = { params: { id: details.chapterId }, body: { courseId: other.courseId, title: 'Mine' } };
   await expect(other.teacher.call(study.saveChapter, theirs)).toBeRefused('no_access');
 });
+
+test('a course’s material is copied to the next year once, and outlives the original', async () => {
+  const batch = await aBatch(institute, { students: 0 });
+  const [next, material] = [await aBatch(institute), await aMaterial(institute, batch)];
+  const copy = () =>
+    institute.admin.call(study.copyCourse, {
+      params: { id: next.courseId },
+      body: { fromCourseId: batch.courseId },
+    });
+  expect([await copy(), await copy()]).toEqual([{ copied: 1 }, { copied: 0 }]);
+  await batch.teacher.call(study.removeMaterial, byId(material));
+  expect(await itemsOf(next.student, study.latest)).toMatchObject([
+    { title: 'Notes', file: { id: material.file.id } },
+  ]);
+});

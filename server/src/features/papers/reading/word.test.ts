@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { claimingSize } from '../../../../test/factories/files';
 import {
   aWordFile,
   MATHTYPE,
@@ -89,7 +90,5 @@ test('each picture stays with its question, option or solution', async () => {
 test('a file that is cut short, or that unpacks to gigabytes, is refused', async () => {
   const file = aWordFile(OPTIONS, { 'huge.png': randomBytes(2e6) });
   await expect(outlineOf(file.subarray(0, -40))).toBeRefused('file_damaged');
-  const UNPACKED_SIZE_AT = 24;
-  file.writeUInt32LE(2e9, file.lastIndexOf('PK\x01\x02') + UNPACKED_SIZE_AT);
-  await expect(outlineOf(file)).toBeRefused('file_unpacks_too_large');
+  await expect(outlineOf(claimingSize(file, 2e9))).toBeRefused('file_unpacks_too_large');
 });
