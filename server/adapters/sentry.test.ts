@@ -93,6 +93,17 @@ test('one fault that repeats is reported only a few times a minute', async () =>
   expect(receiver.events).toHaveLength(5);
 });
 
+test('a browser’s report loses the id in the address of its page', async () => {
+  const thrownAt = (filename) => ({
+    values: [{ type: 'Error', stacktrace: { frames: [{ filename, lineno: 1 }] } }],
+  });
+  const exception = thrownAt(`https://classes.example/people/${institute.admin.id}/audit-trail?by=Zubeida`);
+  const body = `{}\n{"type":"event"}\n${JSON.stringify({ exception })}`;
+  await fetch(institute.url + FAULT_REPORT_PATH, { method: 'POST', body });
+  await institute.services.monitor.close();
+  expect(receiver.events[0].exception).toEqual(thrownAt('https://classes.example/people/:id/audit-trail'));
+});
+
 describe('a report from a phone’s native code', () => {
   const item = (type, payload) =>
     `${JSON.stringify({ type, length: Buffer.byteLength(payload) })}\n${payload}\n`;
@@ -162,6 +173,22 @@ describe('a report from a phone’s native code', () => {
       },
     ]);
     expect([...receiver.requests, ...log].join()).not.toMatch(/Zubeida|sesame|install-id|auto}/);
+  });
+
+  test('keeps the stack that lies with the crashed thread, and loses the message that is in its kind', async () => {
+    const stacktrace = { frames: [{ instruction_addr: '0x7a10', platform: 'cocoa' }] };
+    const crashed = { id: 3, crashed: true, stacktrace };
+    const thrown = [{ type: 'std::bad_alloc' }, { type: 'RCTFatalException: No Zubeida.pdf', thread_id: 3 }];
+    const threads = [
+      { id: 0, stacktrace },
+      { ...crashed, name: 'OkHttp /transfer?signature=sesame' },
+    ];
+    await send(envelopeOf({ ...crash, exception: { values: thrown }, threads: { values: threads } }));
+    await institute.services.monitor.close();
+
+    const [report] = receiver.events;
+    expect(report.exception.values).toEqual([thrown[0], { type: 'RCTFatalException', thread_id: 3 }]);
+    expect(report.threads.values).toEqual([crashed]);
   });
 
   test('is refused when it is unreadable, too large or one of a flood, and its repeats are not passed on', async () => {

@@ -16,10 +16,15 @@ const [text, number, flag] = [maybe(z.string()), maybe(z.number()), maybe(z.bool
 /** The folder of a phone's native code is named at random for each installation. */
 const library = maybe(z.string().transform((path) => path.split('/').at(-1)));
 
+/** Where an error has no stack, a browser's Sentry gives the page's address, and that can hold a person's id. */
+const withoutIds = (url: string) =>
+  url.replace(/[?#][^]*/, '').replace(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/gi, ':id');
+
 const Frame = z.object({
-  filename: maybe(z.string().transform((url) => url.split(/[?#]/)[0])),
+  filename: maybe(z.string().transform(withoutIds)),
   function: text,
   module: text,
+  platform: text,
   lineno: number,
   colno: number,
   in_app: flag,
@@ -32,17 +37,28 @@ const Frame = z.object({
 const hasPlace = ({ lineno, instruction_addr, native }: z.infer<typeof Frame>) =>
   (lineno ?? instruction_addr) !== undefined || native;
 
+const stacktrace = only({ frames: z.array(Frame).transform((frames) => frames.filter(hasPlace)) });
+
+/** On iOS, React Native puts a fatal error's whole message into its name, after a colon. */
+const errorKind = z.string().transform((name) => name.replace(/:\s[^]*/, ''));
+
 const Exception = z
   .object({
-    type: z.string().catch('Error'),
+    type: errorKind.catch('Error'),
     value: text,
     mechanism: only({ type: z.string(), handled: flag }),
-    stacktrace: only({ frames: z.array(Frame).transform((frames) => frames.filter(hasPlace)) }),
+    thread_id: number,
+    stacktrace,
   })
   .transform(({ value, ...exception }) => ({
     ...exception,
     value: value && FIXED_WORDING.includes(exception.type) ? scrubbed(value) : undefined,
   }));
+
+/** A native crash may leave its stack with the thread that it names. A thread's name can hold a URL. */
+const crashedThreads = z
+  .array(z.object({ id: number, crashed: flag, stacktrace }))
+  .transform((threads) => threads.filter(({ crashed }) => crashed));
 
 /** What Sentry needs to turn the addresses of a native stack into names. */
 const DebugImage = z.object({
@@ -67,6 +83,7 @@ export const FaultReport = z.object({
   tags: only({ where: text, code: text }),
   contexts: only({ os: only({ name: text, version: text }), device: only({ model: text }) }),
   exception: only({ values: z.array(Exception) }),
+  threads: only({ values: crashedThreads }),
   debug_meta: only({ images: z.array(DebugImage) }),
 });
 
