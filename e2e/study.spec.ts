@@ -29,7 +29,8 @@ test('acceptance 2: material reaches a new student; acceptance 12: a saved PDF o
     await pdf('Sums.pdf', 'Sums'),
   );
   await teacher.sees('Blank.pdf: This file is empty');
-  await teacher.press('Move Sums up');
+  await teacher.press('Options for Sums');
+  await teacher.press('Move up: Sums');
 
   await student.sees('You are not enrolled yet');
   await enrol(institute, batch, newcomer);

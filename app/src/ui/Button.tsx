@@ -30,6 +30,8 @@ interface Props {
   iconOnly?: boolean;
   /** What a screen reader says, where the label alone would not tell one row's button from the next. */
   spokenLabel?: string;
+  /** For a button that shows and hides something. */
+  expanded?: boolean;
   disabled?: boolean;
   busy?: boolean;
 }
@@ -41,6 +43,7 @@ const DrawnButton = memo(function DrawnButton({
   icon: Icon,
   iconOnly,
   spokenLabel,
+  expanded,
   disabled,
   busy,
 }: Props) {
@@ -52,6 +55,7 @@ const DrawnButton = memo(function DrawnButton({
     <Touchable
       aria-label={spokenLabel ?? label}
       aria-busy={working}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={action.run}
       style={{

@@ -3,11 +3,11 @@ import { DAY, files, MINUTE, study } from '@online-classes/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pass, press, sees, tap } from '../../../test/acting';
 import { aSignedFile } from '../../../test/files';
-import { aPhone } from '../../../test/phone';
+import { aPhone, aUser } from '../../../test/phone';
 import { page } from '../../../test/scriptedServer';
 
-async function inChapter(kind, type) {
-  const phone = aPhone();
+async function inChapter(kind, type, role = 'student') {
+  const phone = aPhone(aUser(role));
   const { server } = phone;
   const facts = { id: randomUUID(), kind, type };
   const course = { id: randomUUID(), title: 'JEE' };
@@ -35,7 +35,8 @@ async function inChapter(kind, type) {
   );
   server.on(files.get, () => aSignedFile(server, facts));
   await phone.signIn();
-  await tap('tab', 'Study');
+  if (role === 'teacher') await tap('tab', 'More');
+  await tap(role === 'teacher' ? 'button' : 'tab', 'Study');
   await press(/^Optics/);
   return phone;
 }
@@ -64,6 +65,17 @@ test('check 12: a saved PDF opens under the Offline banner after a restart three
 
   for (const button of ['Back', 'Profile', 'Sign out']) await press(button);
   expect(await phone.capabilities.storage.files.keys()).toEqual([]);
+});
+
+test('a teacher’s row has one button, which unfolds its options in words', async () => {
+  const { server } = await inChapter('pdf', 'application/pdf', 'teacher');
+  const removed = server.on(study.removeMaterial, () => ({}));
+  expect(screen.queryByText('Move up')).toBeNull();
+  await press('Options for Lenses');
+  for (const option of ['Move up', 'Move down', 'Edit', 'Replace file']) await sees(option);
+  await press('Remove: Lenses');
+  await press('Remove');
+  expect(removed).toHaveBeenCalledTimes(1);
 });
 
 test('a video resumes from the server’s place, and carries on from a fresh URL when it fails or stalls', async () => {
