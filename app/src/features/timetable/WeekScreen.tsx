@@ -71,7 +71,8 @@ export function WeekScreen() {
   const wide = useWide();
   const staff = isStaff(useUser());
   const today = dayInIndia(useNow(MINUTE));
-  const [from, setFrom] = useState(later(today, 1 - inIst(today).weekday));
+  // A phone stacks the days, so those that are over would push today out of sight.
+  const [from, setFrom] = useState(wide ? later(today, 1 - inIst(today).weekday) : today);
   const [batchId, setBatchId] = useState<string>();
   const holidays = usePages(timetable.holidays, { query: { from } });
 
