@@ -8,6 +8,7 @@ test.each([
   ['/chats', PARENT, ['Chats']],
   ['/classes/7/edit', ADMIN, ['Classes', 'Class 7', 'EditClass 7']],
   ['/profile/privacy', PARENT, ['Home', 'Profile', 'Privacy']],
+  ['/files/7?title=Notes', ['Home', 'Study'], ['Study', 'File 7']],
   ['/invoices/7', ADMIN, ['Fees', 'Invoice 7']],
   ['/invoices/7', PARENT, ['Home', 'Invoice 7']],
   ['/announcements/7', PARENT, ['Home', 'Announcement 7']],

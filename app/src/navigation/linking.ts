@@ -15,6 +15,7 @@ const SECTION_OF: Partial<Record<ScreenName, SectionName>> = {
   Notebook: 'Exams',
   Practice: 'Exams',
   Review: 'Exams',
+  File: 'Study',
   Saved: 'Study',
   Timetable: 'Classes',
   Person: 'Roles',
