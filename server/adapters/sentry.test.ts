@@ -191,6 +191,12 @@ describe('a report from a phone’s native code', () => {
     expect(report.threads.values).toEqual([crashed]);
   });
 
+  test('is not passed on past 20 a minute, however the reports differ', async () => {
+    await Promise.all(range(30).map((build) => send(envelopeOf({ ...crash, release: `app@${build}` }))));
+    await institute.services.monitor.close();
+    expect(receiver.events).toHaveLength(20);
+  });
+
   test('is refused when it is unreadable, too large or one of a flood, and its repeats are not passed on', async () => {
     for (const unreadable of ['', 'Zubeida', envelopeOf('Zubeida')]) expect(await send(unreadable)).toBe(400);
     expect(await send(envelopeOf({ ...crash, padding: 'x'.repeat(2 ** 20) }))).toBe(413);

@@ -15,6 +15,8 @@ import type { Monitor } from '../src/core/services';
 
 /** A database that is down in the middle of a test would otherwise spend a month's quota in seconds. */
 const REPEATS_PER_MINUTE = 5;
+/** Devices report with no session, so anyone could make up faults that all differ. */
+const DEVICE_REPORTS_PER_MINUTE = 20;
 
 /** Whatever else an envelope holds is dropped, such as a screenshot or a dump of memory. */
 function reportIn(envelope: Uint8Array) {
@@ -63,7 +65,8 @@ export async function sentryMonitor({ db }: Database, dsn: string): Promise<Moni
       const thrown = report?.exception?.values.at(-1);
       if (!thrown) return;
       const fault = [report?.release, thrown.type, thrown.stacktrace?.frames.at(-1)?.function].join();
-      if (count(fault) <= REPEATS_PER_MINUTE) client.sendEvent(report as Event);
+      if (count(fault) <= REPEATS_PER_MINUTE && count('devices') <= DEVICE_REPORTS_PER_MINUTE)
+        client.sendEvent(report as Event);
     },
     async close() {
       await client.close(2 * SECOND);
