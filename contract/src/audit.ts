@@ -24,7 +24,12 @@ export const AuditFacts = z.discriminatedUnion('type', [
     questions: z.array(z.int()).optional(),
   }),
   z.object({ type: z.literal('class'), event: z.enum(['not_held', 'held']), title }),
-  z.object({ type: z.literal('ledger'), kind: LedgerEntry.shape.kind, title, amountMinor: z.int() }),
+  z.object({
+    type: z.literal('ledger'),
+    ...LedgerEntry.pick({ kind: true, reverses: true }).shape,
+    title,
+    amountMinor: z.int(),
+  }),
   z.object({ type: z.literal('plan'), title, amountMinor: z.int(), concessionMinor: z.int() }),
   z.object({ type: z.literal('deletion'), event: z.enum(['requested', 'withdrawn', 'done']) }),
   z.object({

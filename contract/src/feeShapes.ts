@@ -71,10 +71,22 @@ export type Invoice = z.infer<typeof Invoice>;
 export const PaymentMethod = z.enum(['online', 'cash', 'cheque', 'upi']);
 export type PaymentMethod = z.infer<typeof PaymentMethod>;
 
+/** `opening` is what had been paid before the institute moved in. A `waiver` clears what its refund left owing. */
+const EntryKind = z.enum([
+  'payment',
+  'opening',
+  'concession',
+  'cancellation',
+  'refund',
+  'waiver',
+  'reversal',
+]);
+
 export const LedgerEntry = z.object({
   id: Id,
-  /** `opening` is what had been paid before the institute moved in. A `waiver` clears what its refund left owing. */
-  kind: z.enum(['payment', 'opening', 'concession', 'cancellation', 'refund', 'waiver', 'reversal']),
+  kind: EntryKind,
+  /** The kind of entry that a reversal undoes. */
+  reverses: EntryKind.nullish(),
   /** By how much it lowers the balance. A refund's is below zero, and a reversal's is the opposite of what it reverses. */
   creditMinor: z.int(),
   /** Null where no money moved. */

@@ -2,7 +2,7 @@ import type { AuditFacts } from '@online-classes/contract';
 import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { accountStrings } from '../accounts/strings';
-import { feeStrings } from '../fees/strings';
+import { entryName, feeStrings } from '../fees/strings';
 import { auditStrings } from './strings';
 
 /** Puts an entry's facts into words. */
@@ -34,7 +34,7 @@ export function useDescription() {
       case 'class':
         return t.class[about.event](about.title);
       case 'ledger':
-        return facts(t.ledger(kinds[about.kind], money(about.amountMinor)), about.title);
+        return facts(t.ledger(entryName(kinds, about), money(about.amountMinor)), about.title);
       case 'plan':
         return facts(
           t.invoiced(money(about.amountMinor)),

@@ -5,7 +5,7 @@ import { useStrings } from '../../core/i18n/catalogue';
 import { facts, useFormat } from '../../core/i18n/format';
 import { Badge, Card, Row, Section, Stack, Text } from '../../ui';
 import { DownloadButton } from '../files/DownloadButton';
-import { feeStrings } from './strings';
+import { entryName, feeStrings } from './strings';
 
 function Entry({ entry, name, action }: { entry: LedgerEntry; name: string; action: ReactNode }) {
   const t = useStrings(feeStrings);
@@ -56,7 +56,7 @@ export function History({
     <Section title={t.history}>
       {entries
         .map((entry) => {
-          const name = t.kinds[entry.kind];
+          const name = entryName(t.kinds, entry);
           return <Entry key={entry.id} entry={entry} name={name} action={actionFor?.(entry, name)} />;
         })
         .reverse()}

@@ -1,3 +1,4 @@
+import type { LedgerEntry } from '@online-classes/contract';
 import { catalogue } from '../../core/i18n/catalogue';
 
 export const feeStrings = catalogue({
@@ -139,3 +140,9 @@ export const feeStrings = catalogue({
     spreadsheet: 'स्प्रेडशीट',
   },
 });
+
+/** "Reversal (Refund)" */
+export const entryName = (
+  kinds: typeof feeStrings.en.kinds,
+  { kind, reverses }: Pick<LedgerEntry, 'kind' | 'reverses'>,
+) => (reverses ? `${kinds[kind]} (${kinds[reverses]})` : kinds[kind]);

@@ -88,6 +88,10 @@ test('reversing a refund also takes back what it waived', async () => {
     waivedMinor: 0,
     settledBy: 'office',
   });
+  const reversals = [{ reverses: 'refund' }, { reverses: 'waiver' }];
+  expect((await invoice.read()).entries.slice(-2)).toMatchObject(reversals);
+  const [second, first] = await itemsOf(institute.admin, audit.list);
+  expect([first.facts, second.facts]).toMatchObject(reversals);
 });
 
 test('under any order of payments, failures, repeats, reversals and refunds, the books balance and receipts have no gap', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type PaymentMethod, Refusal } from '@online-classes/contract';
+import { type LedgerEntry, type PaymentMethod, Refusal } from '@online-classes/contract';
 import { chunk, groupBy, sumBy, uniq } from 'es-toolkit';
 import { type Insertable, sql } from 'kysely';
 import { auditEach } from '../../core/audit';
@@ -13,7 +13,9 @@ import { type LockedInvoice } from './queries';
 import { financialYear } from './rules';
 import { tellFamilies } from './telling';
 
-type NewEntry = Omit<Insertable<Schema['ledgerEntries']>, 'invoiceId' | 'recordedAt'>;
+type NewEntry = Omit<Insertable<Schema['ledgerEntries']>, 'invoiceId' | 'recordedAt' | 'reversesId'> & {
+  reverses?: Pick<LedgerEntry, 'id' | 'kind'>;
+};
 
 type Addressed = Pick<LockedInvoice, 'id' | 'studentId' | 'title' | 'balanceMinor'>;
 
@@ -21,8 +23,8 @@ async function appendEach(tx: Tx, additions: { invoice: Addressed; entry: NewEnt
   const { db, now } = tx;
   await auditEach(
     tx,
-    additions.map(({ invoice: { title, studentId }, entry: { kind, creditMinor } }) => ({
-      facts: { type: 'ledger', kind, title, amountMinor: Math.abs(creditMinor) },
+    additions.map(({ invoice: { title, studentId }, entry: { kind, reverses, creditMinor } }) => ({
+      facts: { type: 'ledger', kind, reverses: reverses?.kind, title, amountMinor: Math.abs(creditMinor) },
       subject: studentId,
     })),
   );
@@ -37,7 +39,14 @@ async function appendEach(tx: Tx, additions: { invoice: Addressed; entry: NewEnt
   for (const some of chunk(additions, ROWS_AT_A_TIME)) {
     const added = await db
       .insertInto('ledgerEntries')
-      .values(some.map(({ invoice, entry }) => ({ ...entry, invoiceId: invoice.id, recordedAt: now })))
+      .values(
+        some.map(({ invoice, entry: { reverses, ...entry } }) => ({
+          ...entry,
+          reversesId: reverses?.id,
+          invoiceId: invoice.id,
+          recordedAt: now,
+        })),
+      )
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .execute();
@@ -104,7 +113,7 @@ export async function cancelInvoices(
       const reversals = freed.map((credit): NewEntry => ({
         kind: 'reversal',
         creditMinor: -credit.creditMinor,
-        reversesId: credit.id,
+        reverses: credit,
       }));
       const creditMinor = invoice.balanceMinor + sumBy(freed, (credit) => credit.creditMinor);
       const entries: NewEntry[] = [...reversals, { id, kind: 'cancellation', creditMinor }];

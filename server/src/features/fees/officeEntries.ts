@@ -95,7 +95,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
         ...signed,
         creditMinor: -creditMinor,
         method,
-        reversesId: entry.reversesId,
+        reverses: mistake,
       });
       // Left standing, a refund's waiver would show as money owed to the family.
       const waiver = ledger.find(({ refundId }) => refundId === mistake.id);
@@ -104,7 +104,7 @@ export async function recordOfficeEntry(tx: Caller & Tx, invoice: LockedInvoice,
           ...signed,
           id: undefined,
           creditMinor: -waiver.creditMinor,
-          reversesId: waiver.id,
+          reverses: waiver,
         });
       // The roster's figure was wrong, so the rest of it must not pay the next invoice.
       if (kind === 'opening' || (kind === 'concession' && !note))

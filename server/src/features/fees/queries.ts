@@ -1,3 +1,4 @@
+import type { LedgerEntry } from '@online-classes/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { visibleStudents } from '../../core/access';
@@ -38,6 +39,9 @@ export const describedEntries = (db: Db) =>
     .select([
       'entry.id',
       'entry.kind',
+      sql<LedgerEntry['reverses']>`(select kind from ledger_entries where id = entry.reverses_id)`.as(
+        'reverses',
+      ),
       'entry.creditMinor',
       'entry.method',
       'entry.refundId',
