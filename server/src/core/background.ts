@@ -5,6 +5,7 @@ import { noop, partition } from 'es-toolkit';
 import { type JobHelpers, Logger, run, runOnce, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import { newContext, type Runtime } from './context';
+import { openPool } from './db/database';
 import type { Job, Sweep } from './jobs';
 
 const RUNNER_HEARTBEAT_MS = 10 * SECOND;
@@ -45,8 +46,10 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
         },
       ]),
     );
+  // A pool of graphile-worker's own stops hearing its connections' errors before they have closed.
+  const pgPool = openPool({ connectionString: runtime.services.database.url, max: 2 * CONCURRENT_JOBS });
   const options = {
-    connectionString: runtime.services.database.url,
+    pgPool,
     noHandleSignals: true,
     pollInterval: POLL_MS,
     logger: new Logger(() => (level: string, message, meta) => {
@@ -124,7 +127,6 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
       taskList: tasksOf(some),
       events,
       concurrency: CONCURRENT_JOBS,
-      maxPoolSize: CONCURRENT_JOBS,
       parsedCronItems: [],
       // Unless releases are batched, one that fails is an unhandled rejection, which would end the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -153,6 +155,7 @@ export function createBackground(runtime: Runtime, jobs: Job<never>[], featureSw
     async stop() {
       stopping.abort();
       while (running.length > 0) await running.pop();
+      await pgPool.end();
     },
   };
 }

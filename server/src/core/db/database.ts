@@ -56,8 +56,12 @@ function withNamedStatements(pool: pg.Pool): PostgresPool {
   };
 }
 
+/** A broken connection fails the query that meets it and is replaced. Unheard, its event would end the process. */
+export const openPool = (config: pg.PoolConfig) =>
+  new pg.Pool(config).on('error', noop).on('connect', (client) => client.on('error', noop));
+
 export function openDatabase(url: string): Database {
-  const pool = new pg.Pool({
+  const pool = openPool({
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: 15 * SECOND,
@@ -66,8 +70,6 @@ export function openDatabase(url: string): Database {
     options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: typeParsers(),
   });
-  // A broken connection fails the query that meets it and is replaced. Unheard, its event would end the process.
-  pool.on('error', noop).on('connect', (client) => client.on('error', noop));
 
   const dialect = new SnakeCaseDialect({ pool: withNamedStatements(pool) });
   return { url, db: new Kysely<Schema>({ dialect, plugins: [new CamelCaseRows()] }) };
