@@ -114,6 +114,8 @@ export async function createServer(
     await http.register((scope, _, done) => {
       scope.addHook('onRequest', rates.forVisitors.onRequest);
       scope.addHook('onRoute', (route) => void (route.bodyLimit ??= rates.forVisitors.bodyLimit));
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, parsed) => parsed(null, body));
       serve(scope, runtime);
       done();
     });

@@ -8,7 +8,7 @@ import type { Route } from './route';
 /** What a feature hands to the server. */
 export interface Feature {
   routes: Route[];
-  /** For what is not the app's own API, such as a page or another service's webhook. */
+  /** For what is not the app's own API, such as a page or another service's webhook. A body comes as bytes. */
   rawRoutes?: ((http: FastifyInstance, runtime: Runtime) => void)[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];

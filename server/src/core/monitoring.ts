@@ -18,8 +18,6 @@ function receiveReports(http: FastifyInstance, { services }: Runtime) {
     if (count(ip) > REPORTS_PER_ADDRESS) throw new Refusal('too_many_requests');
     done();
   });
-  http.removeAllContentTypeParsers();
-  http.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
   http.register(compress, { requestEncodings: ['gzip'] }).after(() => {
     http.post<{ Body: Buffer | undefined }>(
       FAULT_REPORT_PATH,

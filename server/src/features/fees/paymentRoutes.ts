@@ -31,8 +31,6 @@ export const paymentRoutes = [
 
 /** Outside the contract, since its shape is the gateway's and its signature covers the exact bytes. */
 export function serveWebhook(api: FastifyInstance, runtime: Runtime) {
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
   api.post<{ Body: Buffer | undefined }>(
     '/api/payments/webhook',
     async ({ body = Buffer.alloc(0), headers }) => {
