@@ -1,5 +1,6 @@
 import { Refusal } from '@online-classes/contract';
 import { useSyncExternalStore } from 'react';
+import { v4 as newId } from 'uuid';
 import type { Storage } from '../capabilities';
 import type { Bytes } from '../fileCapabilities';
 
@@ -72,3 +73,9 @@ export function createStore({ values, documents, files }: Storage, prefix: strin
 
 export const useStored = (store: Store, key: string) =>
   useSyncExternalStore(store.subscribe, () => store.get(key));
+
+/** A random id, made when it is first asked for. */
+export function lastingId(store: Store, key: string) {
+  if (!store.get(key)) store.set(key, newId());
+  return store.get(key) as string;
+}

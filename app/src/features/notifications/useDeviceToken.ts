@@ -1,20 +1,14 @@
 import { accounts, notifications } from '@online-classes/contract';
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
-import { v4 as newId } from 'uuid';
 import { useAccount, useCapabilities, useDevice, useOnline } from '../../core/context';
 import { useLanguage } from '../../core/i18n/catalogue';
 import { useRead } from '../../core/queries';
-import type { Store } from '../../core/store';
+import { lastingId } from '../../core/store';
 import { useAlertPermission } from './queries';
 
 const INSTALLATION_KEY = 'installation';
 const REGISTERED_KEY = 'hasDeviceToken';
-
-function phoneToken(store: Store) {
-  if (!store.get(INSTALLATION_KEY)) store.set(INSTALLATION_KEY, newId());
-  return { installation: store.get(INSTALLATION_KEY) as string };
-}
 
 /** Registers the token at each start, since a browser may replace it at any time, and revokes it with the permission. */
 export function useDeviceToken() {
@@ -29,7 +23,9 @@ export function useDeviceToken() {
 
   async function register() {
     const reader = { userId: session.userId, language };
-    const body = subscribe ? pushKey && (await subscribe(pushKey, reader)) : phoneToken(device.store);
+    const body = subscribe
+      ? pushKey && (await subscribe(pushKey, reader))
+      : { installation: lastingId(device.store, INSTALLATION_KEY) };
     if (body) await call(notifications.registerDevice, { body });
   }
 

@@ -1,9 +1,8 @@
 import { type DeviceAnswer, exams, latestAnswers, picturesOf, type Sitting } from '@online-classes/contract';
 import { useCallback } from 'react';
-import { v4 as newId } from 'uuid';
 import type { Account } from '../../../core/account';
 import { useAccount } from '../../../core/context';
-import { useStored } from '../../../core/store';
+import { lastingId, useStored } from '../../../core/store';
 import { fetchPictures } from './pictures';
 
 // What this device keeps of a test in progress. None of it is in the query cache, so none of it expires.
@@ -25,10 +24,7 @@ export const filesOf = ({ pdfId, sections }: StoredSitting) => [
   ...picturesOf(sections),
 ];
 
-export function deviceIdOf({ store }: Account) {
-  if (!store.get('deviceId')) store.set('deviceId', newId());
-  return store.get('deviceId') as string;
-}
+export const deviceIdOf = ({ store }: Account) => lastingId(store, 'deviceId');
 
 /** Records answers that the server is known to hold. */
 export function confirmAnswers({ store }: Account, examId: string, answers: DeviceAnswer[]) {
