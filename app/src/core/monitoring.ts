@@ -12,12 +12,15 @@ export function createMonitoring({ monitor, network }: Capabilities, store: Stor
   const known = (): Reporter | null => store.get(KEY) ?? null;
   let asking: Client | undefined;
 
+  const configure = (monitoring: Reporter | null) =>
+    monitor.configure(monitoring && { ...monitoring, dsn: faultReportDsn(network.serverUrl) });
+
   function apply(monitoring: Reporter | null) {
     if (monitoring) store.set(KEY, monitoring);
     else store.remove(KEY);
-    monitor.configure(monitoring && { ...monitoring, dsn: faultReportDsn(network.serverUrl) });
+    configure(monitoring);
   }
-  if (known()) apply(known());
+  if (known()) configure(known());
 
   return {
     signedIn(call: Client) {

@@ -34,10 +34,7 @@ export const formatStrings = catalogue({
 });
 
 export function createFormat(t: typeof formatStrings.en, now: () => number) {
-  function time(instant: string) {
-    const at = inIst(instant);
-    return t.timeOfDay(at.toFormat('h:mm'), at.hour);
-  }
+  const time = (at: DateTime) => t.timeOfDay(at.toFormat('h:mm'), at.hour);
 
   function spell(at: DateTime, withPart: 'weekday' | 'year') {
     const date = [at.day, t.months[at.month - 1]];
@@ -47,8 +44,7 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
   /** "31 Jan 2027" */
   const date = (instantOrDay: string) => spell(inIst(instantOrDay), 'year');
 
-  function day(instant: string) {
-    const at = inIst(instant);
+  function day(at: DateTime) {
     const daysAhead = daysAfter(at, now());
     return t.nearbyDays[daysAhead + 1] ?? spell(at, Math.abs(daysAhead) < 180 ? 'weekday' : 'year');
   }
@@ -61,14 +57,17 @@ export function createFormat(t: typeof formatStrings.en, now: () => number) {
   }
 
   return {
-    day,
-    time,
+    day: (instant: string) => day(inIst(instant)),
+    time: (instant: string) => time(inIst(instant)),
     minutes,
     date,
     days: (first: string, last: string) => [...new Set([first, last])].map(date).join(' – '),
     money: rupees,
     /** "Today, 5:00 pm" */
-    when: (instant: string) => `${day(instant)}, ${time(instant)}`,
+    when: (instant: string) => {
+      const at = inIst(instant);
+      return `${day(at)}, ${time(at)}`;
+    },
     /** A wait, more exact as it gets shorter. */
     wait(ms: number) {
       const left = span(ms);
